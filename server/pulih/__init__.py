@@ -1,0 +1,1 @@
+"""Pulih: staff medical claims server."""
