@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Never throws. The report carries the error's type and stack frames, but not its message. */
+  reportError(error: unknown): void;
+}

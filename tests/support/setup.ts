@@ -1,0 +1,37 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { format } from 'node:util';
+
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// Any console warning or error fails its test. A test that expects one spies on the console.
+const consoleMessages: string[] = [];
+for (const level of ['warn', 'error'] as const) {
+  console[level] = (...values) =>
+    void consoleMessages.push(`console.${level}: ${format(...values)}`);
+}
+
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) throw new Error(messages.join('\n\n'));
+});
