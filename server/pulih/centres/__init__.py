@@ -1,0 +1,1 @@
+"""The directory of treatment centres and its search."""

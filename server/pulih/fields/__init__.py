@@ -1,0 +1,1 @@
+"""Rules for single values, shared by the back office forms and the importer."""

@@ -1,0 +1,67 @@
+"""Rules for names, staff numbers, email addresses and other single-line text."""
+
+import re
+import unicodedata
+
+from email_validator import EmailNotValidError, validate_email
+
+from pulih.fields.errors import FieldError
+
+MAX_NAME_LENGTH = 200
+MAX_MEMBER_NO_LENGTH = 32
+MAX_STAFF_CATEGORY_LENGTH = 100
+MAX_EMAIL_LENGTH = 254
+
+# Control characters, soft hyphens, zero-width spaces and direction marks, as pasted text has them.
+_INVISIBLE_CHARACTERS = re.compile(
+    "[\x00-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]"
+)
+# No "@": sign-in accepts a staff number or an email address in one field.
+_MEMBER_NO_PATTERN = re.compile(r"[A-Za-z0-9][A-Za-z0-9 ./_()-]*")
+_EXPONENT_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
+
+
+def clean_text(text: str) -> str:
+    """Return `text` as one NFC line without invisible characters or repeated spaces."""
+    return " ".join(unicodedata.normalize("NFC", _INVISIBLE_CHARACTERS.sub("", text)).split())
+
+
+def parse_text(text: str, max_length: int) -> str:
+    value = clean_text(text)
+    if not value:
+        raise FieldError("validation.required")
+    if len(value) > max_length:
+        raise FieldError("validation.too_long", max_length=max_length)
+    return value
+
+
+def parse_token(text: str, max_length: int = 64) -> str:
+    """Parse an identifier, number or date, mapping full-width characters to ASCII."""
+    return parse_text(unicodedata.normalize("NFKC", text), max_length)
+
+
+def parse_name(text: str) -> str:
+    return parse_text(text, MAX_NAME_LENGTH)
+
+
+def parse_staff_category(text: str) -> str:
+    return parse_text(text, MAX_STAFF_CATEGORY_LENGTH)
+
+
+def parse_member_no(text: str) -> str:
+    member_no = parse_token(text, MAX_MEMBER_NO_LENGTH)
+    if _EXPONENT_NOTATION_PATTERN.fullmatch(member_no):
+        raise FieldError("validation.exponent_notation")
+    if not _MEMBER_NO_PATTERN.fullmatch(member_no):
+        raise FieldError("validation.invalid_member_no")
+    return member_no
+
+
+def parse_email(text: str) -> str:
+    """Return the address in lower case."""
+    address = parse_token(text, MAX_EMAIL_LENGTH)
+    try:
+        validated = validate_email(address, check_deliverability=False, allow_smtputf8=False)
+    except EmailNotValidError as error:
+        raise FieldError("validation.invalid_email") from error
+    return validated.normalized.lower()
