@@ -1,0 +1,3 @@
+import type { centres as en } from '~/i18n/en/centres';
+
+export const centres: typeof en = {};

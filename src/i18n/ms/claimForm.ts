@@ -1,0 +1,3 @@
+import type { claimForm as en } from '~/i18n/en/claimForm';
+
+export const claimForm: typeof en = {};

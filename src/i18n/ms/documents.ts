@@ -1,0 +1,3 @@
+import type { documents as en } from '~/i18n/en/documents';
+
+export const documents: typeof en = {};

@@ -1,0 +1,3 @@
+import type { review as en } from '~/i18n/en/review';
+
+export const review: typeof en = {};
