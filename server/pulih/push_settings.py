@@ -1,0 +1,40 @@
+from typing import Self
+
+from pydantic import FilePath, HttpUrl, model_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class PushSettings(BaseSettings):
+    """Credentials and addresses of APNs and FCM. Each provider is optional."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    apns_key_file: FilePath | None = None
+    apns_key_id: str = ""
+    apns_team_id: str = ""
+    apns_topic: str = ""
+    apns_url: HttpUrl = HttpUrl("https://api.push.apple.com")
+
+    fcm_service_account_file: FilePath | None = None
+    fcm_url: HttpUrl = HttpUrl("https://fcm.googleapis.com")
+
+    @model_validator(mode="after")
+    def require_complete_apns_settings(self) -> Self:
+        values = {
+            "APNS_KEY_FILE": self.apns_key_file,
+            "APNS_KEY_ID": self.apns_key_id,
+            "APNS_TEAM_ID": self.apns_team_id,
+            "APNS_TOPIC": self.apns_topic,
+        }
+        missing_names = [name for name, value in values.items() if not value]
+        if missing_names and any(values.values()):
+            raise ValueError(f"APNs is partly configured; also set {', '.join(missing_names)}")
+        return self
+
+    @property
+    def is_apns_configured(self) -> bool:
+        return self.apns_key_file is not None
+
+    @property
+    def is_fcm_configured(self) -> bool:
+        return self.fcm_service_account_file is not None
