@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import type { LifecycleState } from '~/services/AppLifecycle';
 import type { AppServices } from '~/services/AppServices';
 
-import { FakePushGateway } from '../../dev/FakePushGateway';
 import { FakeConnectivity, FakeDeviceState } from './services/FakeDeviceState';
 import { FakeFileStorage } from './services/FakeFileStorage';
 import { FakeFileUploader } from './services/FakeFileUploader';
 import { FakeKeyValueStorage } from './services/FakeKeyValueStorage';
 import { createFakeCameraPreview, FakeCalendar } from './services/fakeViews';
+import { FakePushGateway } from '../../dev/FakePushGateway';
 
 /** The discard port on loopback, so a request that the canned API misses reaches nothing. */
 export const API_URL = 'http://127.0.0.1:9';

@@ -1,0 +1,37 @@
+import {
+  getBrightnessAsync,
+  restoreSystemBrightnessAsync,
+  setBrightnessAsync,
+} from 'expo-brightness';
+import { Platform } from 'react-native';
+
+import type { ScreenBrightness } from '~/services/ScreenBrightness';
+
+export function createScreenBrightness(): ScreenBrightness {
+  let originalBrightness: number | null = null;
+  let lastOperation = Promise.resolve();
+
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+    // The card is usable at any brightness, so a failure is not worth showing.
+    lastOperation = lastOperation.then(operation).catch(() => undefined);
+    return lastOperation;
+  }
+
+  async function maximizeBrightness(): Promise<void> {
+    originalBrightness ??= await getBrightnessAsync();
+    await setBrightnessAsync(1);
+  }
+
+  async function restoreBrightness(): Promise<void> {
+    if (originalBrightness === null) return;
+    // On Android, setting a value would keep overriding the system's adaptive brightness.
+    if (Platform.OS === 'android') await restoreSystemBrightnessAsync();
+    else await setBrightnessAsync(originalBrightness);
+    originalBrightness = null;
+  }
+
+  return {
+    maximize: () => enqueueOperation(maximizeBrightness),
+    restore: () => enqueueOperation(restoreBrightness),
+  };
+}
