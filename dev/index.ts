@@ -1,0 +1,35 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+import type { AppServices } from '~/services/AppServices';
+import { createExpoServices } from '~/services/expo/createExpoServices';
+
+import { App } from '~/App';
+
+import { createBrowserStandIns } from './browser/createBrowserStandIns';
+import { FakePushGateway } from './FakePushGateway';
+
+const isBrowser = Platform.OS === 'web';
+
+/** The API runs on the host that served this bundle; a static export shares its port too. */
+function getApiUrl(): string {
+  const bundleUrl = new URL(isBrowser ? location.href : `http://${Constants.expoConfig?.hostUri}`);
+  return `http://${bundleUrl.hostname}:${process.env.EXPO_PUBLIC_DEV_API_PORT || bundleUrl.port}`;
+}
+
+function registerApp(services: AppServices): void {
+  registerRootComponent(() => createElement(App, { services }));
+}
+
+const pushGateway = new FakePushGateway();
+// Lets the debugger's console and the browser tests call `pushGateway.emitMessage`.
+Object.assign(globalThis, { pushGateway });
+
+const deviceServices = createExpoServices({ apiUrl: getApiUrl(), pushGateway });
+
+if (isBrowser) {
+  void createBrowserStandIns().then((standIns) => registerApp({ ...deviceServices, ...standIns }));
+} else {
+  registerApp(deviceServices);
+}
