@@ -1,0 +1,73 @@
+"""`python -m dev`: the server's development commands."""
+
+from pathlib import Path
+from typing import Annotated
+
+import typer
+import uvicorn
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.staticfiles import StaticFiles
+
+from dev.codegen import write_migration, write_openapi_file
+from dev.databases import create_database_if_missing, drop_scratch_database
+from dev.settings import load_dev_settings
+from pulih.app import create_production_app
+from pulih.command_support import create_cli
+from pulih.logs import LOGGING_CONFIG
+from pulih.migrator import check_database, upgrade_database
+from pulih.storage import prepare_document_directory
+
+
+def prepare_database(
+    seed: Annotated[bool, typer.Option(help="Add the sample data to an empty database.")] = True,
+) -> None:
+    """Create the database if it is missing, and migrate it."""
+    settings = load_dev_settings()
+    create_database_if_missing(settings.database_url)
+    upgrade_database(settings.database_url)
+    prepare_document_directory(settings.document_directory)
+
+
+def drop_database() -> None:
+    """Drop the scratch database that DATABASE_URL names."""
+    drop_scratch_database(load_dev_settings().database_url)
+
+
+def run_server(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    preview_directory: Annotated[
+        Path | None,
+        typer.Option(exists=True, file_okay=False, help="A web export of the app to serve at /."),
+    ] = None,
+    fixtures: Annotated[
+        bool, typer.Option("--fixtures", help="Add the routes that create test data.")
+    ] = False,
+) -> None:
+    """Run the API and the back office, open to the browser preview's origin."""
+    if fixtures and host not in ("127.0.0.1", "::1", "localhost"):
+        raise typer.BadParameter(f"--fixtures requires a loopback address, not host={host}")
+    settings = load_dev_settings()
+    check_database(settings.database_url)
+    app = create_production_app(settings)
+    app.add_middleware(
+        CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
+    )
+    if preview_directory is not None:
+        app.mount("/", StaticFiles(directory=preview_directory, html=True))
+    uvicorn.run(app, host=host, port=port, log_config=LOGGING_CONFIG, access_log=False)
+
+
+main = create_cli(
+    "Development commands of the Pulih server.",
+    {
+        "prepare": prepare_database,
+        "drop": drop_database,
+        "serve": run_server,
+        "openapi": write_openapi_file,
+        "migration": write_migration,
+    },
+)
+
+if __name__ == "__main__":
+    main()

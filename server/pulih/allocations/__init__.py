@@ -1,0 +1,1 @@
+"""Yearly limits and their balances."""

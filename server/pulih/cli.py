@@ -1,0 +1,54 @@
+"""The `pulih` command."""
+
+import logging
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from pulih.command_support import create_cli
+from pulih.logs import LOGGING_CONFIG, configure_logging
+from pulih.migrator import check_database, list_revisions, upgrade_database
+from pulih.settings import load_settings
+from pulih.storage import prepare_document_directory
+
+logger = logging.getLogger(__name__)
+
+
+def migrate_database() -> None:
+    """Upgrade the database schema."""
+    upgrade_database(load_settings().database_url)
+    typer.echo(f"The database schema is at revision {list_revisions()[0]}.")
+
+
+def run_server(
+    host: Annotated[str, typer.Option(help="Address to listen on.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=1, max=65535, help="Port to listen on.")] = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="Number of API processes.")] = 1,
+) -> None:
+    """Run the API and the back office."""
+    settings = load_settings()
+    check_database(settings.database_url)
+    prepare_document_directory(settings.document_directory)
+    configure_logging()
+    for channel in settings.unconfigured_channels:
+        logger.warning("channel=%s is not configured and delivers nothing", channel)
+    uvicorn.run(
+        "pulih.app:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_config=LOGGING_CONFIG,
+        access_log=False,
+        server_header=False,
+    )
+
+
+main = create_cli(
+    "Pulih: staff medical claims server.",
+    {
+        "migrate": migrate_database,
+        "serve": run_server,
+    },
+)

@@ -1,0 +1,57 @@
+"""What every command-line command shares."""
+
+import asyncio
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
+from typing import TypeVar
+
+import typer
+from sqlalchemy.exc import DBAPIError
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from pulih.database import open_session_factory
+from pulih.errors import ConfigurationError, DomainError
+from pulih.migrator import check_database
+from pulih.settings import Settings
+
+ResultT = TypeVar("ResultT")
+
+
+def create_cli(help_text: str, commands: dict[str, Callable[..., None]]) -> typer.Typer:
+    """Build a CLI that reports an expected failure as one message and exit status 1."""
+    cli = typer.Typer(
+        help=help_text, no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False
+    )
+    for name, command in commands.items():
+        cli.command(name)(_report_errors()(command))
+    return cli
+
+
+def run_with_session(
+    settings: Settings, operation: Callable[[AsyncSession], Awaitable[ResultT]]
+) -> ResultT:
+    """Check the database, then run `operation`. Whatever it does not commit is rolled back."""
+
+    async def run_operation() -> ResultT:
+        async with (
+            open_session_factory(settings.database_url) as session_factory,
+            session_factory() as session,
+        ):
+            return await operation(session)
+
+    check_database(settings.database_url)
+    return asyncio.run(run_operation())
+
+
+@contextmanager
+def _report_errors() -> Iterator[None]:
+    try:
+        yield
+    except (ConfigurationError, DomainError) as error:
+        typer.echo(f"Error: {error}", err=True)
+        raise typer.Exit(1) from error
+    except DBAPIError as error:
+        # The lines after the first quote the statement and the row.
+        reason = str(error.orig).partition("\n")[0]
+        typer.echo(f"Error: A PostgreSQL statement failed: {reason}", err=True)
+        raise typer.Exit(1) from error

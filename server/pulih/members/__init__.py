@@ -1,0 +1,1 @@
+"""Users, their member records and their dependants."""

@@ -1,0 +1,1 @@
+"""Alembic migrations. They only upgrade: to go back, restore a backup."""
