@@ -16,7 +16,6 @@ export type TabParamList = {
 export type RootStackParamList = {
   SignIn: undefined;
   PasswordReset: { mode: 'forgot' | 'setup'; username?: string };
-  Unlock: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ClaimForm: { claimId?: string } | undefined;
   Camera: { claimId: string; kind: DocumentKind };

@@ -11,6 +11,7 @@ export const colors = {
   surface: '#FFFFFF',
   border: '#E9E8E9',
   fieldBorder: '#D4CFD3',
+  mediaBackground: '#000000',
   scrim: 'rgba(31, 26, 29, 0.48)',
 
   text: '#1F1A1D',

@@ -53,3 +53,9 @@ export function getAgeInYears(birthDate: string, onDate: string): number {
   const isBeforeBirthday = onDate.slice(5) < birthDate.slice(5);
   return getYear(onDate) - getYear(birthDate) - (isBeforeBirthday ? 1 : 0);
 }
+
+export function clampDate(date: string, minimumDate?: string, maximumDate?: string): string {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  if (maximumDate && date > maximumDate) return maximumDate;
+  return date;
+}

@@ -17,7 +17,7 @@ export const common = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   offline: 'Offline.',
-  refreshFailed: 'Couldn’t refresh.',
+  refreshFailed: 'Couldn’t refresh. Tap to try again.',
   loadMore: 'Load more',
   checkConnection: 'Check your connection. Your drafts are safe on this phone.',
   list: '{{leadingItems}} and {{lastItem}}',

@@ -19,7 +19,7 @@ export const common: typeof en = {
   showPassword: 'Tunjukkan kata laluan',
   hidePassword: 'Sembunyikan kata laluan',
   offline: 'Luar talian.',
-  refreshFailed: 'Gagal dimuat semula.',
+  refreshFailed: 'Gagal dimuat semula. Ketik untuk cuba lagi.',
   loadMore: 'Muatkan lagi',
   checkConnection: 'Semak sambungan anda. Draf anda selamat dalam telefon ini.',
   list: '{{leadingItems}} dan {{lastItem}}',

@@ -1,0 +1,117 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing } from '~/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface BottomSheetPanelProps {
+  isOpen: boolean;
+  title: string;
+  subtitle?: string;
+  /** Called for the close button, the backdrop, a downward drag and Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const CLOSED_OFFSET = 320;
+const DISMISS_DRAG_DISTANCE = 80;
+const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
+const SHEET_GUTTER = 20;
+
+export function BottomSheetPanel({
+  isOpen,
+  title,
+  subtitle,
+  onClose,
+  children,
+}: BottomSheetPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const offset = useSharedValue(CLOSED_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => {
+    offset.set(withTiming(isOpen ? 0 : CLOSED_OFFSET, SLIDE_TIMING));
+  }, [isOpen, offset]);
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(spacing.sm)
+    .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY }) => {
+      // The owner may ignore `onClose`, so the panel returns unless `isOpen` changes.
+      offset.set(withTiming(0, SLIDE_TIMING));
+      if (translationY > DISMISS_DRAG_DISTANCE) onClose();
+    });
+
+  return (
+    <Animated.View style={[styles.panel, slideStyle]} onAccessibilityEscape={onClose}>
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <Text variant="heading" role="heading">
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="small" color="textSecondary">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            <IconButton
+              icon="close"
+              color="textMuted"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+        </View>
+      </GestureDetector>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
+      >
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 42,
+    height: 4,
+    marginTop: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.fieldBorder,
+  },
+  header: {
+    flexDirection: 'row',
+    paddingTop: spacing.sm,
+    paddingLeft: SHEET_GUTTER,
+    paddingRight: spacing.sm,
+  },
+  titles: { flex: 1, paddingVertical: spacing.sm },
+  content: { gap: spacing.lg, paddingTop: spacing.xs, paddingHorizontal: SHEET_GUTTER },
+});

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '~/theme';
+
+import { Text } from './Text';
+
+export function DetailRow({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <View style={styles.row} accessible>
+      <Text variant="small" color="textMuted" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="label" style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.lg },
+  label: { maxWidth: '50%' },
+  value: { flex: 1, textAlign: 'right' },
+});

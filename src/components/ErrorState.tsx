@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ApiError } from '~/store/api';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title: string;
+  /** `null` stands for a request that was not sent because the device is offline. */
+  error: ApiError | null;
+  onRetry: () => void;
+  isRetrying?: boolean;
+}
+
+export function ErrorState({ title, error, onRetry, isRetrying }: ErrorStateProps): ReactNode {
+  const { t } = useTranslation();
+  const isOffline = error === null || error.code === 'network_error';
+  return (
+    <EmptyState
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      title={title}
+      message={isOffline ? t('common.checkConnection') : t(`errors.${error.code}`)}
+    >
+      <Button
+        label={t('common.tryAgain')}
+        variant="outline"
+        size="compact"
+        isLoading={isRetrying}
+        onPress={onRetry}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from './Chip';
+import { type DisplayStatus, statusAppearances } from './statusAppearance';
+
+export function StatusChip({ status }: { status: DisplayStatus }): ReactNode {
+  const { t } = useTranslation();
+  return <Chip label={t(`common.status.${status}`)} {...statusAppearances[status]} />;
+}

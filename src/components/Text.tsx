@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+
+import { type ColorName, colors, type TextVariant, typography } from '~/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentred?: boolean;
+}
+
+export const MAX_FONT_SCALE = 2;
+
+// Text that is already large scales less, so that an amount still fits on one line.
+const maxFontScales: Partial<Record<TextVariant, number>> = { display: 1.15, title: 1.5 };
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentred = false,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color] }, isCentred && styles.centred, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+});
