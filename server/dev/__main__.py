@@ -4,7 +4,6 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-import uvicorn
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.staticfiles import StaticFiles
 
@@ -13,7 +12,7 @@ from dev.databases import create_database_if_missing, drop_scratch_database
 from dev.settings import load_dev_settings
 from pulih.app import create_production_app
 from pulih.command_support import create_cli
-from pulih.logs import LOGGING_CONFIG
+from pulih.http_server import run_http_server
 from pulih.migrator import check_database, upgrade_database
 from pulih.storage import prepare_document_directory
 
@@ -55,7 +54,7 @@ def run_server(
     )
     if preview_directory is not None:
         app.mount("/", StaticFiles(directory=preview_directory, html=True))
-    uvicorn.run(app, host=host, port=port, log_config=LOGGING_CONFIG, access_log=False)
+    run_http_server(lambda: app, host, port)
 
 
 main = create_cli(

@@ -20,6 +20,7 @@ from pulih.profile.router import router as profile_router
 from pulih.settings import Settings, load_settings
 from pulih.storage import DirectoryDocumentStorage, DocumentStorage
 from pulih.task_queue import CeleryTaskQueue, TaskQueue
+from pulih.web.assets import STATIC_PATH, static_files
 
 _AUTHENTICATED_ROUTERS = (allocations_router, profile_router)
 _PUBLIC_ROUTERS = (auth_router, health.router)
@@ -80,3 +81,4 @@ def _include_routers(app: FastAPI) -> None:
         )
     for router in _PUBLIC_ROUTERS:
         app.include_router(router, responses=describe_errors(*_COMMON_ERRORS))
+    app.mount(STATIC_PATH, static_files)

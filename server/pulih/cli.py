@@ -4,10 +4,10 @@ import logging
 from typing import Annotated
 
 import typer
-import uvicorn
 
 from pulih.command_support import create_cli
-from pulih.logs import LOGGING_CONFIG, configure_logging
+from pulih.http_server import run_http_server
+from pulih.logs import configure_logging
 from pulih.migrator import check_database, list_revisions, upgrade_database
 from pulih.settings import load_settings
 from pulih.storage import prepare_document_directory
@@ -33,16 +33,7 @@ def run_server(
     configure_logging()
     for channel in settings.unconfigured_channels:
         logger.warning("channel=%s is not configured and delivers nothing", channel)
-    uvicorn.run(
-        "pulih.app:create_production_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=workers,
-        log_config=LOGGING_CONFIG,
-        access_log=False,
-        server_header=False,
-    )
+    run_http_server("pulih.app:create_production_app", host, port, workers)
 
 
 main = create_cli(

@@ -1,4 +1,4 @@
-"""Converts every failure to the API's `{code, message, fieldErrors}` format."""
+"""Converts every failure to an `ErrorResponse`."""
 
 import logging
 from collections import defaultdict
@@ -11,7 +11,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from pulih.errors import DomainError, ErrorCode
+from pulih.errors import DomainError, ErrorCode, InvalidDocumentReason
 from pulih.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -34,6 +34,7 @@ class ErrorResponse(ApiModel):
     code: ErrorCode
     message: str
     field_errors: list[FieldErrorResponse] | None
+    reason: InvalidDocumentReason | None
 
 
 def describe_errors(*codes: ErrorCode) -> dict[int | str, dict[str, object]]:
@@ -52,7 +53,12 @@ def build_error_response(error: DomainError) -> JSONResponse:
         FieldErrorResponse(field=field, message=message)
         for field, message in error.field_errors.items()
     ]
-    body = ErrorResponse(code=error.code, message=error.message, field_errors=field_errors or None)
+    body = ErrorResponse(
+        code=error.code,
+        message=error.message,
+        field_errors=field_errors or None,
+        reason=error.reason,
+    )
     status = error.code.http_status
     headers = {"WWW-Authenticate": "Bearer"} if status is HTTPStatus.UNAUTHORIZED else None
     return JSONResponse(body.model_dump(mode="json"), status.value, headers)

@@ -54,16 +54,33 @@ _HTTP_STATUS_BY_CODE = {
 }
 
 
+class InvalidDocumentReason(StrEnum):
+    """Why a file was refused with `invalid_document`."""
+
+    EMPTY = auto()
+    CORRUPT = auto()
+    PASSWORD_PROTECTED = auto()
+    UNSUPPORTED_TYPE = auto()
+    TOO_MANY_PAGES = auto()
+    TOO_MANY_PIXELS = auto()
+
+
 class DomainError(Exception):
     """A refused request. `field_errors` maps wire field names to messages."""
 
     def __init__(
-        self, code: ErrorCode, message: str, field_errors: Mapping[str, str] | None = None
+        self,
+        code: ErrorCode,
+        message: str,
+        field_errors: Mapping[str, str] | None = None,
+        *,
+        reason: InvalidDocumentReason | None = None,
     ) -> None:
         super().__init__(message)
         self.code = code
         self.message = message
         self.field_errors = field_errors or {}
+        self.reason = reason
 
 
 class ConfigurationError(Exception):

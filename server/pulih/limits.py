@@ -1,6 +1,7 @@
 """Bounds on input. Lengths count characters."""
 
 MAX_REQUEST_BODY_BYTES = 64 * 1024
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 MAX_DOCUMENT_BYTES = 10 * 1024 * 1024
 MAX_PDF_PAGE_COUNT = 50

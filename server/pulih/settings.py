@@ -6,24 +6,24 @@ from typing import Annotated, Literal, Self
 from pydantic import (
     EmailStr,
     Field,
-    FilePath,
     HttpUrl,
     SecretStr,
     ValidationError,
     field_validator,
     model_validator,
 )
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import SettingsConfigDict
 
 from pulih.database import parse_database_url
 from pulih.errors import ConfigurationError
+from pulih.push_settings import PushSettings
 
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
 _PLACEHOLDER_WORDS = ("changeme", "changethis", "example", "password", "placeholder", "replaceme")
 
 
-class Settings(BaseSettings):
+class Settings(PushSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str = Field(repr=False)
@@ -41,26 +41,9 @@ class Settings(BaseSettings):
     mail_username: str | None = None
     mail_password: SecretStr | None = None
 
-    apns_key_file: FilePath | None = None
-    apns_key_id: str | None = None
-    apns_team_id: str | None = None
-    apns_topic: str | None = None
-    apns_url: str = "https://api.push.apple.com"
-
-    fcm_service_account_file: FilePath | None = None
-    fcm_url: str = "https://fcm.googleapis.com"
-
     @property
     def is_mail_configured(self) -> bool:
         return self.mail_server is not None
-
-    @property
-    def is_apns_configured(self) -> bool:
-        return self.apns_key_file is not None
-
-    @property
-    def is_fcm_configured(self) -> bool:
-        return self.fcm_service_account_file is not None
 
     @property
     def unconfigured_channels(self) -> list[str]:
@@ -106,7 +89,6 @@ class Settings(BaseSettings):
         for group in (
             ("mail_server", "mail_from"),
             ("mail_username", "mail_password"),
-            ("apns_key_file", "apns_key_id", "apns_team_id", "apns_topic"),
         ):
             missing_names = [name for name in group if getattr(self, name) is None]
             if 0 < len(missing_names) < len(group):
