@@ -11,7 +11,8 @@ export const claims = {
     allYears: 'All years',
     onDevice: 'On this phone',
     emptyTitle: 'No claims yet',
-    emptyMessage: 'Paid at a non-panel clinic? Take a photo of the receipt and claim within 90 days.',
+    emptyMessage:
+      'Paid at a non-panel clinic? Take a photo of the receipt and claim within 90 days.',
     noMatchTitle: 'No matching claims',
     noMatchMessage: 'Try another status or year.',
     clearFilters: 'Show all claims',

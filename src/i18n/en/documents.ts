@@ -1,1 +1,16 @@
-export const documents = {};
+export const documents = {
+  kind: { receipt: 'Receipt', support: 'Supporting document' },
+  shortKind: { receipt: 'Receipt', support: 'Support' },
+  open: { receipt: 'View receipt', support: 'View supporting document' },
+  remove: { receipt: 'Remove receipt', support: 'Remove supporting document' },
+  position: '{{position}} of {{total}}',
+  page: 'Page {{pageNumber}} of {{pageCount}}',
+  previous: 'Previous',
+  next: 'Next',
+  rotate: 'Rotate',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  loadFailed: 'We couldn’t load this document',
+  loadFailedHint: 'Check your connection and try again.',
+  unsentPdf: 'You can read this PDF here once the claim is sent.',
+};

@@ -1,0 +1,67 @@
+import { Image, type ImageProps } from 'expo-image';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useAuthorizationHeaders } from '~/hooks/useAuthorizationHeaders';
+import { useServices } from '~/hooks/useServices';
+import { colors } from '~/theme';
+
+import { isPdf, type ViewableDocument } from './ViewableDocument';
+
+interface DocumentImageProps extends Pick<
+  ImageProps,
+  'allowDownscaling' | 'alt' | 'contentFit' | 'contentPosition'
+> {
+  document: ViewableDocument;
+  /** The page to show at full size. Without it, the thumbnail is shown. */
+  pageNumber?: number;
+  renderError: (retry: () => void) => ReactNode;
+}
+
+function getImagePath(document: ViewableDocument, pageNumber: number | undefined): string {
+  const documentPath = `/documents/${document.id}`;
+  if (pageNumber === undefined) return `${documentPath}/thumbnail`;
+  return isPdf(document) ? `${documentPath}/pages/${pageNumber}` : documentPath;
+}
+
+/** Fills its parent with a document's image, and renews the access token when it has expired. */
+export function DocumentImage(props: DocumentImageProps): ReactElement {
+  const { document, pageNumber, renderError, ...imageProps } = props;
+  const { apiUrl } = useServices();
+  const { headers, renewHeaders } = useAuthorizationHeaders();
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+
+  const isOnServer = document.source === 'server';
+  const uri = isOnServer ? apiUrl + getImagePath(document, pageNumber) : document.uri;
+  const source = useMemo(
+    () => (isOnServer ? { uri, headers, cacheKey: uri } : { uri }),
+    [headers, isOnServer, uri],
+  );
+
+  async function handleError(): Promise<void> {
+    const isRetrying = isOnServer && (await renewHeaders());
+    if (!isRetrying) setStatus('failed');
+  }
+
+  if (status === 'failed') {
+    return <View style={styles.container}>{renderError(() => setStatus('loading'))}</View>;
+  }
+  return (
+    <View style={styles.container}>
+      {status === 'loading' && <ActivityIndicator aria-hidden color={colors.brandTintStrong} />}
+      <Image
+        alt=""
+        {...imageProps}
+        source={source}
+        cachePolicy={isOnServer && document.isCacheable ? 'memory-disk' : 'memory'}
+        onLoad={() => setStatus('loaded')}
+        onError={handleError}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+});
