@@ -6,11 +6,12 @@ import unicodedata
 from email_validator import EmailNotValidError, validate_email
 
 from pulih.fields.errors import FieldError
-
-MAX_NAME_LENGTH = 200
-MAX_MEMBER_NO_LENGTH = 32
-MAX_STAFF_CATEGORY_LENGTH = 100
-MAX_EMAIL_LENGTH = 254
+from pulih.limits import (
+    MAX_EMAIL_LENGTH,
+    MAX_MEMBER_NO_LENGTH,
+    MAX_NAME_LENGTH,
+    MAX_STAFF_CATEGORY_LENGTH,
+)
 
 # Control characters, soft hyphens, zero-width spaces and direction marks, as pasted text has them.
 _INVISIBLE_CHARACTERS = re.compile(
