@@ -30,3 +30,4 @@ class PendingMail(SQLModel, table=True):
     created_at: datetime = Field(index=True)
     next_attempt_at: datetime
     attempt_count: int = 0
+    has_failed: bool = False

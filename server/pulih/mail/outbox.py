@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete
+from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.database import match_any_id
@@ -37,3 +37,8 @@ async def cancel_mail(
             match_any_id(col(PendingMail.user_id), user_ids), col(PendingMail.kind).in_(kinds)
         )
     )
+
+
+async def count_failing_mail(session: AsyncSession) -> int:
+    """Return how many queued mails the mail server has failed to accept."""
+    return (await session.exec(select(func.count()).where(PendingMail.has_failed))).one()

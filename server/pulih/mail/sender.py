@@ -10,6 +10,7 @@ from fastapi_mail import (
     MessageType,
     MultipartSubtypeEnum,
 )
+from fastapi_mail.errors import ConnectionErrors
 from pydantic import NameEmail, SecretStr
 
 from pulih.settings import Settings
@@ -25,6 +26,10 @@ class MailMessage:
     html_body: str
 
 
+class MailServerUnavailableError(Exception):
+    """The connection or the login failed, so no other mail can be sent either."""
+
+
 class MailSender(Protocol):
     async def send_mail(self, message: MailMessage) -> None:
         """Return once the mail server has accepted `message`; raise otherwise."""
@@ -36,16 +41,19 @@ class SmtpMailSender:
 
     async def send_mail(self, message: MailMessage) -> None:
         # Mail clients prefer the last alternative, so the HTML part follows the text part.
-        await self._client.send_message(
-            MessageSchema(
-                recipients=[NameEmail("", message.recipient)],
-                subject=message.subject,
-                body=message.text_body,
-                subtype=MessageType.plain,
-                alternative_body=message.html_body,
-                multipart_subtype=MultipartSubtypeEnum.alternative,
-            )
+        schema = MessageSchema(
+            recipients=[NameEmail("", message.recipient)],
+            subject=message.subject,
+            body=message.text_body,
+            subtype=MessageType.plain,
+            alternative_body=message.html_body,
+            multipart_subtype=MultipartSubtypeEnum.alternative,
+            headers={"Auto-Submitted": "auto-generated"},
         )
+        try:
+            await self._client.send_message(schema)
+        except ConnectionErrors as error:
+            raise MailServerUnavailableError from error
 
 
 def create_mail_sender(settings: Settings) -> MailSender | None:

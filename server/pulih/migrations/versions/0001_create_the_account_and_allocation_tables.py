@@ -68,6 +68,7 @@ def upgrade() -> None:
         sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("next_attempt_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("has_failed", sa.Boolean(), nullable=False),
         sa.CheckConstraint(
             "kind IN ('invitation', 'password_reset', 'email_changed')",
             name=op.f("ck_mail_outbox_kind"),

@@ -1,0 +1,1 @@
+"""The public page that a member card's QR code opens."""
