@@ -1,0 +1,1 @@
+"""Claims: drafts, the workflow, documents and review."""
