@@ -8,7 +8,9 @@ from fastapi import FastAPI
 
 from pulih import health
 from pulih.allocations.router import router as allocations_router
+from pulih.auth.pages import router as password_pages_router
 from pulih.auth.router import router as auth_router
+from pulih.cards.router import router as cards_router
 from pulih.clock import Clock, SystemClock
 from pulih.database import create_pooled_engine, create_session_factory
 from pulih.dependencies import AppContext
@@ -23,7 +25,7 @@ from pulih.task_queue import CeleryTaskQueue, TaskQueue
 from pulih.web.assets import STATIC_PATH, static_files
 
 _AUTHENTICATED_ROUTERS = (allocations_router, profile_router)
-_PUBLIC_ROUTERS = (auth_router, health.router)
+_PUBLIC_ROUTERS = (auth_router, password_pages_router, cards_router, health.router)
 
 _COMMON_ERRORS = (
     ErrorCode.PAYLOAD_TOO_LARGE,
