@@ -18,14 +18,16 @@ from pulih.error_responses import describe_errors, register_error_handlers
 from pulih.errors import ErrorCode
 from pulih.limits import MAX_REQUEST_BODY_BYTES
 from pulih.middleware import AccessLogMiddleware, BodyLimitMiddleware, DefaultHeadersMiddleware
+from pulih.notifications.router import router as notifications_router
 from pulih.profile.router import router as profile_router
 from pulih.settings import Settings, load_settings
 from pulih.storage import DirectoryDocumentStorage, DocumentStorage
 from pulih.task_queue import CeleryTaskQueue, TaskQueue
+from pulih.updates.router import router as updates_router
 from pulih.web.assets import STATIC_PATH, static_files
 
-_AUTHENTICATED_ROUTERS = (allocations_router, profile_router)
-_PUBLIC_ROUTERS = (auth_router, password_pages_router, cards_router, health.router)
+_AUTHENTICATED_ROUTERS = (allocations_router, notifications_router, profile_router)
+_PUBLIC_ROUTERS = (auth_router, password_pages_router, cards_router, health.router, updates_router)
 
 _COMMON_ERRORS = (
     ErrorCode.PAYLOAD_TOO_LARGE,
