@@ -1,4 +1,4 @@
-import type { CSSProperties, ReactElement } from 'react';
+import type { CSSProperties, ReactNode } from 'react';
 import type { CalendarProps } from '~/services/DatePicker';
 import { colors } from '~/theme';
 
@@ -9,7 +9,7 @@ const inputStyle: CSSProperties = {
   padding: 14,
 };
 
-export function BrowserCalendar(props: CalendarProps): ReactElement {
+export function BrowserCalendar(props: CalendarProps): ReactNode {
   return (
     <input
       type="date"

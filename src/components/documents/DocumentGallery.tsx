@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '~/theme';
@@ -7,7 +7,7 @@ import { spacing } from '~/theme';
 import { DocumentTile } from './DocumentTile';
 import type { ViewableDocument } from './ViewableDocument';
 
-export function DocumentGallery({ documents }: { documents: ViewableDocument[] }): ReactElement {
+export function DocumentGallery({ documents }: { documents: ViewableDocument[] }): ReactNode {
   const navigation = useNavigation();
   return (
     <View style={styles.gallery}>

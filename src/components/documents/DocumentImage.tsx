@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useAuthorizationHeaders } from '~/hooks/useAuthorizationHeaders';
@@ -25,7 +25,7 @@ function getImagePath(document: ViewableDocument, pageNumber: number | undefined
 }
 
 /** Fills its parent with a document's image, and renews the access token when it has expired. */
-export function DocumentImage(props: DocumentImageProps): ReactElement {
+export function DocumentImage(props: DocumentImageProps): ReactNode {
   const { document, pageNumber, renderError, ...imageProps } = props;
   const { apiUrl } = useServices();
   const { headers, renewHeaders } = useAuthorizationHeaders();

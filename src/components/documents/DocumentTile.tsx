@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -21,7 +21,7 @@ interface DocumentTileProps {
   onRemove?: () => void;
 }
 
-export function DocumentTile(props: DocumentTileProps): ReactElement {
+export function DocumentTile(props: DocumentTileProps): ReactNode {
   const { document, onPress, accessibilityLabel, footer, onRemove } = props;
   const { t } = useTranslation();
   const placeholder = (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '~/components/Icon';
@@ -13,12 +13,7 @@ interface ViewerMessageProps {
 }
 
 /** Stands in for a page that the viewer cannot show, on its dark background. */
-export function ViewerMessage({
-  icon,
-  title,
-  message,
-  children,
-}: ViewerMessageProps): ReactElement {
+export function ViewerMessage({ icon, title, message, children }: ViewerMessageProps): ReactNode {
   return (
     <View style={styles.container}>
       <Icon name={icon} size={56} color="brandTintStrong" />

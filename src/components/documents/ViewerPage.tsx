@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,7 +21,7 @@ interface ViewerPageProps {
   onZoomChange: (isZoomed: boolean) => void;
 }
 
-export function ViewerPage(props: ViewerPageProps): ReactElement {
+export function ViewerPage(props: ViewerPageProps): ReactNode {
   const { document, pageNumber, viewport, rotationDegrees, isZoomed, onZoomChange } = props;
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -16,7 +16,7 @@ interface ZoomableViewProps {
 }
 
 /** Pinch or double-tap to zoom. It pans only while zoomed, which leaves swipes to its parent. */
-export function ZoomableView(props: ZoomableViewProps): ReactElement {
+export function ZoomableView(props: ZoomableViewProps): ReactNode {
   const { viewport, isZoomed, onZoomChange, children } = props;
   const transform = useSharedValue(IDENTITY_TRANSFORM);
 

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
@@ -16,7 +16,7 @@ import { colors, spacing } from '~/theme';
 export function DocumentViewerScreen({
   navigation,
   route,
-}: RootStackScreenProps<'DocumentViewer'>): ReactElement | null {
+}: RootStackScreenProps<'DocumentViewer'>): ReactNode {
   const { documents, initialIndex } = route.params;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();

@@ -1,12 +1,12 @@
 import { CameraView, Camera as CameraPermissions } from 'expo-camera';
-import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { type ReactNode, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Camera, CameraPreviewProps } from '~/services/Camera';
 
 import { createPermissionRequester } from './permissions';
 
-function CameraPreview({ ref, isTorchOn, onReady, onError }: CameraPreviewProps): ReactElement {
+function CameraPreview({ ref, isTorchOn, onReady, onError }: CameraPreviewProps): ReactNode {
   const viewRef = useRef<CameraView>(null);
 
   useImperativeHandle(ref, () => ({

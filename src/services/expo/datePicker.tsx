@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import type { CalendarProps, DatePicker } from '~/services/DatePicker';
@@ -32,7 +32,7 @@ function getNativeDateProps(props: CalendarProps): NativeDateProps {
   };
 }
 
-function InlineCalendar(props: CalendarProps): ReactElement {
+function InlineCalendar(props: CalendarProps): ReactNode {
   return (
     <DateTimePicker
       {...getNativeDateProps(props)}
