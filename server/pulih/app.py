@@ -7,6 +7,8 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from pulih import health
+from pulih.admin.error_pages import ErrorPageMiddleware
+from pulih.admin.router import router as admin_router
 from pulih.allocations.router import router as allocations_router
 from pulih.auth.pages import router as password_pages_router
 from pulih.auth.router import router as auth_router
@@ -62,6 +64,7 @@ def create_app(
     register_error_handlers(app)
     _include_routers(app)
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_REQUEST_BODY_BYTES)
+    app.add_middleware(ErrorPageMiddleware)
     app.add_middleware(DefaultHeadersMiddleware)
     app.add_middleware(AccessLogMiddleware)
     return app
@@ -85,4 +88,5 @@ def _include_routers(app: FastAPI) -> None:
         )
     for router in _PUBLIC_ROUTERS:
         app.include_router(router, responses=describe_errors(*_COMMON_ERRORS))
+    app.include_router(admin_router)
     app.mount(STATIC_PATH, static_files)

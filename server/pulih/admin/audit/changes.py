@@ -1,0 +1,54 @@
+"""Converts an audit entry's stored values to display text."""
+
+from dataclasses import dataclass
+from datetime import date
+
+from pydantic import JsonValue
+
+from pulih.audit.models import AuditEntry
+from pulih.enums import Locale
+from pulih.money import format_amount
+from pulih.web.formatting import format_date, format_number
+from pulih.web.translation import has_translation, translate
+
+
+@dataclass(frozen=True)
+class FieldChange:
+    label: str
+    old_text: str
+    new_text: str
+
+
+def describe_changes(entry: AuditEntry, locale: Locale) -> list[FieldChange]:
+    return [
+        FieldChange(
+            label=_translate_or_default(locale, f"audit.fields.{name}", name),
+            old_text=_format_value(name, entry.before.get(name), locale),
+            new_text=_format_value(name, entry.after.get(name), locale),
+        )
+        for name in entry.before | entry.after
+    ]
+
+
+def _format_value(name: str, value: JsonValue, locale: Locale) -> str:
+    match value:
+        case None:
+            return ""
+        case bool():
+            return translate(locale, "common.yes" if value else "common.no")
+        case list():
+            return ", ".join(_format_value(name, item, locale) for item in value)
+        case dict():
+            return ", ".join(f"{key} {_format_value(name, value[key], locale)}" for key in value)
+        case int() if name.endswith("_sen"):
+            return format_amount(value)
+        case int() if name.endswith("_count"):
+            return format_number(value)
+        case str() if name.endswith(("_date", "_on")):
+            return format_date(date.fromisoformat(value), locale)
+        case _:
+            return _translate_or_default(locale, f"audit.values.{name}.{value}", str(value))
+
+
+def _translate_or_default(locale: Locale, key: str, default: str) -> str:
+    return translate(locale, key) if has_translation(locale, key) else default

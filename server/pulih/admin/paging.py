@@ -1,0 +1,70 @@
+"""Numbered pages and the search parameter of the back office's lists."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Annotated, Generic, TypeVar, TypeVarTuple, overload
+
+from fastapi import Query
+from pydantic import AfterValidator
+from sqlmodel import func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select, SelectOfScalar
+
+from pulih.fields.text import clean_text
+
+PAGE_SIZE = 50
+MAX_PAGE_NUMBER = 10_000
+MAX_SEARCH_LENGTH = 200
+
+ItemT = TypeVar("ItemT", covariant=True)
+ColumnTs = TypeVarTuple("ColumnTs")
+
+PageNumber = Annotated[int, Query(alias="page", ge=1, le=MAX_PAGE_NUMBER)]
+SearchQuery = Annotated[
+    str, Query(alias="q", max_length=MAX_SEARCH_LENGTH), AfterValidator(clean_text)
+]
+
+
+@dataclass(frozen=True)
+class NumberedPage(Generic[ItemT]):
+    items: Sequence[ItemT]
+    page_number: int
+    total_count: int
+
+    @property
+    def first_row_number(self) -> int:
+        return (self.page_number - 1) * PAGE_SIZE + 1
+
+    @property
+    def last_row_number(self) -> int:
+        return self.first_row_number + len(self.items) - 1
+
+    @property
+    def has_next_page(self) -> bool:
+        return self.last_row_number < self.total_count
+
+
+@overload
+async def load_page(
+    session: AsyncSession, statement: SelectOfScalar[ItemT], page_number: int
+) -> NumberedPage[ItemT]: ...
+
+
+@overload
+async def load_page(
+    session: AsyncSession, statement: Select[ItemT, *ColumnTs], page_number: int
+) -> NumberedPage[tuple[ItemT, *ColumnTs]]: ...
+
+
+async def load_page(
+    session: AsyncSession,
+    statement: SelectOfScalar[ItemT] | Select[ItemT, *ColumnTs],
+    page_number: int,
+) -> NumberedPage[object]:
+    """Load one page of `statement`. A `page_number` past the end loads the last page."""
+    count_statement = select(func.count()).select_from(statement.order_by(None).subquery())
+    total_count = (await session.exec(count_statement)).one()
+    last_page_number = max(total_count - 1, 0) // PAGE_SIZE + 1
+    page_number = min(page_number, last_page_number)
+    rows = await session.exec(statement.offset((page_number - 1) * PAGE_SIZE).limit(PAGE_SIZE))
+    return NumberedPage(rows.all(), page_number, total_count)

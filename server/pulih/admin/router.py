@@ -1,0 +1,18 @@
+"""Every back-office route. Sign-in and CSRF checks apply here, so no page can omit them."""
+
+from fastapi import APIRouter, Depends
+
+from pulih.admin import sign_in
+from pulih.admin.audit.router import router as audit_router
+from pulih.admin.csrf import verify_csrf_token
+from pulih.admin.dependencies import get_current_administrator
+
+_SECTION_ROUTERS = (audit_router,)
+
+router = APIRouter(include_in_schema=False)
+router.include_router(sign_in.router, dependencies=[Depends(verify_csrf_token)])
+for section_router in _SECTION_ROUTERS:
+    router.include_router(
+        section_router,
+        dependencies=[Depends(get_current_administrator), Depends(verify_csrf_token)],
+    )

@@ -1,0 +1,11 @@
+"""Text search for the back office's lists."""
+
+from sqlalchemy import ColumnElement, Text, and_, func, true
+from sqlalchemy.orm import Mapped
+
+
+def match_every_word(query: str, *columns: Mapped[str] | Mapped[str | None]) -> ColumnElement[bool]:
+    """Match rows that contain each word of `query` in any of `columns`, in any letter case."""
+    text = func.concat_ws(" ", *columns, type_=Text)
+    words = dict.fromkeys(query.split())
+    return and_(true(), *(text.icontains(word, autoescape=True) for word in words))

@@ -1,0 +1,60 @@
+{# Macros that read the page's context: csrf_input, build_url and form. #}
+{% import "web/templates/ui.html" as ui %}
+{% import "web/templates/forms.html" as forms %}
+{% import "web/templates/tables.html" as tables %}
+
+{% macro post_button(label, url, variant="primary", icon_name=none) %}
+<form method="post" action="{{ url }}">{{ csrf_input }}{{ forms.submit_button(label, variant, icon_name) }}</form>
+{% endmacro %}
+
+{# A button that posts to url after confirmation in a dialog. #}
+{% macro confirm_button(id, label, url, title, text, variant="danger", icon_name=none) %}
+<button type="button" class="button button-{{ variant }}" data-dialog-id="{{ id }}" aria-haspopup="dialog">
+  {%- if icon_name %}{{ ui.icon(icon_name) }}{% endif %}{{ label -}}
+</button>
+<dialog class="dialog" id="{{ id }}" aria-labelledby="{{ id }}-title" closedby="any">
+  <form class="stack" method="post" action="{{ url }}">
+    {{ csrf_input }}
+    <h2 id="{{ id }}-title">{{ title }}</h2>
+    <p>{{ text }}</p>
+    <div class="actions">
+      {{ forms.submit_button(t("common.cancel"), "text", formmethod="dialog") }}
+      {{ forms.submit_button(label, "danger" if variant == "danger" else "primary") }}
+    </div>
+  </form>
+</dialog>
+{% endmacro %}
+
+{# A call block supplies the fields. The server validates, so that errors are translated. #}
+{% macro form_card(submit_label, cancel_url) %}
+<form class="form stack" method="post" novalidate>
+  {{ csrf_input }}
+  {% if form.errors %}{{ ui.notice("error", t("admin.form_errors", count=form.errors | length), t("admin.not_saved")) }}{% endif %}
+  <div class="card stack">{{ caller() }}</div>
+  <div class="actions">
+    {{ forms.submit_button(submit_label) }}
+    {{ ui.link_button(t("common.cancel"), cancel_url, "text") }}
+  </div>
+</form>
+{% endmacro %}
+
+{# A text field with its value and error from form. #}
+{% macro bound_field(name, label) %}
+{{ forms.text_field(name, label, form.get_value(name), form.describe_error(name, locale), autocomplete="off", **kwargs) }}
+{% endmacro %}
+
+{% macro paging(rows) %}
+{{ tables.pagination(
+  build_url(page=rows.page_number - 1) if rows.page_number > 1 else none,
+  build_url(page=rows.page_number + 1) if rows.has_next_page else none,
+  t("admin.row_range", first=rows.first_row_number, last=rows.last_row_number, total=rows.total_count),
+) }}
+{% endmacro %}
+
+{% macro no_matches() %}
+<div class="card">
+  {% call ui.empty_state("search-outline", t("admin.no_matches.title"), t("admin.no_matches.text")) %}
+  {{ ui.link_button(t("admin.no_matches.clear"), section_path, "secondary") }}
+  {% endcall %}
+</div>
+{% endmacro %}

@@ -1,0 +1,1 @@
+"""Changes that administrators make to staff, their dependants and their access."""

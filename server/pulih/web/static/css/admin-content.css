@@ -1,0 +1,192 @@
+.table {
+  position: relative;
+  padding: 4px 20px;
+  overflow-x: auto;
+}
+
+.table table {
+  width: 100%;
+  border-collapse: collapse;
+}
+
+.table th,
+.table td {
+  padding: 14px 10px;
+  text-align: left;
+}
+
+.table thead th {
+  color: var(--text-muted);
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.table tbody tr {
+  position: relative;
+  border-top: 1px solid var(--card-border);
+}
+
+.table .numeric {
+  text-align: right;
+  white-space: nowrap;
+}
+
+.table .wide {
+  min-width: 13rem;
+  overflow-wrap: anywhere;
+}
+
+.table a {
+  text-decoration: none;
+}
+
+.table .button-text {
+  margin-block: -11px;
+  white-space: nowrap;
+}
+
+.row-link {
+  color: inherit;
+}
+
+/* Extends the link's target over its whole row. */
+.row-link::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+
+.row-link:hover {
+  color: var(--brand);
+}
+
+.table tr:has(.row-link:hover) {
+  background: var(--background);
+}
+
+.chips {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px;
+}
+
+.toolbar,
+.section-header,
+.pagination {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 12px;
+}
+
+.section-header {
+  justify-content: space-between;
+  row-gap: 0;
+  min-height: 44px;
+  margin-bottom: -8px;
+}
+
+.pagination {
+  justify-content: flex-end;
+}
+
+.pagination p {
+  margin-right: auto;
+}
+
+.columns {
+  display: grid;
+  grid-template-columns: minmax(0, 2fr) minmax(19rem, 1fr);
+  align-items: start;
+  gap: 16px 24px;
+}
+
+.form {
+  max-width: 46rem;
+}
+
+.field-row {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 15rem), 1fr));
+  gap: 16px;
+}
+
+.action-list {
+  padding-block: 0;
+}
+
+.action-list > div {
+  display: grid;
+  gap: 12px;
+  padding-block: 20px;
+}
+
+.action-list > div + div {
+  border-top: 1px solid var(--card-border);
+}
+
+.action-list > div > .button,
+.action-list > div > form > .button {
+  width: 100%;
+  min-height: 44px;
+}
+
+form[aria-busy] button[type='submit'] {
+  opacity: 0.6;
+  cursor: progress;
+}
+
+.dialog {
+  width: min(28rem, 100%);
+  margin: auto;
+  padding: 28px;
+  border: 0;
+  border-radius: 28px;
+  color: inherit;
+}
+
+.dialog::backdrop {
+  background: rgb(44 19 35 / 50%);
+}
+
+.dialog p {
+  color: var(--text-secondary);
+}
+
+.dialog .actions {
+  justify-content: flex-end;
+}
+
+.changes {
+  padding: 0;
+  font-size: 0.875rem;
+  list-style: none;
+}
+
+.changes del {
+  color: var(--text-muted);
+}
+
+.changes ins {
+  font-weight: 600;
+  text-decoration: none;
+}
+
+@media (max-width: 76rem) {
+  .columns {
+    grid-template-columns: minmax(0, 1fr);
+  }
+}
+
+@media (max-width: 40rem) {
+  .table {
+    padding-inline: 8px;
+  }
+
+  .dialog {
+    max-width: none;
+    width: 100%;
+    margin-bottom: 0;
+    border-radius: 28px 28px 0 0;
+  }
+}

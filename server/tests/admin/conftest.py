@@ -1,0 +1,13 @@
+import pytest
+
+from tests.support.admin import sign_in_administrator
+
+
+@pytest.fixture
+async def administrator(accounts):
+    return await accounts.create_administrator()
+
+
+@pytest.fixture
+async def admin_client(client, administrator):
+    return await sign_in_administrator(client, administrator)
