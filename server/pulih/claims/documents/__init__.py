@@ -1,0 +1,1 @@
+"""Receipts and supporting documents: inspection, storage and rendering."""

@@ -1,0 +1,102 @@
+"""Blocking Pillow operations. Every result is a JPEG without metadata."""
+
+import math
+from collections.abc import Iterator
+from contextlib import contextmanager
+from io import BytesIO
+
+from PIL import ExifTags, Image, ImageOps
+
+from pulih.claims.documents.errors import InvalidDocumentError
+from pulih.claims.documents.jpeg import strip_jpeg_metadata
+from pulih.errors import InvalidDocumentReason
+from pulih.limits import MAX_IMAGE_PIXEL_COUNT
+
+# An A4 sheet at 290 dpi, and twice the largest image that the app sends.
+MAX_STORED_PIXEL_COUNT = 8_000_000
+
+_FORMATS = ("JPEG", "PNG", "WEBP")
+_JPEG_QUALITY = 85
+_UPRIGHT_ORIENTATION = 1
+
+
+def count_pixels(content: bytes) -> int:
+    """Read the image's size from its header, without decoding it."""
+    with _open_image(content) as image:
+        pixel_count = image.width * image.height
+    if pixel_count > MAX_IMAGE_PIXEL_COUNT:
+        raise InvalidDocumentError(
+            InvalidDocumentReason.TOO_MANY_PIXELS,
+            f"pixel_count={pixel_count} exceeds {MAX_IMAGE_PIXEL_COUNT}",
+        )
+    return pixel_count
+
+
+def sanitize_image(content: bytes) -> bytes:
+    """Return the image upright, with at most MAX_STORED_PIXEL_COUNT pixels."""
+    with _open_image(content) as image:
+        if _requires_encoding(image):
+            resized_image = _limit_pixel_count(image)
+            return encode_jpeg(ImageOps.exif_transpose(resized_image))
+        stripped_content = strip_jpeg_metadata(content)
+    with _open_image(stripped_content) as image:
+        # Decoding at the smallest scale reads all the scan data at a fraction of the cost.
+        image.draft("L", (1, 1))
+        image.load()
+    return stripped_content
+
+
+def resize_image(content: bytes, max_width: int, max_height: int) -> bytes:
+    with _open_image(content) as image:
+        image.thumbnail((max_width, max_height))
+        return encode_jpeg(image)
+
+
+def encode_jpeg(image: Image.Image) -> bytes:
+    if image.mode == "I;16":
+        # Pillow clips 16-bit samples instead of scaling them, which turns a scan white.
+        image = image.point(lambda value: value / 256)
+    # A new image has no metadata, and dark text on a transparent background stays legible.
+    canvas = Image.new("RGB", image.size, "white")
+    if image.has_transparency_data:
+        image = image.convert("RGBA")
+        canvas.paste(image, mask=image)
+    else:
+        canvas.paste(image)
+    output = BytesIO()
+    canvas.save(output, "JPEG", quality=_JPEG_QUALITY)
+    return output.getvalue()
+
+
+@contextmanager
+def _open_image(content: bytes) -> Iterator[Image.Image]:
+    """Open `content`. Pillow decodes lazily, so errors inside the block are translated too."""
+    try:
+        with Image.open(BytesIO(content), formats=_FORMATS) as image:
+            yield image
+    except Image.DecompressionBombError as error:
+        raise InvalidDocumentError(InvalidDocumentReason.TOO_MANY_PIXELS, str(error)) from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidDocumentError(
+            InvalidDocumentReason.CORRUPT, "the image is truncated or corrupt"
+        ) from error
+
+
+def _requires_encoding(image: Image.Image) -> bool:
+    return (
+        image.format != "JPEG"
+        or image.mode not in ("RGB", "L")
+        or image.width * image.height > MAX_STORED_PIXEL_COUNT
+        or image.getexif().get(ExifTags.Base.Orientation) not in (None, _UPRIGHT_ORIENTATION)
+    )
+
+
+def _limit_pixel_count(image: Image.Image) -> Image.Image:
+    scale = math.sqrt(MAX_STORED_PIXEL_COUNT / (image.width * image.height))
+    if scale >= 1:
+        return image
+    if image.mode in ("1", "P"):
+        # Pillow resamples these modes by nearest neighbour, which drops thin strokes.
+        image = image.convert("RGBA")
+    image.thumbnail((image.width * scale, image.height * scale), reducing_gap=None)
+    return image

@@ -1,0 +1,1 @@
+"""What reviewers see: the queue, possible duplicates and resubmission changes."""
