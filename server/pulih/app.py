@@ -13,6 +13,7 @@ from pulih.allocations.router import router as allocations_router
 from pulih.auth.pages import router as password_pages_router
 from pulih.auth.router import router as auth_router
 from pulih.cards.router import router as cards_router
+from pulih.centres.router import router as centres_router
 from pulih.claims.router import router as claims_router
 from pulih.clock import Clock, SystemClock
 from pulih.database import create_pooled_engine, create_session_factory
@@ -29,7 +30,13 @@ from pulih.task_queue import CeleryTaskQueue, TaskQueue
 from pulih.updates.router import router as updates_router
 from pulih.web.assets import STATIC_PATH, static_files
 
-_AUTHENTICATED_ROUTERS = (allocations_router, claims_router, notifications_router, profile_router)
+_AUTHENTICATED_ROUTERS = (
+    allocations_router,
+    centres_router,
+    claims_router,
+    notifications_router,
+    profile_router,
+)
 _PUBLIC_ROUTERS = (auth_router, password_pages_router, cards_router, health.router, updates_router)
 
 _COMMON_ERRORS = (

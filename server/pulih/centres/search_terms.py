@@ -7,9 +7,10 @@ change to these rules needs a migration that recomputes them.
 
 import re
 from dataclasses import dataclass
+from typing import Protocol
 
 from pulih.centres.states import find_state_name
-from pulih.centres.words import expand_place_aliases, normalise_place_name, split_words
+from pulih.centres.words import expand_place_aliases, normalize_place_name, split_words
 
 MIN_POSTCODE_PREFIX_LENGTH = 2
 
@@ -28,24 +29,26 @@ class SearchCandidate:
     is_area: bool
 
 
-def build_search_terms(
-    *,
-    name: str,
-    address: str | None,
-    town: str | None,
-    district: str | None,
-    postcode: str | None,
-    state: str | None,
-) -> list[str]:
-    localities = [normalise_place_name(locality) for locality in (town, district) if locality]
-    words = split_words(" ".join(filter(None, (name, address, *localities, postcode, state))))
+class SearchableCentre(Protocol):
+    name: str
+    address: str | None
+    town: str | None
+    district: str | None
+    postcode: str | None
+    state: str | None
+
+
+def build_search_terms(centre: SearchableCentre) -> list[str]:
+    localities = [normalize_place_name(name) for name in (centre.town, centre.district) if name]
+    texts = (centre.name, centre.address, *localities, centre.postcode, centre.state)
+    words = split_words(" ".join(filter(None, texts)))
     terms = {
         *words,
         *expand_place_aliases([word for word in words if word != _HEALTH_CLINIC_ABBREVIATION]),
         *(f"locality:{locality}" for locality in localities),
-        *_list_postcode_terms(postcode or ""),
+        *_list_postcode_terms(centre.postcode or ""),
     }
-    if state_name := find_state_name(state or ""):
+    if state_name := find_state_name(centre.state or ""):
         terms.add(f"state:{state_name}")
     return sorted(terms)
 

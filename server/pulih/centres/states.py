@@ -2,7 +2,7 @@
 
 import re
 
-from pulih.centres.words import normalise_place_name
+from pulih.centres.words import normalize_place_name
 
 STATE_NAMES = (
     "Johor",
@@ -35,4 +35,4 @@ _FEDERAL_PREFIX_OR_HONORIFIC = re.compile(r"^(wilayah persekutuan|wp) | darul \w
 
 def find_state_name(text: str) -> str | None:
     """Return the entry of STATE_NAMES that `text` spells, as in "W.P. Labuan" or "Penang"."""
-    return _STATES_BY_SPELLING.get(_FEDERAL_PREFIX_OR_HONORIFIC.sub("", normalise_place_name(text)))
+    return _STATES_BY_SPELLING.get(_FEDERAL_PREFIX_OR_HONORIFIC.sub("", normalize_place_name(text)))

@@ -48,5 +48,5 @@ def expand_place_aliases(words: list[str]) -> list[str]:
     return " ".join(_PLACE_ALIASES.get(word, word) for word in words).split()
 
 
-def normalise_place_name(text: str) -> str:
+def normalize_place_name(text: str) -> str:
     return " ".join(expand_place_aliases(split_words(text)))
