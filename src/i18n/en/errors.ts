@@ -3,6 +3,8 @@ export const errors = {
   network_error: 'No connection. Check your internet and try again.',
   timeout: 'The server is taking too long to answer. Try again.',
   server_error: 'Something went wrong on our side. Try again in a moment.',
+  service_unavailable: 'Pulih is unavailable right now. Try again in a few minutes.',
+  method_not_allowed: 'This version of Pulih can’t do that. Update the app.',
   storage_error: 'This couldn’t be saved on your phone. Free up some space and try again.',
   unreadable_image: 'That photo couldn’t be read. Take it again or choose another.',
   missing_file: 'A file is no longer on this phone. Attach it again.',

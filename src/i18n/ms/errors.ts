@@ -4,6 +4,8 @@ export const errors: typeof en = {
   network_error: 'Tiada sambungan. Semak internet anda dan cuba lagi.',
   timeout: 'Pelayan mengambil masa terlalu lama. Cuba lagi.',
   server_error: 'Sistem kami mengalami masalah. Cuba sebentar lagi.',
+  service_unavailable: 'Pulih tidak tersedia buat masa ini. Cuba lagi dalam beberapa minit.',
+  method_not_allowed: 'Versi Pulih ini tidak menyokong tindakan itu. Kemas kini aplikasi.',
   storage_error: 'Tidak dapat disimpan dalam telefon anda. Kosongkan sedikit ruang dan cuba lagi.',
   unreadable_image: 'Gambar itu tidak dapat dibaca. Ambil semula atau pilih gambar lain.',
   missing_file: 'Ada fail yang tiada lagi dalam telefon ini. Lampirkan semula.',
