@@ -21,7 +21,10 @@ class DevSettings(Settings):
     model_config = SettingsConfigDict(env_file=REPOSITORY_DIRECTORY / ".env", extra="ignore")
 
     database_url: str = "postgresql:///pulih_dev"
-    secret_key: SecretStr = SecretStr("development-only-signing-key-0123456789")
+    # Validation would refuse this key, which keeps it out of a deployment.
+    secret_key: SecretStr = Field(
+        default=SecretStr("development-only-signing-key-0123456789"), validate_default=False
+    )
     document_directory: Path = SERVER_DIRECTORY / ".data" / "documents"
     public_url: str = "http://localhost:8000"
     organisation_name: str = "Universiti Seri Meranti"

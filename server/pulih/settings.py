@@ -20,7 +20,7 @@ from pulih.push_settings import PushSettings
 
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
-_PLACEHOLDER_WORDS = ("changeme", "changethis", "example", "password", "placeholder", "replaceme")
+_PLACEHOLDER_WORDS = ("changeme", "changethis", "developmentonly", "placeholder", "replaceme")
 
 
 class Settings(PushSettings):

@@ -8,14 +8,17 @@ import pytest
 from dev.databases import create_scratch_database
 from dev.storage import InMemoryDocumentStorage
 from pulih.app import create_app
+from pulih.auth.account_mail import deliver_pending_mail
 from pulih.auth.passwords import password_context
 from pulih.database import create_pooled_engine, create_session_factory
 from pulih.dependencies import AppContext
+from pulih.mail.sender import create_mail_sender
 from pulih.migrator import load_metadata, upgrade_database
 from pulih.settings import Settings
 from tests.support.accounts import AccountFactory
 from tests.support.fakes import FakeClock, FakeTaskQueue
 from tests.support.live_server import run_live_server
+from tests.support.smtp import run_smtp_server
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -158,6 +161,27 @@ async def verifier(accounts):
 @pytest.fixture
 async def approver(accounts):
     return await accounts.create_approver()
+
+
+@pytest.fixture
+async def smtp_inbox(settings):
+    """Runs an SMTP server and points the mail settings at it."""
+    async with run_smtp_server() as inbox:
+        settings.mail_server = "127.0.0.1"
+        settings.mail_port = inbox.port
+        settings.mail_security = "none"
+        settings.mail_from = "pulih@example.org"
+        yield inbox
+
+
+@pytest.fixture
+def deliver_mail(smtp_inbox, session_factory, settings, clock):
+    """Returns a function that runs the worker's mail delivery once."""
+
+    async def run_delivery():
+        await deliver_pending_mail(session_factory, create_mail_sender(settings), settings, clock)
+
+    return run_delivery
 
 
 @pytest.fixture

@@ -58,4 +58,6 @@ async def _compose_mail(
         closing=get_text(f"{mail.kind}.closing"),
         footer=get_text("footer"),
     )
-    return render_mail(mail.recipient, user.locale, content)
+    # A link goes only to the current address, even if its request raced with an email change.
+    recipient = user.email if link else mail.recipient
+    return render_mail(recipient, user.locale, content)

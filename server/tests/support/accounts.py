@@ -8,6 +8,7 @@ from itertools import count
 from pulih.allocations.models import Allocation
 from pulih.auth.authentication import AuthenticatedUser
 from pulih.auth.models import SignInSession
+from pulih.auth.password_links import create_password_link
 from pulih.auth.passwords import password_context
 from pulih.auth.sessions import TokenPair, issue_token_pair
 from pulih.clock import get_malaysia_date
@@ -130,8 +131,24 @@ class AccountFactory:
         await self._insert_rows(dependant)
         return dependant
 
+    async def update_user(self, account, **user_fields):
+        async with self._context.session_factory.begin() as session:
+            user = await session.get_one(User, account.user.id)
+            account.user = user.sqlmodel_update(user_fields)
+
+    async def create_password_link(self, account) -> str:
+        context = self._context
+        async with context.session_factory.begin() as session:
+            return await create_password_link(
+                session, account.user.id, context.settings, context.clock.get_current_time()
+            )
+
     async def _insert_rows(self, *rows):
         async with self._context.session_factory.begin() as session:
             for row in rows:
                 session.add(row)
                 await session.flush()
+
+
+async def sign_in(client, username, password=PASSWORD):
+    return await client.post("/auth/session", data={"username": username, "password": password})

@@ -1,0 +1,32 @@
+import pytest
+
+from pulih.errors import DomainError
+from pulih.pagination import Cursor, split_page
+from pulih.schemas import NonNegativeInt32
+
+
+class IndexCursor(Cursor):
+    index: NonNegativeInt32
+
+
+def build_cursor(index):
+    return IndexCursor(index=index)
+
+
+def test_extra_row_yields_cursor_of_last_returned_row():
+    rows, next_cursor = split_page([1, 2, 3], 2, build_cursor)
+
+    assert (rows, IndexCursor.decode(next_cursor).index) == ([1, 2], 2)
+
+
+@pytest.mark.parametrize("rows", [[], [1, 2]])
+def test_last_page_has_no_cursor(rows):
+    assert split_page(rows, 2, build_cursor) == (rows, None)
+
+
+@pytest.mark.parametrize(
+    "cursor", ["", "x", "é", "e30=", IndexCursor.model_construct(index=2**31).encode()]
+)
+def test_invalid_cursor_is_refused(cursor):
+    with pytest.raises(DomainError, match="cursor is not"):
+        IndexCursor.decode(cursor)
