@@ -14,7 +14,7 @@ interface ListRowProps {
   /** Defaults to a chevron when the row has `onPress`; `null` removes it. */
   trailing?: ReactNode;
   onPress?: () => void;
-  role?: 'button' | 'radio';
+  role?: 'button' | 'radio' | 'switch';
   isChecked?: boolean;
 }
 

@@ -21,6 +21,6 @@ export function getInitials(name: string): string {
  */
 export function getShortName(name: string): string {
   const words = splitWords(name);
-  const connectorIndex = words.findIndex((word) => CONNECTOR_PATTERN.test(word));
+  const connectorIndex = words.slice(0, -1).findIndex((word) => CONNECTOR_PATTERN.test(word));
   return (connectorIndex > 0 ? words.slice(0, connectorIndex) : words).join(' ');
 }
