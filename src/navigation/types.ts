@@ -7,7 +7,7 @@ import type { ClaimStatus, DocumentKind } from '~/store/api';
 
 export type TabParamList = {
   Home: undefined;
-  ClaimList: { status?: ClaimStatus } | undefined;
+  ClaimList: { status?: ClaimStatus; year?: number } | undefined;
   MemberCard: undefined;
   Nearby: undefined;
   ReviewQueue: undefined;
