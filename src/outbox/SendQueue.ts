@@ -1,0 +1,117 @@
+import type { ApiError } from '~/store/api';
+import { createMutex } from '~/utils/createMutex';
+import { getBackoffDelayMs } from '~/utils/getBackoffDelayMs';
+
+import type { DraftRecord } from './draft';
+import { OutboxError } from './OutboxError';
+import { type SendContext, sendRecord, type UploadProgress } from './sendRecord';
+
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
+
+export interface SendProgress {
+  isSending: boolean;
+  /** The retryable error that ended the last attempt. */
+  error: ApiError | null;
+  /** By document id. */
+  uploads: Record<string, UploadProgress>;
+}
+
+export const IDLE_PROGRESS: SendProgress = { isSending: false, error: null, uploads: {} };
+
+export interface SendQueueOptions extends Omit<SendContext, 'signal' | 'onUploadProgress'> {
+  onProgressChange: (claimId: string, progress: SendProgress) => void;
+}
+
+/** Sends records one at a time. A record that fails waits out its own backoff and blocks no other. */
+export class SendQueue {
+  private readonly runExclusively = createMutex();
+  private readonly failureCounts = new Map<string, number>();
+  private readonly retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  private activeAttempt: { claimId: string; controller: AbortController } | null = null;
+  private state: 'running' | 'paused' | 'stopped' = 'running';
+
+  constructor(private readonly options: SendQueueOptions) {}
+
+  /** Attempts every pending record now, whatever its backoff. Never rejects. */
+  flush(): Promise<void> {
+    if (this.state === 'paused') this.state = 'running';
+    this.resetBackoff();
+    return this.sendDueRecords();
+  }
+
+  abortAttempt(claimId: string): void {
+    if (this.activeAttempt?.claimId === claimId) this.activeAttempt.controller.abort();
+    this.options.onProgressChange(claimId, IDLE_PROGRESS);
+  }
+
+  stop(): void {
+    this.state = 'stopped';
+    this.resetBackoff();
+    this.activeAttempt?.controller.abort();
+  }
+
+  private resetBackoff(): void {
+    this.retryTimers.forEach((timer) => clearTimeout(timer));
+    this.retryTimers.clear();
+    this.failureCounts.clear();
+  }
+
+  private sendDueRecords(): Promise<void> {
+    return this.runExclusively(async () => {
+      await this.options.storage.loadRecords();
+      for (let record = this.findDueRecord(); record; record = this.findDueRecord()) {
+        await this.attemptSend(record);
+      }
+    });
+  }
+
+  private findDueRecord(): DraftRecord | undefined {
+    if (this.state !== 'running') return undefined;
+    return this.options.storage
+      .getRecords()
+      .filter(({ id, state }) => state !== 'editing' && !this.retryTimers.has(id))
+      .sort((left, right) => left.sequenceNumber - right.sequenceNumber)[0];
+  }
+
+  private async attemptSend(record: DraftRecord): Promise<void> {
+    const controller = new AbortController();
+    const { signal } = controller;
+    let progress = IDLE_PROGRESS;
+    const reportProgress = (changes: Partial<SendProgress>): void => {
+      progress = { ...progress, ...changes };
+      if (!signal.aborted) this.options.onProgressChange(record.id, progress);
+    };
+    const onUploadProgress = (documentId: string, upload: UploadProgress): void =>
+      reportProgress({ uploads: { ...progress.uploads, [documentId]: upload } });
+
+    this.activeAttempt = { claimId: record.id, controller };
+    reportProgress({ isSending: true });
+    try {
+      await sendRecord(record, { ...this.options, signal, onUploadProgress });
+      reportProgress(IDLE_PROGRESS);
+    } catch (error) {
+      if (signal.aborted) return;
+      // The gateway rejects only with an OutboxError, so any other error comes from the device.
+      const { apiError } =
+        error instanceof OutboxError ? error : new OutboxError({ code: 'storage_error' });
+      reportProgress({ isSending: false, error: apiError });
+      if (apiError.code === 'invalid_token') this.state = 'paused';
+      else this.scheduleRetry(record.id);
+    } finally {
+      this.activeAttempt = null;
+    }
+  }
+
+  private scheduleRetry(claimId: string): void {
+    const failureCount = (this.failureCounts.get(claimId) ?? 0) + 1;
+    const timer = setTimeout(
+      () => {
+        this.retryTimers.delete(claimId);
+        void this.sendDueRecords();
+      },
+      getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS),
+    );
+    this.failureCounts.set(claimId, failureCount);
+    this.retryTimers.set(claimId, timer);
+  }
+}
