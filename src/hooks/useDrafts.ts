@@ -1,0 +1,9 @@
+import type { Draft } from '~/outbox/draft';
+import { selectDrafts } from '~/store/slices/draftsSlice';
+
+import { useAppSelector } from './store';
+
+/** The user's drafts and queued claims on this device, newest first. */
+export function useDrafts(): Draft[] {
+  return useAppSelector(selectDrafts);
+}

@@ -1,0 +1,7 @@
+import { selectIsOnline } from '~/store/slices/connectivitySlice';
+
+import { useAppSelector } from './store';
+
+export function useIsOnline(): boolean {
+  return useAppSelector(selectIsOnline);
+}

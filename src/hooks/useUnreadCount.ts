@@ -1,0 +1,11 @@
+import { api } from '~/store/api/api';
+
+import { useAppSelector } from './store';
+
+export function useUnreadCount(): number {
+  const { currentData } = api.useListNotificationPagesInfiniteQuery();
+  const cachedCount = useAppSelector(
+    (state) => state.readCache.notifications?.data.filter(({ read }) => !read).length,
+  );
+  return currentData?.pages[0]?.unreadCount ?? cachedCount ?? 0;
+}

@@ -1,0 +1,30 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+interface ConnectivityState {
+  /** The latest evidence, from the device or from a request's result. */
+  isOnline: boolean;
+  /** Increments on reconnect and on foreground. An effect that depends on it runs again then. */
+  syncCount: number;
+}
+
+const initialState: ConnectivityState = { isOnline: true, syncCount: 0 };
+
+export const connectivitySlice = createSlice({
+  name: 'connectivity',
+  initialState,
+  reducers: {
+    connectivityChanged(state, { payload: isOnline }: PayloadAction<boolean>) {
+      state.isOnline = isOnline;
+    },
+    syncRequested(state) {
+      state.syncCount += 1;
+    },
+  },
+  selectors: {
+    selectIsOnline: (state) => state.isOnline,
+    selectSyncCount: (state) => state.syncCount,
+  },
+});
+
+export const { connectivityChanged, syncRequested } = connectivitySlice.actions;
+export const { selectIsOnline, selectSyncCount } = connectivitySlice.selectors;

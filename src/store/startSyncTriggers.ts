@@ -1,0 +1,49 @@
+import type { AppServices } from '~/services/AppServices';
+import type { Unsubscribe } from '~/services/types';
+
+import { sendRequest } from './api/sendRequest';
+import type { AppStore } from './createStore';
+import { connectivityChanged, selectIsOnline } from './slices/connectivitySlice';
+
+export const PROBE_INTERVAL_MS = 15_000;
+
+/** Calls `synchronize` on reconnect and whenever the app returns from the background. */
+export function startSyncTriggers(
+  { apiUrl, appLifecycle, connectivity }: AppServices,
+  store: AppStore,
+  synchronize: () => void,
+): Unsubscribe {
+  const isOnline = (): boolean => selectIsOnline(store.getState());
+  let wasInBackground = appLifecycle.getState() === 'background';
+  let wasConnected = true;
+
+  function handleConnectivity(isConnected: boolean): void {
+    const hasReconnected = isConnected && !(wasConnected && isOnline());
+    wasConnected = isConnected;
+    store.dispatch(connectivityChanged(isConnected));
+    if (hasReconnected) synchronize();
+  }
+
+  const unsubscribeFromConnectivity = connectivity.subscribe(handleConnectivity);
+
+  const unsubscribeFromLifecycle = appLifecycle.subscribe((state) => {
+    if (state === 'background') wasInBackground = true;
+    if (state !== 'active' || !wasInBackground) return;
+    wasInBackground = false;
+    void connectivity.refresh();
+    synchronize();
+  });
+
+  // The device reports no change when the server or a captive portal starts to answer.
+  const probeTimer = setInterval(async () => {
+    if (isOnline() || wasInBackground) return;
+    const { error } = await sendRequest(apiUrl, { url: '/health' });
+    if (!error) handleConnectivity(true);
+  }, PROBE_INTERVAL_MS);
+
+  return () => {
+    unsubscribeFromConnectivity();
+    unsubscribeFromLifecycle();
+    clearInterval(probeTimer);
+  };
+}
