@@ -1,0 +1,92 @@
+import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ListRenderItemInfo, StyleSheet, View } from 'react-native';
+
+import { Button } from '~/components/Button';
+import { EmptyState } from '~/components/EmptyState';
+import { NotificationRow } from '~/components/notifications/NotificationRow';
+import { PagedList } from '~/components/PagedList';
+import { Screen } from '~/components/Screen';
+import { ScreenHeader } from '~/components/ScreenHeader';
+import { SectionLabel } from '~/components/SectionLabel';
+import { showToast } from '~/components/toast';
+import { useMarkNotificationsRead } from '~/hooks/useMarkNotificationsRead';
+import { useNotifications } from '~/hooks/useNotifications';
+import { useOpenNotification } from '~/hooks/useOpenNotification';
+import { useUnreadCount } from '~/hooks/useUnreadCount';
+import type { Notification } from '~/store/api';
+import { spacing } from '~/theme';
+import { getMalaysiaDate } from '~/utils/dates';
+
+function getSection({ at }: Notification): 'today' | 'earlier' {
+  return getMalaysiaDate(at) >= getMalaysiaDate() ? 'today' : 'earlier';
+}
+
+export function NotificationsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const notifications = useNotifications();
+  const unreadCount = useUnreadCount();
+  const markRead = useMarkNotificationsRead();
+  const openNotification = useOpenNotification();
+
+  const handlePress = useCallback(
+    (notification: Notification) => {
+      if (!notification.read) void markRead([notification.id]);
+      openNotification(notification);
+    },
+    [markRead, openNotification],
+  );
+
+  async function markAllRead(): Promise<void> {
+    const error = await markRead(null);
+    if (error) showToast('error', t(`errors.${error.code}`));
+  }
+
+  function renderItem({ item, index }: ListRenderItemInfo<Notification>): ReactElement {
+    const previousItem = notifications.data?.[index - 1];
+    const section = getSection(item);
+    return (
+      <>
+        {(!previousItem || getSection(previousItem) !== section) && (
+          <View style={styles.sectionLabel}>
+            <SectionLabel>{t(`notifications.${section}`)}</SectionLabel>
+          </View>
+        )}
+        <NotificationRow notification={item} onPress={handlePress} />
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('notifications.title')} hasBackButton>
+        {unreadCount > 0 && (
+          <Button
+            label={t('notifications.markAllRead')}
+            variant="link"
+            size="compact"
+            onPress={markAllRead}
+          />
+        )}
+      </ScreenHeader>
+      <PagedList
+        resource={notifications}
+        errorTitle={t('notifications.errorTitle')}
+        emptyState={
+          <EmptyState
+            icon="notifications-outline"
+            title={t('notifications.emptyTitle')}
+            message={t('notifications.emptyMessage')}
+          />
+        }
+        itemGap={spacing.sm}
+        keyExtractor={({ id }) => id}
+        renderItem={renderItem}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionLabel: { paddingVertical: spacing.sm },
+});
