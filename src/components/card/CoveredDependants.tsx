@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '~/components/Card';
+import { IconCircle } from '~/components/IconCircle';
+import { Text } from '~/components/Text';
+import { useFormatters } from '~/i18n/useFormatters';
+import type { Dependant } from '~/store/api';
+import { spacing } from '~/theme';
+import { getMalaysiaDate } from '~/utils/dates';
+import { getShortName } from '~/utils/names';
+
+export function CoveredDependants({ dependants }: { dependants: Dependant[] }): ReactNode {
+  const { t } = useTranslation();
+  const { formatList } = useFormatters();
+  const today = getMalaysiaDate();
+  const coveredNames = dependants
+    .filter(({ coverageEndDate }) => coverageEndDate === null || coverageEndDate >= today)
+    .map(({ name }) => getShortName(name));
+
+  if (coveredNames.length === 0) return null;
+  return (
+    <Card style={styles.card}>
+      <IconCircle icon="people-outline" />
+      <View accessible style={styles.text}>
+        <Text variant="small" color="textMuted">
+          {t('card.dependants')}
+        </Text>
+        <Text variant="bodyStrong">{formatList(coveredNames)}</Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { useSession } from '~/hooks/useSession';
+import { PasswordResetScreen } from '~/screens/auth/PasswordResetScreen';
+import { SignInScreen } from '~/screens/auth/SignInScreen';
+import { DocumentViewerScreen } from '~/screens/documents/DocumentViewerScreen';
+import { NotificationsScreen } from '~/screens/notifications/NotificationsScreen';
+import { ChangePasswordScreen } from '~/screens/settings/ChangePasswordScreen';
+import { PrivacyScreen } from '~/screens/settings/PrivacyScreen';
+import { SettingsScreen } from '~/screens/settings/SettingsScreen';
+import { colors } from '~/theme';
+
+import { LockOverlay } from './LockOverlay';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const navigationTheme: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.background },
+};
+
+export function RootNavigator(): ReactNode {
+  const { status } = useSession();
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {status === 'signedOut' ? (
+          <Stack.Group>
+            <Stack.Screen name="SignIn" component={SignInScreen} options={{ animation: 'fade' }} />
+            <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+          </Stack.Group>
+        ) : (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
+            <Stack.Screen
+              name="DocumentViewer"
+              component={DocumentViewerScreen}
+              options={{ animation: 'fade', gestureEnabled: false }}
+            />
+            <Stack.Screen name="Notifications" component={NotificationsScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+      {status === 'locked' && <LockOverlay />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CoveredDependants } from '~/components/card/CoveredDependants';
+import { DigitalCard } from '~/components/card/DigitalCard';
+import { createRefreshControl } from '~/components/createRefreshControl';
+import { isShowingStaleData, ResourceBanner } from '~/components/ResourceBanner';
+import { ResourceFallback } from '~/components/ResourceFallback';
+import { Screen } from '~/components/Screen';
+import { ScreenHeader } from '~/components/ScreenHeader';
+import { ScrollBody } from '~/components/ScrollBody';
+import { Skeleton } from '~/components/Skeleton';
+import { SkeletonGroup } from '~/components/SkeletonGroup';
+import { Text } from '~/components/Text';
+import { useMaximumBrightness } from '~/hooks/useMaximumBrightness';
+import { useProfile } from '~/hooks/useProfile';
+import { useFormatters } from '~/i18n/useFormatters';
+import { radii } from '~/theme';
+
+const cardSkeleton = (
+  <SkeletonGroup>
+    <Skeleton height={476} radius={radii.hero} />
+    <Skeleton height={70} radius={radii.card} />
+  </SkeletonGroup>
+);
+
+export function MemberCardScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatLastUpdated } = useFormatters();
+  const profile = useProfile();
+  useMaximumBrightness(profile.data !== undefined);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('card.title')} />
+      <ScrollBody tabIndex={0} refreshControl={createRefreshControl(profile)}>
+        {profile.data ? (
+          <>
+            <DigitalCard profile={profile.data} />
+            <CoveredDependants dependants={profile.data.dependants} />
+          </>
+        ) : (
+          <ResourceFallback
+            resource={profile}
+            errorTitle={t('card.errorTitle')}
+            skeleton={cardSkeleton}
+          />
+        )}
+        {/* The banner is below the card, so losing the connection never moves the QR code. */}
+        <ResourceBanner resource={profile} />
+        {profile.lastUpdatedAt !== null && !isShowingStaleData(profile) && (
+          <Text variant="caption" color="textMuted" isCentred>
+            {formatLastUpdated(profile.lastUpdatedAt)}
+          </Text>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}
