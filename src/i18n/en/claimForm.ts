@@ -4,6 +4,7 @@ export const claimForm = {
   submit: 'Submit',
   resubmit: 'Resubmit',
   sendLater: 'Send later',
+  editingQueuedClaim: 'If you change this claim, submit it again so that it is sent.',
   saveStatus: { saved: 'Draft saved', failed: 'Not saved' },
   fields: {
     documents: 'Receipts and documents',
@@ -42,9 +43,9 @@ export const claimForm = {
     addFirst: 'Add your receipt',
     addFirstHint: 'Take a photo, choose one or attach a PDF',
     preparing: 'Preparing file',
+    pickerFailed: 'That file couldn’t be opened. Try again or choose another.',
     sheetTitle: 'Add a document',
     kindLabel: 'Document type',
-    kinds: { receipt: 'Receipt', support: 'Supporting document' },
     sources: {
       camera: { title: 'Take a photo', subtitle: 'Lay it flat, in good light' },
       library: { title: 'Choose from photos', subtitle: 'Pick one or several' },
@@ -53,10 +54,11 @@ export const claimForm = {
     removeTitle: 'Remove this file?',
     removeMessage: 'It is taken off this claim. A photo taken in Pulih is not kept anywhere else.',
     remove: 'Remove file',
-    uploadProgress: 'Upload progress',
+    uploadProgress: 'Uploading, {{percentage}}%',
     uploadPercentage: '{{percentage}}%',
     retryUpload: 'Retry upload',
-    refused: 'Replace',
+    refused: 'Refused',
+    openRefused: 'View refused file',
     uploadFailedTitle: 'A file didn’t upload',
     uploadFailedMessage: 'Your claim is safe on this phone, and Pulih keeps trying.',
   },
@@ -87,8 +89,8 @@ export const claimForm = {
     deniedMessage:
       'Allow the camera to photograph your receipts, or go back and choose from your photos.',
     allow: 'Allow camera',
-    unavailableTitle: 'The camera didn’t start',
-    unavailableMessage: 'Close other apps that use it, or go back and choose from your photos.',
+    failedTitle: 'The camera didn’t start',
+    failedMessage: 'Close other apps that use it, or go back and choose from your photos.',
   },
   confirmation: {
     submittedTitle: 'Claim submitted',

@@ -9,7 +9,8 @@ export const home = {
     pending: 'Pending',
     limit: 'Yearly limit',
     missingMessage: 'HR has not set your limit for {{year}} yet.',
-    showYear: 'Show {{year}}',
+    showPreviousYear: '{{amount}} left for {{year}} treatment',
+    showCurrentYear: 'Back to {{year}}',
     previousYearNote: 'For treatment in {{year}}, claimed within 90 days. Closes on {{date}}.',
   },
   reminders: {

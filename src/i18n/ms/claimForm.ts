@@ -6,6 +6,7 @@ export const claimForm: typeof en = {
   submit: 'Hantar',
   resubmit: 'Hantar semula',
   sendLater: 'Hantar nanti',
+  editingQueuedClaim: 'Jika anda mengubah tuntutan ini, tekan Hantar sekali lagi.',
   saveStatus: { saved: 'Draf disimpan', failed: 'Tidak disimpan' },
   fields: {
     documents: 'Resit dan dokumen',
@@ -44,9 +45,9 @@ export const claimForm: typeof en = {
     addFirst: 'Tambah resit anda',
     addFirstHint: 'Ambil gambar, pilih foto atau lampirkan PDF',
     preparing: 'Menyediakan fail',
+    pickerFailed: 'Fail itu tidak dapat dibuka. Cuba lagi atau pilih fail lain.',
     sheetTitle: 'Tambah dokumen',
     kindLabel: 'Jenis dokumen',
-    kinds: { receipt: 'Resit', support: 'Dokumen sokongan' },
     sources: {
       camera: { title: 'Ambil gambar', subtitle: 'Letakkan rata di tempat terang' },
       library: { title: 'Pilih daripada foto', subtitle: 'Pilih satu atau beberapa' },
@@ -56,10 +57,11 @@ export const claimForm: typeof en = {
     removeMessage:
       'Fail dibuang daripada tuntutan ini. Gambar yang diambil dalam Pulih tidak disimpan di tempat lain.',
     remove: 'Buang fail',
-    uploadProgress: 'Kemajuan muat naik',
+    uploadProgress: 'Memuat naik, {{percentage}}%',
     uploadPercentage: '{{percentage}}%',
     retryUpload: 'Cuba lagi muat naik',
-    refused: 'Gantikan',
+    refused: 'Ditolak',
+    openRefused: 'Lihat fail yang ditolak',
     uploadFailedTitle: 'Fail gagal dimuat naik',
     uploadFailedMessage: 'Tuntutan anda selamat dalam telefon ini, dan Pulih akan terus mencuba.',
   },
@@ -90,8 +92,8 @@ export const claimForm: typeof en = {
     deniedMessage:
       'Benarkan kamera untuk mengambil gambar resit, atau kembali dan pilih daripada foto anda.',
     allow: 'Benarkan kamera',
-    unavailableTitle: 'Kamera tidak dapat dimulakan',
-    unavailableMessage:
+    failedTitle: 'Kamera tidak dapat dimulakan',
+    failedMessage:
       'Tutup aplikasi lain yang menggunakannya, atau kembali dan pilih daripada foto anda.',
   },
   confirmation: {

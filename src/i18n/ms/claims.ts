@@ -36,12 +36,21 @@ export const claims: typeof en = {
     paidOn: 'Dibayar pada {{date}}',
     returned: 'Dikembalikan untuk pembetulan',
     rejected: 'Sebab ditolak',
+    refused: 'Tuntutan ini tidak dihantar',
     unsentChanges: 'Perubahan anda disimpan dalam telefon ini dan belum dihantar semula.',
-    sending: 'Menghantar tuntutan anda…',
     waitingTitle: 'Disimpan dalam telefon ini',
     waitingMessage: 'Tuntutan dihantar sebaik sahaja Pulih dibuka dan ada internet.',
     deadline: 'Hari terakhir untuk menghantarnya ialah {{date}}.',
     deadlinePassed: 'Tempoh untuk menghantarnya telah tamat pada {{date}}.',
+  },
+  invalidDocument: {
+    empty: 'Fail itu kosong. Lampirkan salinan lain.',
+    corrupt: 'Fail itu rosak atau tidak lengkap. Lampirkan salinan lain.',
+    password_protected:
+      'PDF itu dilindungi kata laluan. Lampirkan salinan tanpa kata laluan, atau gambarnya.',
+    unsupported_type: 'Fail itu bukan gambar atau PDF.',
+    too_many_pages: 'PDF itu melebihi 50 halaman. Lampirkan halaman yang diperlukan sahaja.',
+    too_many_pixels: 'Gambar itu terlalu besar. Lampirkan salinan yang lebih kecil.',
   },
   actions: {
     editDraft: 'Sunting draf',

@@ -11,7 +11,8 @@ export const home: typeof en = {
     pending: 'Dalam proses',
     limit: 'Kelayakan',
     missingMessage: 'Bahagian Sumber Manusia belum menetapkan kelayakan anda bagi {{year}}.',
-    showYear: 'Papar {{year}}',
+    showPreviousYear: 'Baki {{amount}} untuk rawatan {{year}}',
+    showCurrentYear: 'Kembali ke {{year}}',
     previousYearNote: 'Untuk rawatan {{year}} yang dituntut dalam 90 hari. Ditutup pada {{date}}.',
   },
   reminders: {
