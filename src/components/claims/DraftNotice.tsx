@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '~/components/Notice';
+import { statusAppearances } from '~/components/statusAppearance';
+import { useSendProgress } from '~/hooks/useSendProgress';
+import type { Draft } from '~/outbox/draft';
+import { getErrorMessage } from '~/utils/claims/refusal';
+
+import { RefusalNotice } from './RefusalNotice';
+
+/** Explains why the server does not have the draft's content. */
+export function DraftNotice({ draft }: { draft: Draft }): ReactNode {
+  const { t } = useTranslation();
+  const { error } = useSendProgress(draft.id);
+
+  if (draft.refusal) return <RefusalNotice refusal={draft.refusal} />;
+  if (draft.state !== 'editing') {
+    const isConnectionError = !error || error.code === 'network_error';
+    return (
+      <Notice
+        {...statusAppearances.waiting}
+        title={t('claims.notices.waitingTitle')}
+        message={isConnectionError ? t('claims.notices.waitingMessage') : getErrorMessage(error, t)}
+      />
+    );
+  }
+  if (draft.referenceNo === null) return null;
+  return <Notice {...statusAppearances.draft} message={t('claims.notices.unsentChanges')} />;
+}

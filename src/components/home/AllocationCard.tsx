@@ -1,0 +1,111 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { HeadlineAmount } from '~/components/claims/HeadlineAmount';
+import { Icon } from '~/components/Icon';
+import { LogoWatermark } from '~/components/LogoWatermark';
+import { Text } from '~/components/Text';
+import { useFormatters } from '~/i18n/useFormatters';
+import type { Allocation } from '~/store/api';
+import { colors, pressedStyle, radii, sizes, spacing } from '~/theme';
+import { formatAmount } from '~/utils/amount';
+import { getYearDeadline, isPreviousYearClaimable } from '~/utils/claims/claimWindow';
+import { getYear } from '~/utils/dates';
+
+import { AllocationUsage } from './AllocationUsage';
+
+interface AllocationCardProps {
+  allocations: Allocation[];
+  today: string;
+}
+
+/** The current year's balance, with a switch to the previous year's while that is claimable. */
+export function AllocationCard({ allocations, today }: AllocationCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const [isPreviousYearSelected, setIsPreviousYearSelected] = useState(false);
+
+  const currentYear = getYear(today);
+  const currentAllocation = allocations.find(({ year }) => year === currentYear);
+  const previousAllocation = isPreviousYearClaimable(today)
+    ? allocations.find(({ year }) => year === currentYear - 1)
+    : undefined;
+  const allocation = (isPreviousYearSelected && previousAllocation) || currentAllocation;
+
+  function getSwitchLabel({ year, availableSen }: Allocation) {
+    if (isPreviousYearSelected) return t('home.allocation.showCurrentYear', { year: currentYear });
+    return t('home.allocation.showPreviousYear', { year, amount: formatAmount(availableSen) });
+  }
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.balance}>
+        <LogoWatermark size={200} top={-28} right={-52} />
+        {allocation ? (
+          <>
+            <View accessible>
+              <Text variant="label" color="onBrand">
+                {t('home.allocation.available', { year: allocation.year })}
+              </Text>
+              <HeadlineAmount amountSen={allocation.availableSen} color="onBrand" />
+            </View>
+            <AllocationUsage allocation={allocation} />
+            {allocation === previousAllocation && (
+              <Text variant="caption" color="onBrand">
+                {t('home.allocation.previousYearNote', {
+                  year: allocation.year,
+                  date: formatShortDate(getYearDeadline(allocation.year)),
+                })}
+              </Text>
+            )}
+          </>
+        ) : (
+          <View accessible>
+            <Text variant="heading" color="onBrand">
+              {t('errors.no_allocation')}
+            </Text>
+            <Text variant="small" color="onBrand">
+              {t('home.allocation.missingMessage', { year: currentYear })}
+            </Text>
+          </View>
+        )}
+      </View>
+      {previousAllocation && (
+        <Pressable
+          role="button"
+          aria-label={getSwitchLabel(previousAllocation)}
+          onPress={() => setIsPreviousYearSelected(!isPreviousYearSelected)}
+          style={({ pressed }) => [styles.yearSwitch, pressed && pressedStyle]}
+        >
+          <Text variant="label" color="brand" style={styles.yearSwitchLabel}>
+            {getSwitchLabel(previousAllocation)}
+          </Text>
+          <Icon name="swap-horizontal" size={18} color="brand" />
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const CARD_PADDING = 20;
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.hero, backgroundColor: colors.brandTint },
+  balance: {
+    gap: spacing.md,
+    padding: CARD_PADDING,
+    overflow: 'hidden',
+    borderRadius: radii.hero,
+    backgroundColor: colors.brand,
+  },
+  yearSwitch: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: spacing.sm,
+  },
+  yearSwitchLabel: { flex: 1 },
+});
