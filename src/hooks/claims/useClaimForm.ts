@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useAllocations } from '~/hooks/useAllocations';
+import { useProfile } from '~/hooks/useProfile';
+import type { ClaimFields, Draft } from '~/outbox/draft';
+import {
+  type ClaimFormContext,
+  type ClaimFormValues,
+  createClaimFormSchema,
+} from '~/utils/claims/claimFormSchema';
+import { getErrorMessage, getRefusedFieldName } from '~/utils/claims/refusal';
+
+import { useMalaysiaDate } from './useMalaysiaDate';
+
+export type ClaimFormHandle = UseFormReturn<ClaimFormValues, unknown, ClaimFields>;
+
+/** Holds the form's values, which start from `draft`, and keeps each field's error current. */
+export function useClaimForm(draft: Draft): { form: ClaimFormHandle; context: ClaimFormContext } {
+  const { t } = useTranslation();
+  const allocations = useAllocations();
+  const context: ClaimFormContext = {
+    today: useMalaysiaDate(),
+    firstSubmittedAt: draft.submittedAt,
+    allocations: allocations.data ?? [],
+    areAllocationsCurrent:
+      Boolean(allocations.data) && !allocations.isOffline && !allocations.error,
+    dependants: useProfile().data?.dependants,
+  };
+
+  const receiptCount = draft.documents.filter(({ kind }) => kind === 'receipt').length;
+  const form = useForm<ClaimFormValues, unknown, ClaimFields>({
+    defaultValues: { ...draft.values, receiptCount },
+    resolver: zodResolver(createClaimFormSchema(context, t)),
+  });
+  const { getValues, setError, setValue, subscribe, trigger } = form;
+  const { isSubmitted } = form.formState;
+
+  useEffect(() => {
+    if (getValues('receiptCount') === receiptCount) return;
+    setValue('receiptCount', receiptCount, { shouldValidate: isSubmitted });
+  }, [getValues, setValue, isSubmitted, receiptCount]);
+
+  // The balance and a dependant's coverage both depend on the treatment date.
+  const handleDateChange = useEffectEvent(() => {
+    if (isSubmitted) void trigger(['amount', 'patientId']);
+  });
+  useEffect(
+    () =>
+      subscribe({
+        name: 'treatmentDate',
+        formState: { values: true },
+        callback: () => handleDateChange(),
+      }),
+    [subscribe],
+  );
+
+  const refusedFieldName = getRefusedFieldName(draft.refusal);
+  const refusalMessage = draft.refusal ? getErrorMessage(draft.refusal, t) : undefined;
+  useEffect(() => {
+    if (!refusedFieldName) return;
+    setError(refusedFieldName, { message: refusalMessage }, { shouldFocus: true });
+  }, [setError, refusedFieldName, refusalMessage]);
+
+  return { form, context };
+}

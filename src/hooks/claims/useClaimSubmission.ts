@@ -1,0 +1,61 @@
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast } from '~/components/claims/showErrorToast';
+import { useDraft } from '~/hooks/useDraft';
+import { useIsOnline } from '~/hooks/useIsOnline';
+import { useOutbox } from '~/hooks/useOutbox';
+import { useSendProgress } from '~/hooks/useSendProgress';
+import type { ClaimFields, Draft, DraftValues } from '~/outbox/draft';
+
+export type SendStatus = 'editing' | 'sending' | 'uploadFailed' | 'waiting' | 'sent';
+
+export interface ClaimSubmission {
+  sendStatus: SendStatus;
+  queueClaim: (values: DraftValues, fields: ClaimFields) => Promise<void>;
+  openConfirmation: () => void;
+}
+
+/** Follows a queued claim, and opens the confirmation once it is sent or has to wait. */
+export function useClaimSubmission({ id: claimId, state }: Draft): ClaimSubmission {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const outbox = useOutbox();
+  const isInOutbox = useDraft(claimId) !== undefined;
+  const { error: sendError, uploads } = useSendProgress(claimId);
+  const [hasQueuedClaim, setHasQueuedClaim] = useState(false);
+
+  function getSendStatus(): SendStatus {
+    // A claim queued on an earlier visit stays editable, but may be sent while the form is open.
+    if (!isInOutbox) return hasQueuedClaim || state !== 'editing' ? 'sent' : 'editing';
+    if (!hasQueuedClaim || state === 'editing') return 'editing';
+    if (!isOnline) return 'waiting';
+    if (Object.values(uploads).some(({ status }) => status === 'failed')) return 'uploadFailed';
+    return sendError ? 'waiting' : 'sending';
+  }
+
+  async function queueClaim(values: DraftValues, fields: ClaimFields) {
+    try {
+      await outbox.submitDraft(claimId, values, fields);
+      setHasQueuedClaim(true);
+    } catch (error) {
+      showErrorToast(error, t);
+    }
+  }
+
+  const openConfirmation = useCallback(
+    () => navigation.dispatch(StackActions.replace('ClaimConfirmation', { claimId })),
+    [navigation, claimId],
+  );
+
+  const sendStatus = getSendStatus();
+  const isSettled = sendStatus === 'sent' || sendStatus === 'waiting';
+  useEffect(() => {
+    if (isSettled && isFocused) openConfirmation();
+  }, [isSettled, isFocused, openConfirmation]);
+
+  return { sendStatus, queueClaim, openConfirmation };
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast } from '~/components/claims/showErrorToast';
+import { showToast } from '~/components/toast';
+import { useOutbox } from '~/hooks/useOutbox';
+import { useServices } from '~/hooks/useServices';
+import { type Draft, MAX_DOCUMENT_COUNT } from '~/outbox/draft';
+import type { DocumentKind } from '~/store/api';
+
+export type DocumentSource = 'camera' | 'library' | 'pdf';
+
+export interface DocumentPicker {
+  /** Picked files that are still being encoded or copied. */
+  pendingFileCount: number;
+  addDocuments: (source: DocumentSource, kind: DocumentKind) => Promise<void>;
+}
+
+export function useDocumentPicker(draft: Draft, saveDraft: () => Promise<boolean>): DocumentPicker {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { filePicker } = useServices();
+  const outbox = useOutbox();
+  const [pendingFileCount, setPendingFileCount] = useState(0);
+
+  /** Files are attached one at a time to bound memory use, and one failure stops no other. */
+  async function attachFiles<File>(files: File[], attachFile: (file: File) => Promise<void>) {
+    setPendingFileCount((count) => count + files.length);
+    for (const file of files) {
+      await attachFile(file).catch((error) => showErrorToast(error, t));
+      setPendingFileCount((count) => count - 1);
+    }
+  }
+
+  async function openSource(source: DocumentSource, kind: DocumentKind) {
+    if (source === 'camera') {
+      navigation.navigate('Camera', { claimId: draft.id, kind });
+    } else if (source === 'library') {
+      const selectionLimit = MAX_DOCUMENT_COUNT - draft.documents.length - pendingFileCount;
+      const uris = await filePicker.pickImages(selectionLimit);
+      await attachFiles(uris, (uri) => outbox.attachImage(draft.id, kind, uri));
+    } else {
+      const pdf = await filePicker.pickPdf();
+      if (pdf) await attachFiles([pdf], (file) => outbox.attachPdf(draft.id, kind, file));
+    }
+  }
+
+  async function addDocuments(source: DocumentSource, kind: DocumentKind) {
+    // Android may end the app's process while a picker is open.
+    if (!(await saveDraft())) return;
+    await openSource(source, kind).catch(() =>
+      showToast('error', t('claimForm.documents.pickerFailed')),
+    );
+  }
+
+  return { pendingFileCount, addDocuments };
+}
