@@ -20,10 +20,41 @@ interface AllocationCardProps {
   today: string;
 }
 
+function AllocationBalance({
+  allocation,
+  isPreviousYear,
+}: {
+  allocation: Allocation;
+  isPreviousYear: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const { year, availableSen } = allocation;
+  const label = t('home.allocation.available', { year });
+  return (
+    <>
+      <View accessible role="group" aria-label={`${label} ${formatAmount(availableSen)}`}>
+        <Text variant="label" color="onBrand">
+          {label}
+        </Text>
+        <HeadlineAmount amountSen={availableSen} color="onBrand" />
+      </View>
+      <AllocationUsage allocation={allocation} />
+      {isPreviousYear && (
+        <Text variant="caption" color="onBrand">
+          {t('home.allocation.previousYearNote', {
+            year,
+            date: formatShortDate(getYearDeadline(year)),
+          })}
+        </Text>
+      )}
+    </>
+  );
+}
+
 /** The current year's balance, with a switch to the previous year's while that is claimable. */
 export function AllocationCard({ allocations, today }: AllocationCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormatters();
   const [isPreviousYearSelected, setIsPreviousYearSelected] = useState(false);
 
   const currentYear = getYear(today);
@@ -43,23 +74,10 @@ export function AllocationCard({ allocations, today }: AllocationCardProps): Rea
       <View style={styles.balance}>
         <LogoWatermark size={200} top={-28} right={-52} />
         {allocation ? (
-          <>
-            <View accessible>
-              <Text variant="label" color="onBrand">
-                {t('home.allocation.available', { year: allocation.year })}
-              </Text>
-              <HeadlineAmount amountSen={allocation.availableSen} color="onBrand" />
-            </View>
-            <AllocationUsage allocation={allocation} />
-            {allocation === previousAllocation && (
-              <Text variant="caption" color="onBrand">
-                {t('home.allocation.previousYearNote', {
-                  year: allocation.year,
-                  date: formatShortDate(getYearDeadline(allocation.year)),
-                })}
-              </Text>
-            )}
-          </>
+          <AllocationBalance
+            allocation={allocation}
+            isPreviousYear={allocation.year < currentYear}
+          />
         ) : (
           <View accessible>
             <Text variant="heading" color="onBrand">

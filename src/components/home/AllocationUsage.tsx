@@ -39,7 +39,12 @@ export function AllocationUsage({ allocation }: { allocation: Allocation }): Rea
       </View>
       <View style={styles.legend}>
         {legendItems.map(({ label, amountSen, color }) => (
-          <View key={label} accessible>
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label} ${formatAmount(amountSen)}`}
+          >
             <View style={styles.legendLabel}>
               <View style={createCircleStyle(BAR_HEIGHT, color)} />
               <Text variant="caption" color="onBrand">
@@ -66,6 +71,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.onBrandOverlay,
   },
   segment: { minWidth: spacing.xs, flexShrink: 1 },
+  legendLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
