@@ -10,6 +10,7 @@ from fastapi.staticfiles import StaticFiles
 from dev.codegen import write_migration, write_openapi_file
 from dev.databases import create_database_if_missing, drop_scratch_database
 from dev.settings import load_dev_settings
+from dev.worker import run_dev_worker
 from pulih.app import create_production_app
 from pulih.command_support import create_cli
 from pulih.http_server import run_http_server
@@ -63,6 +64,7 @@ main = create_cli(
         "prepare": prepare_database,
         "drop": drop_database,
         "serve": run_server,
+        "worker": run_dev_worker,
         "openapi": write_openapi_file,
         "migration": write_migration,
     },

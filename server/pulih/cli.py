@@ -11,6 +11,7 @@ from pulih.logs import configure_logging
 from pulih.migrator import check_database, list_revisions, upgrade_database
 from pulih.settings import load_settings
 from pulih.storage import prepare_document_directory
+from pulih.worker import run_production_worker
 
 logger = logging.getLogger(__name__)
 
@@ -41,5 +42,6 @@ main = create_cli(
     {
         "migrate": migrate_database,
         "serve": run_server,
+        "worker": run_production_worker,
     },
 )

@@ -3,7 +3,28 @@
 from uuid import uuid4
 
 from pulih.enums import ClaimStatus
+from pulih.notifications.push.sender import PushResult, PushStatus
 from pulih.notifications.service import ClaimTransition, notify_claim_transition
+
+
+class FakePushSender:
+    """`outcomes` holds a result or an exception, and `stalled_tokens` an event, by device token."""
+
+    def __init__(self):
+        self.attempts = []
+        self.completed_tokens = []
+        self.outcomes = {}
+        self.stalled_tokens = {}
+
+    async def send_push(self, device_token, message):
+        self.attempts.append((device_token, message))
+        if release_event := self.stalled_tokens.get(device_token):
+            await release_event.wait()
+        outcome = self.outcomes.get(device_token, PushResult(PushStatus.SENT))
+        if isinstance(outcome, Exception):
+            raise outcome
+        self.completed_tokens.append(device_token)
+        return outcome
 
 
 def build_transition(owner, from_status="submitted", to_status="verified", **fields):

@@ -8,6 +8,7 @@ from pulih.database import SessionFactory
 from pulih.notifications.push.outbox import (
     LEASE_DURATION,
     LeasedPush,
+    delete_undeliverable_pushes,
     fan_out_notifications,
     lease_due_pushes,
     record_push_result,
@@ -36,6 +37,9 @@ async def deliver_pending_pushes(
         _log_result(push, result)
         async with session_factory.begin() as session:
             await record_push_result(session, push, result, clock.get_current_time())
+
+    async with session_factory.begin() as session:
+        await delete_undeliverable_pushes(session, clock.get_current_time())
 
     active_tasks: set[asyncio.Task[None]] = set()
     async with asyncio.TaskGroup() as task_group:

@@ -73,20 +73,17 @@ async def fan_out_notifications(
 async def lease_due_pushes(session: AsyncSession, limit: int, now: datetime) -> list[LeasedPush]:
     """Reserve due deliveries. One whose result is never recorded is due again after its lease."""
     rows = await session.exec(
-        select(PushDelivery, Notification, PushToken, User.locale, _match_deliverable(now))
+        select(PushDelivery, Notification, PushToken, col(User.locale))
         .join_from(PushDelivery, PushToken)
         .join_from(PushDelivery, Notification)
         .join_from(Notification, User)
-        .where(PushDelivery.next_attempt_at <= now)
+        .where(PushDelivery.next_attempt_at <= now, _match_deliverable(now))
         .order_by(col(PushDelivery.next_attempt_at))
         .limit(limit)
         .with_for_update(of=PushDelivery, skip_locked=True)
     )
     pushes = []
-    for delivery, notification, token, locale, is_deliverable in rows:
-        if not is_deliverable:
-            await session.delete(delivery)
-            continue
+    for delivery, notification, token, locale in rows:
         delivery.attempt_count += 1
         delivery.next_attempt_at = now + LEASE_DURATION
         message = build_push_message(notification, locale)
@@ -94,6 +91,18 @@ async def lease_due_pushes(session: AsyncSession, limit: int, now: datetime) -> 
             LeasedPush(delivery.id, delivery.attempt_count, token.platform, token.token, message)
         )
     return pushes
+
+
+async def delete_undeliverable_pushes(session: AsyncSession, now: datetime) -> None:
+    """Delete the retries that have expired, or whose recipient no longer accepts pushes."""
+    delivery_ids = (
+        select(PushDelivery.id)
+        .join_from(PushDelivery, Notification)
+        .join_from(Notification, User)
+        .where(~_match_deliverable(now))
+        .with_for_update(of=PushDelivery, skip_locked=True)
+    )
+    await session.exec(delete(PushDelivery).where(col(PushDelivery.id).in_(delivery_ids)))
 
 
 async def record_push_result(

@@ -1,0 +1,212 @@
+import asyncio
+from datetime import timedelta
+
+import pytest
+
+from pulih.notifications.models import PushPlatform
+from pulih.notifications.push.content import PUSH_LIFETIME
+from pulih.notifications.push.delivery import MAX_CONCURRENT_PUSH_COUNT, deliver_pending_pushes
+from pulih.notifications.push.outbox import LEASE_DURATION, compute_retry_delay
+from pulih.notifications.push.sender import PushResult, PushStatus
+from tests.support.accounts import SESSION_LIFETIME
+from tests.support.notifications import FakePushSender, commit_transition, register_push_token
+from tests.support.polling import wait_until
+
+
+@pytest.fixture
+def sender():
+    return FakePushSender()
+
+
+@pytest.fixture
+def deliver_pushes(session_factory, sender, clock):
+    return lambda: deliver_pending_pushes(session_factory, {PushPlatform.IOS: sender}, clock)
+
+
+@pytest.fixture(autouse=True)
+async def register_member_device(client, member):
+    await register_push_token(client, member, "member")
+
+
+async def disable_pushes(client, account):
+    response = await client.patch("/me", headers=account.headers, json={"pushEnabled": False})
+    response.raise_for_status()
+
+
+async def test_push_names_the_claim_and_audience(client, member, approver, sender, deliver_pushes):
+    await register_push_token(client, approver, "approver")
+    claim_id = str((await commit_transition(member)).claim_id)
+
+    await deliver_pushes()
+
+    assert {token: message.data for token, message in sender.attempts} == {
+        "member": {"claimId": claim_id, "audience": "member"},
+        "approver": {"claimId": claim_id, "audience": "reviewer"},
+    }
+
+
+async def test_push_is_in_the_recipients_language(client, accounts, sender, deliver_pushes):
+    account = await accounts.create_member(locale="ms")
+    await register_push_token(client, account, "token")
+    await commit_transition(account, "verified", "approved")
+
+    await deliver_pushes()
+
+    [(_, message)] = sender.attempts
+    assert message.body == "Tuntutan anda MC-2026-000001 telah diluluskan."
+
+
+async def test_concurrent_workers_send_each_push_once(member, sender, deliver_pushes):
+    transitions = [await commit_transition(member) for _ in range(MAX_CONCURRENT_PUSH_COUNT + 5)]
+
+    await asyncio.gather(deliver_pushes(), deliver_pushes())
+
+    claim_ids = [message.data["claimId"] for _, message in sender.attempts]
+    assert sorted(claim_ids) == sorted(str(transition.claim_id) for transition in transitions)
+
+
+@pytest.mark.parametrize(
+    ("outcome", "elapsed_seconds", "expected_attempt_count"),
+    [
+        (PushResult(PushStatus.SENT), 3600, 1),
+        (PushResult(PushStatus.PERMANENT_ERROR), 3600, 1),
+        (PushResult(PushStatus.RETRYABLE_ERROR), 9, 1),
+        (PushResult(PushStatus.RETRYABLE_ERROR), 13, 2),
+        (PushResult(PushStatus.RETRYABLE_ERROR, min_retry_delay=timedelta(seconds=100)), 99, 1),
+        (PushResult(PushStatus.RETRYABLE_ERROR, min_retry_delay=timedelta(seconds=100)), 125, 2),
+        (ConnectionError(), 13, 2),
+    ],
+)
+async def test_outcome_decides_the_retry(
+    member, sender, deliver_pushes, clock, outcome, elapsed_seconds, expected_attempt_count
+):
+    sender.outcomes["member"] = outcome
+    await commit_transition(member)
+    await deliver_pushes()
+    clock.advance_time(timedelta(seconds=elapsed_seconds))
+
+    await deliver_pushes()
+
+    assert len(sender.attempts) == expected_attempt_count
+
+
+@pytest.mark.parametrize(("attempt_count", "expected_seconds"), [(1, 10), (4, 80), (200, 3600)])
+def test_retry_delay_doubles_up_to_an_hour(attempt_count, expected_seconds):
+    delay = compute_retry_delay(attempt_count, timedelta(0))
+
+    assert expected_seconds <= delay.total_seconds() <= expected_seconds * 1.25
+
+
+async def test_invalid_token_is_not_used_again(member, sender, deliver_pushes):
+    sender.outcomes["member"] = PushResult(PushStatus.INVALID_TOKEN)
+    await commit_transition(member)
+    await deliver_pushes()
+    await commit_transition(member)
+
+    await deliver_pushes()
+
+    assert len(sender.attempts) == 1
+
+
+async def test_stalled_device_does_not_delay_a_later_push(
+    client, member, verifier, sender, deliver_pushes
+):
+    sender.stalled_tokens["member"] = asyncio.Event()
+    await register_push_token(client, verifier, "verifier")
+    await commit_transition(member)
+    delivery_task = asyncio.create_task(deliver_pushes())
+    await wait_until(lambda: sender.attempts)
+
+    await commit_transition(verifier)
+
+    assert await wait_until(lambda: list(sender.completed_tokens), 10) == ["verifier"]
+    sender.stalled_tokens["member"].set()
+    await delivery_task
+
+
+async def test_interrupted_attempt_is_repeated_after_its_lease(
+    member, sender, deliver_pushes, clock
+):
+    sender.stalled_tokens["member"] = asyncio.Event()
+    await commit_transition(member)
+    delivery_task = asyncio.create_task(deliver_pushes())
+    await wait_until(lambda: sender.attempts)
+    delivery_task.cancel()
+    await asyncio.wait([delivery_task])
+    sender.stalled_tokens.clear()
+    clock.advance_time(LEASE_DURATION)
+
+    await deliver_pushes()
+
+    assert sender.completed_tokens == ["member"]
+
+
+async def test_disabled_preference_stops_pushes(client, member, sender, deliver_pushes):
+    await disable_pushes(client, member)
+    await commit_transition(member)
+
+    await deliver_pushes()
+
+    assert sender.attempts == []
+
+
+async def test_retries_end_when_the_push_expires(member, sender, deliver_pushes, clock):
+    sender.outcomes["member"] = ConnectionError()
+    await commit_transition(member)
+    await deliver_pushes()
+    clock.advance_time(PUSH_LIFETIME)
+
+    await deliver_pushes()
+
+    assert len(sender.attempts) == 1
+
+
+async def test_unconfigured_platform_is_skipped(client, member, sender, deliver_pushes):
+    await register_push_token(client, member, "member", platform="android")
+    await commit_transition(member)
+
+    await deliver_pushes()
+
+    assert sender.attempts == []
+
+
+async def test_sign_out_ends_the_token(client, member, sender, deliver_pushes):
+    await client.post("/auth/revoke", json={"refreshToken": member.tokens.refresh_token})
+    await commit_transition(member)
+
+    await deliver_pushes()
+
+    assert sender.attempts == []
+
+
+async def test_expired_session_receives_no_push(member, sender, deliver_pushes, clock):
+    clock.advance_time(SESSION_LIFETIME)
+    await commit_transition(member)
+
+    await deliver_pushes()
+
+    assert sender.attempts == []
+
+
+async def test_new_token_replaces_the_sessions_token(client, member, sender, deliver_pushes):
+    await register_push_token(client, member, "renewed")
+    await commit_transition(member)
+
+    await deliver_pushes()
+
+    assert sender.completed_tokens == ["renewed"]
+
+
+async def test_next_user_of_a_device_receives_no_push_of_the_previous_user(
+    client, member, verifier, sender, deliver_pushes, clock
+):
+    sender.outcomes["member"] = ConnectionError()
+    await commit_transition(member)
+    await deliver_pushes()
+    await register_push_token(client, verifier, "member")
+    await commit_transition(member)
+    clock.advance_time(timedelta(hours=1))
+
+    await deliver_pushes()
+
+    assert len(sender.attempts) == 1

@@ -1,0 +1,27 @@
+from concurrent.futures import ThreadPoolExecutor, as_completed
+from threading import Event
+from unittest.mock import Mock
+
+from pulih.tasks import coalesce_calls
+
+TIMEOUT_SECONDS = 30
+
+
+def test_calls_during_a_run_are_coalesced_into_one_more_run():
+    run_started, run_released = Event(), Event()
+
+    def block_until_released():
+        run_started.set()
+        run_released.wait(TIMEOUT_SECONDS)
+
+    function = Mock(side_effect=block_until_released)
+    run_function = coalesce_calls(function)
+
+    with ThreadPoolExecutor(max_workers=3) as executor:
+        executor.submit(run_function)
+        run_started.wait(TIMEOUT_SECONDS)
+        overlapping_calls = [executor.submit(run_function) for _ in range(2)]
+        next(as_completed(overlapping_calls, TIMEOUT_SECONDS))
+        run_released.set()
+
+    assert function.call_count == 2
