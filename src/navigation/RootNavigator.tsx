@@ -5,6 +5,10 @@ import type { ReactNode } from 'react';
 import { useSession } from '~/hooks/useSession';
 import { PasswordResetScreen } from '~/screens/auth/PasswordResetScreen';
 import { SignInScreen } from '~/screens/auth/SignInScreen';
+import { CameraScreen } from '~/screens/claims/CameraScreen';
+import { ClaimConfirmationScreen } from '~/screens/claims/ClaimConfirmationScreen';
+import { ClaimDetailScreen } from '~/screens/claims/ClaimDetailScreen';
+import { ClaimFormScreen } from '~/screens/claims/ClaimFormScreen';
 import { DocumentViewerScreen } from '~/screens/documents/DocumentViewerScreen';
 import { NotificationsScreen } from '~/screens/notifications/NotificationsScreen';
 import { ChangePasswordScreen } from '~/screens/settings/ChangePasswordScreen';
@@ -37,6 +41,18 @@ export function RootNavigator(): ReactNode {
         ) : (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
+            <Stack.Screen name="ClaimDetail" component={ClaimDetailScreen} />
+            <Stack.Screen name="ClaimForm" component={ClaimFormScreen} />
+            <Stack.Screen
+              name="Camera"
+              component={CameraScreen}
+              options={{ animation: 'slide_from_bottom' }}
+            />
+            <Stack.Screen
+              name="ClaimConfirmation"
+              component={ClaimConfirmationScreen}
+              options={{ animation: 'fade' }}
+            />
             <Stack.Screen
               name="DocumentViewer"
               component={DocumentViewerScreen}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '~/components/Button';
+import { ConfirmSheet } from '~/components/ConfirmSheet';
 import { FormScreen } from '~/components/FormScreen';
 import { showToast } from '~/components/toast';
 import { useBlankDraftCleanup } from '~/hooks/claims/useBlankDraftCleanup';
@@ -18,7 +19,6 @@ import type { ClaimFields, Draft } from '~/outbox/draft';
 import type { Claim } from '~/store/api';
 import { spacing } from '~/theme';
 import { toDraftValues } from '~/utils/claims/claimFormSchema';
-import { ConfirmSheet } from '~/components/ConfirmSheet';
 
 import { ClaimFormFields } from './ClaimFormFields';
 import { ClaimFormHeader } from './ClaimFormHeader';

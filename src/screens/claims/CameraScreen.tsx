@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/Button';
 import { CameraLayout } from '~/components/camera/CameraLayout';
+import { CameraUnavailable } from '~/components/camera/CameraUnavailable';
 import { PhotoReview } from '~/components/camera/PhotoReview';
 import { Viewfinder } from '~/components/camera/Viewfinder';
-import { CameraUnavailable } from '~/components/camera/CameraUnavailable';
 import { showErrorToast } from '~/components/claims/showErrorToast';
 import { useCameraPermission } from '~/hooks/claims/useCameraPermission';
 import { useOutbox } from '~/hooks/useOutbox';
