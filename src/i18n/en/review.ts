@@ -22,7 +22,6 @@ export const review = {
     noMatch: 'No claims match these filters',
     clear: 'Clear filters',
   },
-  waitingTime: 'Waiting time: {{elapsedTime}}',
   resubmitted: 'Resubmitted',
   restrictions: {
     own_claim: {

@@ -24,7 +24,6 @@ export const review: typeof en = {
     noMatch: 'Tiada tuntutan yang sepadan dengan tapisan ini',
     clear: 'Kosongkan tapisan',
   },
-  waitingTime: 'Tempoh menunggu: {{elapsedTime}}',
   resubmitted: 'Dihantar semula',
   restrictions: {
     own_claim: {

@@ -1,0 +1,32 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import { parseAmountSen } from '~/utils/amount';
+
+export const MAX_COMMENT_LENGTH = 1000;
+
+type ApprovalSchema = z.ZodType<
+  { approvedSen: number; comment?: string },
+  { amount: string; comment: string }
+>;
+
+type ReasonSchema = z.ZodType<{ comment: string }, { comment: string }>;
+
+export function createApprovalSchema(claimedSen: number, t: TFunction): ApprovalSchema {
+  const outOfRange = t('errors.invalid_approved_amount');
+  const approvedSen = z
+    .number(t('review.approve.invalidAmount'))
+    .min(1, outOfRange)
+    .max(claimedSen, outOfRange);
+
+  return z
+    .object({
+      amount: z.string().transform(parseAmountSen).pipe(approvedSen),
+      comment: z.string().trim(),
+    })
+    .transform(({ amount, comment }) => ({ approvedSen: amount, comment: comment || undefined }));
+}
+
+export function createReasonSchema(t: TFunction): ReasonSchema {
+  return z.object({ comment: z.string().trim().min(1, t('errors.comment_required')) });
+}
