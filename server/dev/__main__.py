@@ -9,23 +9,30 @@ from fastapi.staticfiles import StaticFiles
 
 from dev.codegen import write_migration, write_openapi_file
 from dev.databases import create_database_if_missing, drop_scratch_database
+from dev.fixture_routes import router as fixture_router
+from dev.sample_data.seed import seed_database
 from dev.settings import load_dev_settings
 from dev.worker import run_dev_worker
 from pulih.app import create_production_app
-from pulih.command_support import create_cli
+from pulih.clock import SystemClock
+from pulih.command_support import create_cli, run_with_session
 from pulih.http_server import run_http_server
 from pulih.migrator import check_database, upgrade_database
-from pulih.storage import prepare_document_directory
+from pulih.storage import DirectoryDocumentStorage, prepare_document_directory
 
 
 def prepare_database(
     seed: Annotated[bool, typer.Option(help="Add the sample data to an empty database.")] = True,
 ) -> None:
-    """Create the database if it is missing, and migrate it."""
+    """Create the database if it is missing, migrate it and seed it."""
     settings = load_dev_settings()
     create_database_if_missing(settings.database_url)
     upgrade_database(settings.database_url)
     prepare_document_directory(settings.document_directory)
+    if seed:
+        storage = DirectoryDocumentStorage(settings.document_directory)
+        now = SystemClock().get_current_time()
+        run_with_session(settings, lambda session: seed_database(session, storage, now))
 
 
 def drop_database() -> None:
@@ -53,6 +60,8 @@ def run_server(
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
     )
+    if fixtures:
+        app.include_router(fixture_router)
     if preview_directory is not None:
         app.mount("/", StaticFiles(directory=preview_directory, html=True))
     run_http_server(lambda: app, host, port)

@@ -5,6 +5,7 @@ from uuid import uuid4
 
 from pydantic_core import to_jsonable_python
 
+from dev.sample_data.claims import ACTIONS_BY_STATUS
 from pulih.claims.actions import apply_claim_action
 from pulih.claims.documents.files import Upload, store_upload
 from pulih.claims.documents.service import add_document
@@ -16,15 +17,6 @@ from pulih.clock import get_malaysia_date
 from tests.support.documents import build_receipt
 
 DEFAULT_COMMENT = "The receipt is not legible."
-ACTIONS_BY_STATUS = {
-    "draft": [],
-    "submitted": ["submit"],
-    "cancelled": ["submit", "cancel"],
-    "returned": ["submit", "return"],
-    "rejected": ["submit", "reject"],
-    "verified": ["submit", "verify"],
-    "approved": ["submit", "verify", "approve"],
-}
 
 
 class ClaimFactory:

@@ -1,0 +1,1 @@
+"""The sample accounts and claims of a development database."""

@@ -1,0 +1,1 @@
+"""Receipts, invoices and letters of fictional providers, drawn in code."""

@@ -1,0 +1,38 @@
+import httpx
+import pytest
+from fastapi import FastAPI
+
+from dev.fixture_routes import router
+from pulih.enums import ClaimStatus
+
+
+@pytest.fixture
+async def fixture_client(app_context):
+    app = FastAPI()
+    app.state.context = app_context
+    app.include_router(router)
+    transport = httpx.ASGITransport(app)
+    async with httpx.AsyncClient(transport=transport, base_url="http://127.0.0.1") as client:
+        yield client
+
+
+async def test_account_fixture_can_sign_in(fixture_client, client):
+    account = (await fixture_client.post("/dev/accounts", json={})).json()
+
+    credentials = {"username": account["memberNo"], "password": account["password"]}
+    assert (await client.post("/auth/session", data=credentials)).status_code == 200
+
+
+@pytest.mark.parametrize("status", ClaimStatus)
+async def test_claim_fixture_reaches_status(fixture_client, member, status):
+    body = {"userId": str(member.user.id), "status": status}
+
+    response = await fixture_client.post("/dev/claims", json=body)
+
+    assert response.json()["status"] == status
+
+
+async def test_production_app_has_no_fixture_routes(client):
+    response = await client.post("/dev/accounts", json={})
+
+    assert response.status_code == 404
