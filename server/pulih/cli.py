@@ -7,6 +7,7 @@ import typer
 
 from pulih.command_support import create_cli
 from pulih.http_server import run_http_server
+from pulih.imports.commands import import_file
 from pulih.logs import configure_logging
 from pulih.migrator import check_database, list_revisions, upgrade_database
 from pulih.settings import load_settings
@@ -43,5 +44,6 @@ main = create_cli(
         "migrate": migrate_database,
         "serve": run_server,
         "worker": run_production_worker,
+        "import": import_file,
     },
 )

@@ -1,0 +1,1 @@
+"""Loads staff, dependants, allocations and centres from CSV and XLSX files."""

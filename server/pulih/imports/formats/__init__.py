@@ -1,0 +1,1 @@
+"""The columns, headings and vocabularies of each kind of file."""

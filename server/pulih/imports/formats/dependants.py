@@ -1,0 +1,59 @@
+"""The columns of a dependants file."""
+
+from datetime import date
+from functools import partial
+
+from pulih.fields.dates import parse_birth_date, parse_coverage_end_date
+from pulih.fields.text import parse_name
+from pulih.imports.columns import MEMBER_NO_COLUMN, Column
+from pulih.imports.keywords import Vocabulary
+from pulih.members.models import Relation
+
+_RELATIONS = Vocabulary(
+    {
+        Relation.SPOUSE: "spouse, husband, wife, pasangan, suami, isteri, suami/isteri",
+        Relation.CHILD: """
+            child, son, daughter, stepchild, adopted child, anak, anak lelaki, anak perempuan,
+            anak kandung, anak tiri, anak angkat
+        """,
+    },
+    "imports.problems.invalid_relation",
+)
+
+
+def create_dependant_columns(today: date) -> tuple[Column, ...]:
+    """`today` fixes the century of a two-digit year."""
+    return (
+        MEMBER_NO_COLUMN,
+        Column(
+            "name",
+            parse_name,
+            headings="dependant, dependent, dependant name, dependent name, nama tanggungan",
+            # Beside "Nama Tanggungan", a plain "Nama" is the staff member's name.
+            generic_headings="name, full name, nama, nama penuh, tanggungan",
+            is_required=True,
+        ),
+        Column(
+            "relation",
+            _RELATIONS.parse,
+            headings="relationship, hubungan, pertalian, hubungan keluarga",
+            is_required=True,
+        ),
+        Column(
+            "birth_date",
+            partial(parse_birth_date, today=today),
+            headings="date of birth, dob, birthday, tarikh lahir, tkh lahir, tarikh kelahiran",
+            is_date=True,
+            is_required=True,
+        ),
+        Column(
+            "coverage_end_date",
+            partial(parse_coverage_end_date, today=today),
+            headings="""
+                coverage end, coverage ends, covered until, tamat perlindungan,
+                tarikh tamat perlindungan, tarikh akhir perlindungan
+            """,
+            generic_headings="end date, expiry date, tarikh tamat",
+            is_date=True,
+        ),
+    )

@@ -1,0 +1,1 @@
+"""How each kind of file is compared with the database and written to it."""

@@ -1,0 +1,1 @@
+"""Turns the bytes of a CSV or XLSX file into a table of text cells."""

@@ -1,0 +1,144 @@
+"""Finds the table in a file: its sheet, its heading row and the cells of the known columns."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from pulih.fields.text import clean_text
+from pulih.imports.columns import Column
+from pulih.imports.errors import ImportFileError
+from pulih.imports.reading.csv_file import read_csv_sheet
+from pulih.imports.reading.headings import HeadingMatcher
+from pulih.imports.reading.sheets import MAX_HEADING_ROW_NUMBER, Sheet
+from pulih.imports.reading.xlsx_file import read_xlsx_sheets
+from pulih.limits import MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT
+
+MAX_IMPORT_MEGABYTES = MAX_IMPORT_BYTES // (1024 * 1024)
+
+_ZIP_SIGNATURE = b"PK\x03\x04"
+# The container of both .xls files and password-protected .xlsx files.
+_COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
+
+
+@dataclass(frozen=True, slots=True)
+class TableRow:
+    number: int
+    # Text by column name, for the columns that the file has.
+    cells: dict[str, str]
+    # A CSV row is longer than the heading row, so an unquoted delimiter may have shifted its cells.
+    has_excess_cells: bool
+
+
+@dataclass(frozen=True)
+class Table:
+    sheet_name: str | None
+    heading_row_number: int
+    # Each heading as the file spells it, by column name.
+    headings: dict[str, str]
+    ignored_headings: list[str]
+    rows: list[TableRow]
+
+
+@dataclass(frozen=True)
+class _HeadingRow:
+    sheet: Sheet
+    number: int
+    cells: list[str]
+    indexes_by_column: dict[str, list[int]]
+    missing_column_names: list[str]
+
+
+def read_table(content: bytes, columns: Sequence[Column]) -> Table:
+    """Read the one table in `content` that has every required column."""
+    matcher = HeadingMatcher(columns)
+    heading_rows = [
+        _find_heading_row(sheet, columns, matcher) for sheet in _open_sheets(content, matcher)
+    ]
+    heading_row = _select_heading_row([row for row in heading_rows if row is not None])
+    headings = [clean_text(cell) for cell in heading_row.cells]
+
+    indexes: dict[str, int] = {}
+    for column_name, (index, *other_indexes) in heading_row.indexes_by_column.items():
+        if other_indexes:
+            raise ImportFileError(
+                "duplicate_column", first=headings[index], second=headings[other_indexes[0]]
+            )
+        indexes[column_name] = index
+
+    return Table(
+        sheet_name=heading_row.sheet.name,
+        heading_row_number=heading_row.number,
+        headings={column_name: headings[index] for column_name, index in indexes.items()},
+        ignored_headings=[
+            heading
+            for index, heading in enumerate(headings)
+            if heading and index not in indexes.values()
+        ],
+        rows=_read_data_rows(heading_row, indexes),
+    )
+
+
+def _open_sheets(content: bytes, matcher: HeadingMatcher) -> list[Sheet]:
+    if len(content) > MAX_IMPORT_BYTES:
+        raise ImportFileError("too_large", megabytes=MAX_IMPORT_MEGABYTES)
+    if content.startswith(_COMPOUND_FILE_SIGNATURE):
+        raise ImportFileError("legacy_or_encrypted_workbook")
+    if content.startswith(_ZIP_SIGNATURE):
+        return read_xlsx_sheets(content)
+    return [read_csv_sheet(content, matcher.count_headings)]
+
+
+def _find_heading_row(
+    sheet: Sheet, columns: Sequence[Column], matcher: HeadingMatcher
+) -> _HeadingRow | None:
+    """Advance `sheet` to its first row with every required column, else return the best row."""
+    required_names = [column.name for column in columns if column.is_required]
+    candidates: list[_HeadingRow] = []
+    for row_number, cells in sheet.rows:
+        matches = matcher.match_row(cells)
+        missing_names = [name for name in required_names if name not in matches]
+        candidates.append(_HeadingRow(sheet, row_number, cells, matches, missing_names))
+        if not missing_names or row_number >= MAX_HEADING_ROW_NUMBER:
+            break
+    return min(candidates, key=_count_missing_columns, default=None)
+
+
+def _select_heading_row(heading_rows: list[_HeadingRow]) -> _HeadingRow:
+    if not heading_rows:
+        raise ImportFileError("empty")
+    complete_rows = [row for row in heading_rows if not row.missing_column_names]
+    if len(complete_rows) > 1:
+        sheet_names = ", ".join(str(row.sheet.name) for row in complete_rows)
+        raise ImportFileError("several_sheets", sheets=sheet_names)
+    if complete_rows:
+        return complete_rows[0]
+
+    best_row = min(heading_rows, key=_count_missing_columns)
+    code = "missing_columns" if best_row.indexes_by_column else "no_headings"
+    column_names = ", ".join(best_row.missing_column_names)
+    raise ImportFileError(code, columns=column_names, row_number=best_row.number)
+
+
+def _count_missing_columns(heading_row: _HeadingRow) -> int:
+    return len(heading_row.missing_column_names)
+
+
+def _read_data_rows(heading_row: _HeadingRow, indexes: dict[str, int]) -> list[TableRow]:
+    is_csv = heading_row.sheet.name is None
+    heading_count = len(heading_row.cells)
+    used_cell_count = max(indexes.values()) + 1
+    rows: list[TableRow] = []
+    for row_number, cells in heading_row.sheet.rows:
+        # A printed report repeats its headings on each page.
+        if cells == heading_row.cells:
+            continue
+        if len(rows) == MAX_IMPORT_ROW_COUNT:
+            raise ImportFileError("too_many_rows", maximum=MAX_IMPORT_ROW_COUNT)
+        has_excess_cells = (
+            is_csv and len(cells) > heading_count and any(map(str.strip, cells[used_cell_count:]))
+        )
+        cells.extend([""] * (used_cell_count - len(cells)))
+        cells_by_column = {column_name: cells[index] for column_name, index in indexes.items()}
+        rows.append(TableRow(row_number, cells_by_column, has_excess_cells))
+    if not rows:
+        raise ImportFileError("no_rows", row_number=heading_row.number)
+    return rows

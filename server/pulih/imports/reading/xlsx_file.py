@@ -1,0 +1,85 @@
+"""Streams the visible sheets of an XLSX workbook as text."""
+
+import io
+import re
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import IO
+from zipfile import ZipFile
+
+from openpyxl import Workbook, load_workbook
+
+from pulih.imports.errors import ImportFileError
+from pulih.imports.reading.sheets import MAX_HEADING_ROW_NUMBER, Sheet, enumerate_rows
+from pulih.limits import MAX_IMPORT_ROW_COUNT
+
+_MEBIBYTE = 1024 * 1024
+MAX_EXPANDED_BYTES = 200 * _MEBIBYTE
+# A workbook that a spreadsheet saves expands 5 to 25 times.
+MAX_EXPANSION_RATIO = 100
+
+# "00000" shows the number 123 as 00123, and '"S"00000' shows it as S00123.
+_ZERO_PADDED_FORMAT = re.compile(r'(?P<prefix>(?:"[^"]*"|\\.)*)(?P<zeros>0+)')
+
+
+def read_xlsx_sheets(content: bytes) -> list[Sheet]:
+    with _translate_parser_errors():
+        _check_expanded_size(content)
+        workbook = load_workbook(
+            io.BytesIO(content), read_only=True, data_only=True, keep_links=False
+        )
+    return [
+        Sheet(name=worksheet.title, rows=enumerate_rows(_read_rows(workbook, worksheet.title)))
+        for worksheet in workbook.worksheets
+        if worksheet.sheet_state == "visible"
+    ]
+
+
+@contextmanager
+def _translate_parser_errors() -> Iterator[None]:
+    try:
+        yield
+    except ImportFileError:
+        raise
+    except Exception as error:
+        # A damaged workbook raises unrelated exception types from zipfile, zlib, XML and openpyxl.
+        raise ImportFileError("damaged_workbook") from error
+
+
+def _check_expanded_size(content: bytes) -> None:
+    """Refuse an oversized workbook before any of its XML is parsed."""
+    with ZipFile(io.BytesIO(content)) as archive:
+        # zipfile never returns more than the size that an entry declares.
+        expanded_bytes = sum(entry.file_size for entry in archive.infolist())
+        if expanded_bytes > min(MAX_EXPANDED_BYTES, MAX_EXPANSION_RATIO * len(content)):
+            raise ImportFileError("too_much_content")
+        for entry in archive.infolist():
+            with archive.open(entry) as stream:
+                if _count_row_elements(stream) > MAX_IMPORT_ROW_COUNT + MAX_HEADING_ROW_NUMBER:
+                    raise ImportFileError("too_many_rows", maximum=MAX_IMPORT_ROW_COUNT)
+
+
+def _count_row_elements(stream: IO[bytes]) -> int:
+    """Return a lower bound: a tag that spans two chunks is not counted."""
+    return sum(chunk.count(b"</row>") for chunk in iter(lambda: stream.read(_MEBIBYTE), b""))
+
+
+def _read_rows(workbook: Workbook, sheet_name: str) -> Iterator[list[str]]:
+    worksheet = workbook[sheet_name]
+    # Some programs record the wrong dimensions, and openpyxl would drop the cells outside them.
+    worksheet.reset_dimensions()
+    with _translate_parser_errors():
+        for cells in worksheet.iter_rows():
+            yield [_format_cell(cell.value, cell.number_format) for cell in cells]
+
+
+def _format_cell(value: object, number_format: str | None) -> str:
+    if value is None:
+        return ""
+    if isinstance(value, bool) or not isinstance(value, int | float):
+        return str(value)
+    # Excel shows 15 significant digits, which hides binary rounding as in 1500.1000000000001.
+    number = f"{value:.15g}"
+    if number.isdigit() and (match := _ZERO_PADDED_FORMAT.fullmatch(number_format or "")):
+        return re.sub(r'["\\]', "", match["prefix"]) + number.zfill(len(match["zeros"]))
+    return number

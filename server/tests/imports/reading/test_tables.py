@@ -1,0 +1,106 @@
+import pytest
+
+from pulih.imports.errors import ImportFileError
+from pulih.imports.formats.allocations import ALLOCATION_COLUMNS
+from pulih.imports.formats.centres import CENTRE_COLUMNS
+from pulih.imports.formats.staff import STAFF_COLUMNS
+from pulih.imports.reading.tables import read_table
+from pulih.limits import MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT
+from tests.support.import_files import create_csv
+
+HEADINGS = "member_no,year,limit_rm"
+
+CSV_VARIATIONS = {
+    "plain": f"{HEADINGS}\n00123,2027,1500\n",
+    "crlf": f"{HEADINGS}\r\n00123,2027,1500\r\n",
+    "cr": f"{HEADINGS}\r00123,2027,1500\r",
+    "bom_and_quotes": '\ufeff"member_no","year","limit_rm"\n"00123","2027","1500"',
+    "semicolons": "sep=;\nmember_no;year;limit_rm\n00123;2027;1500",
+    "tabs": "member_no\tyear\tlimit_rm\n00123\t2027\t1500",
+    "spaces_after_delimiter": 'member_no, year, limit_rm\n00123, 2027, "1500"',
+    "title_rows": f"Senarai Peruntukan\nTahun,2027\n\n{HEADINGS}\n00123,2027,1500",
+    "empty_rows": f"{HEADINGS}\n\n  \n00123,2027,1500\n,,\n",
+    "repeated_headings": f"{HEADINGS}\n00123,2027,1500\n{HEADINGS}",
+    "trailing_delimiter": f"{HEADINGS}\n00123,2027,1500,",
+    "reordered_and_extra_columns": "Bil,limit_rm,Nama,year,member_no\n1,1500,Ali,2027,00123",
+    "english_headings": "STAFF NO.,Year ,Annual Limit (RM)\n00123,2027,1500",
+    "malay_headings": "No. Pekerja,TAHUN,Kelayakan (RM)\n00123,2027,1500",
+    "bilingual_headings": "No. Staf / Staff No,Tahun / Year,Had / Limit\n00123,2027,1500",
+}
+
+REFUSED_FILES = {
+    "empty": b"",
+    "no_rows": create_csv(HEADINGS),
+    "no_headings": create_csv("00123,2027,1500"),
+    "missing_columns": create_csv("member_no,year,Limit (sen)", "00123,2027,150000"),
+    "duplicate_column": create_csv(f"{HEADINGS},Peruntukan", "00123,2027,1500,1800"),
+    "malformed_csv": create_csv(HEADINGS, '"00123,2027,1500', "00124,2027,1500"),
+    "unknown_format": bytes(range(255, 0, -1)),
+    "legacy_or_encrypted_workbook": b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1",
+    "damaged_workbook": b"PK\x03\x04 truncated",
+    "too_much_content": create_csv(HEADINGS, "," * 20_000),
+}
+
+
+@pytest.mark.parametrize("variation", CSV_VARIATIONS)
+def test_csv_variation_gives_the_same_cells(variation):
+    table = read_table(CSV_VARIATIONS[variation].encode(), ALLOCATION_COLUMNS)
+
+    assert [(row.cells, row.has_excess_cells) for row in table.rows] == [
+        ({"member_no": "00123", "year": "2027", "limit_rm": "1500"}, False)
+    ]
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
+def test_excel_encodings_are_decoded(encoding):
+    name = "Renée D\u2019Cruz"
+    text = f"member_no,name,email,staff_category\nS1,{name},renee@contoh.example,Sokongan\n"
+
+    table = read_table(text.encode(encoding), STAFF_COLUMNS)
+
+    assert table.rows[0].cells["name"] == name
+
+
+def test_row_numbers_match_a_spreadsheet():
+    content = create_csv("Title", "", f"{HEADINGS},Note", 'S1,2027,1,"two\nlines"', "", "S2,2027,1")
+
+    table = read_table(content, ALLOCATION_COLUMNS)
+
+    assert (table.heading_row_number, [row.number for row in table.rows]) == (3, [4, 6])
+
+
+def test_specific_heading_wins_over_a_generic_one():
+    content = create_csv(
+        "JENIS_FASILITI,KATEGORI_FASILITI,NAMA,LATITUD,LONGITUD", "KLINIK DESA,KLINIK,KD A,3,101"
+    )
+
+    table = read_table(content, CENTRE_COLUMNS)
+
+    assert (table.rows[0].cells["type"], table.ignored_headings) == ("KLINIK", ["JENIS_FASILITI"])
+
+
+@pytest.mark.parametrize(
+    "lines", [(HEADINGS, "S1,2027,RM 1,500.00"), (f"{HEADINGS},Note", "S1,2027,RM 1,500.00,")]
+)
+def test_unquoted_delimiter_marks_the_row(lines):
+    table = read_table(create_csv(*lines), ALLOCATION_COLUMNS)
+
+    assert table.rows[0].has_excess_cells
+
+
+@pytest.mark.parametrize("expected_code", REFUSED_FILES)
+def test_unusable_file_is_refused_with_its_cause(expected_code):
+    with pytest.raises(ImportFileError, match=f"code={expected_code},"):
+        read_table(REFUSED_FILES[expected_code], ALLOCATION_COLUMNS)
+
+
+def test_file_over_the_size_limit_is_refused():
+    with pytest.raises(ImportFileError, match="too_large"):
+        read_table(bytes(MAX_IMPORT_BYTES + 1), ALLOCATION_COLUMNS)
+
+
+def test_file_over_the_row_limit_is_refused():
+    content = create_csv(HEADINGS, *["S1,2027,1"] * (MAX_IMPORT_ROW_COUNT + 1))
+
+    with pytest.raises(ImportFileError, match="too_many_rows"):
+        read_table(content, ALLOCATION_COLUMNS)
