@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 
 import { useSession } from '~/hooks/useSession';
 import { PasswordResetScreen } from '~/screens/auth/PasswordResetScreen';
@@ -11,6 +11,7 @@ import { ClaimDetailScreen } from '~/screens/claims/ClaimDetailScreen';
 import { ClaimFormScreen } from '~/screens/claims/ClaimFormScreen';
 import { DocumentViewerScreen } from '~/screens/documents/DocumentViewerScreen';
 import { NotificationsScreen } from '~/screens/notifications/NotificationsScreen';
+import { ReviewDetailScreen } from '~/screens/review/ReviewDetailScreen';
 import { ChangePasswordScreen } from '~/screens/settings/ChangePasswordScreen';
 import { PrivacyScreen } from '~/screens/settings/PrivacyScreen';
 import { SettingsScreen } from '~/screens/settings/SettingsScreen';
@@ -27,6 +28,19 @@ const navigationTheme: Theme = {
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.background },
 };
 
+interface ClaimLayoutProps {
+  route: { params: { claimId: string } };
+  children: ReactNode;
+}
+
+/**
+ * Navigating to the open route only replaces its params, so a push for another claim would inherit
+ * the open sheet and typed comment. `getId` also prevents that, but reorders the native stack.
+ */
+function renderKeyedByClaim({ route, children }: ClaimLayoutProps): ReactElement {
+  return <Fragment key={route.params.claimId}>{children}</Fragment>;
+}
+
 export function RootNavigator(): ReactNode {
   const { status } = useSession();
 
@@ -41,7 +55,6 @@ export function RootNavigator(): ReactNode {
         ) : (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
-            <Stack.Screen name="ClaimDetail" component={ClaimDetailScreen} />
             <Stack.Screen name="ClaimForm" component={ClaimFormScreen} />
             <Stack.Screen
               name="Camera"
@@ -54,9 +67,19 @@ export function RootNavigator(): ReactNode {
               options={{ animation: 'fade' }}
             />
             <Stack.Screen
+              name="ClaimDetail"
+              component={ClaimDetailScreen}
+              layout={renderKeyedByClaim}
+            />
+            <Stack.Screen
               name="DocumentViewer"
               component={DocumentViewerScreen}
               options={{ animation: 'fade', gestureEnabled: false }}
+            />
+            <Stack.Screen
+              name="ReviewDetail"
+              component={ReviewDetailScreen}
+              layout={renderKeyedByClaim}
             />
             <Stack.Screen name="Notifications" component={NotificationsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -2,10 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { SignedInEffects } from '~/components/session/SignedInEffects';
+import { useProfile } from '~/hooks/useProfile';
+import { useReviewQueueCounts } from '~/hooks/useReviewQueueCounts';
 import { MemberCardScreen } from '~/screens/card/MemberCardScreen';
 import { NearbyScreen } from '~/screens/centres/NearbyScreen';
 import { ClaimListScreen } from '~/screens/claims/ClaimListScreen';
 import { HomeScreen } from '~/screens/home/HomeScreen';
+import { ReviewQueueScreen } from '~/screens/review/ReviewQueueScreen';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -13,6 +16,10 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
+  const isReviewer = useProfile().data?.roles.some((role) => role !== 'member');
+  const { data: queueCounts } = useReviewQueueCounts();
+  const waitingCount = queueCounts && queueCounts.verify + queueCounts.approve;
+
   return (
     <>
       <Tab.Navigator
@@ -23,6 +30,13 @@ export function TabNavigator(): ReactNode {
         <Tab.Screen name="ClaimList" component={ClaimListScreen} />
         <Tab.Screen name="MemberCard" component={MemberCardScreen} />
         <Tab.Screen name="Nearby" component={NearbyScreen} />
+        {isReviewer && (
+          <Tab.Screen
+            name="ReviewQueue"
+            component={ReviewQueueScreen}
+            options={{ tabBarBadge: waitingCount }}
+          />
+        )}
       </Tab.Navigator>
       <SignedInEffects />
     </>
