@@ -36,12 +36,13 @@ export class DraftStorage {
     return [...this.records.values()];
   }
 
-  /** Reads every record. Never rejects; after a failed read, the next call reads them again. */
-  loadRecords(): Promise<void> {
+  /** Reads every record once. Resolves to `false` when a read fails; the next call then retries. */
+  loadRecords(): Promise<boolean> {
     return this.runExclusively(async () => {
-      if (this.isLoaded) return;
+      if (this.isLoaded) return true;
       this.isLoaded = await this.readAllRecords().catch(() => false);
       this.onChange(this.getRecords());
+      return this.isLoaded;
     });
   }
 

@@ -59,8 +59,8 @@ export class Outbox {
     });
   }
 
-  loadDrafts(): Promise<void> {
-    return this.storage.loadRecords();
+  async loadDrafts(): Promise<void> {
+    await this.storage.loadRecords();
   }
 
   /** Attempts every queued claim now. Never rejects. */

@@ -7,6 +7,8 @@ import { OutboxError } from './OutboxError';
 import { type SendContext, sendRecord, type UploadProgress } from './sendRecord';
 
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
+/** Backoff is keyed by claim id. This key gives a failed read of the records its own. */
+const LOAD_RETRY_KEY = 'load';
 
 export interface SendProgress {
   isSending: boolean;
@@ -28,15 +30,21 @@ export class SendQueue {
   private readonly failureCounts = new Map<string, number>();
   private readonly retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   private activeAttempt: { claimId: string; controller: AbortController } | null = null;
+  private nextFlush: Promise<void> | null = null;
   private state: 'running' | 'paused' | 'stopped' = 'running';
 
   constructor(private readonly options: SendQueueOptions) {}
 
   /** Attempts every pending record now, whatever its backoff. Never rejects. */
   flush(): Promise<void> {
-    if (this.state === 'paused') this.state = 'running';
-    this.resetBackoff();
-    return this.sendDueRecords();
+    // Calls made during one pass share the next pass.
+    this.nextFlush ??= this.runExclusively(() => {
+      this.nextFlush = null;
+      if (this.state === 'paused') this.state = 'running';
+      this.resetBackoff();
+      return this.sendDueRecords();
+    });
+    return this.nextFlush;
   }
 
   abortAttempt(claimId: string): void {
@@ -56,21 +64,20 @@ export class SendQueue {
     this.failureCounts.clear();
   }
 
-  private sendDueRecords(): Promise<void> {
-    return this.runExclusively(async () => {
-      await this.options.storage.loadRecords();
-      for (let record = this.findDueRecord(); record; record = this.findDueRecord()) {
-        await this.attemptSend(record);
-      }
-    });
-  }
+  /** Attempts each due record once, so that slow failures cannot starve the records behind them. */
+  private async sendDueRecords(): Promise<void> {
+    const { storage } = this.options;
+    const isLoaded = await storage.loadRecords();
+    if (!isLoaded && this.state === 'running') this.scheduleRetry(LOAD_RETRY_KEY);
 
-  private findDueRecord(): DraftRecord | undefined {
-    if (this.state !== 'running') return undefined;
-    return this.options.storage
-      .getRecords()
-      .filter(({ id, state }) => state !== 'editing' && !this.retryTimers.has(id))
-      .sort((left, right) => left.sequenceNumber - right.sequenceNumber)[0];
+    const records = storage.getRecords();
+    records.sort((left, right) => left.sequenceNumber - right.sequenceNumber);
+    for (const { id } of records) {
+      // The member may have changed the record during the previous attempt.
+      const record = storage.getRecords().find((each) => each.id === id);
+      const isDue = record && record.state !== 'editing' && !this.retryTimers.has(id);
+      if (isDue && this.state === 'running') await this.attemptSend(record);
+    }
   }
 
   private async attemptSend(record: DraftRecord): Promise<void> {
@@ -102,16 +109,17 @@ export class SendQueue {
     }
   }
 
-  private scheduleRetry(claimId: string): void {
-    const failureCount = (this.failureCounts.get(claimId) ?? 0) + 1;
+  private scheduleRetry(retryKey: string): void {
+    clearTimeout(this.retryTimers.get(retryKey));
+    const failureCount = (this.failureCounts.get(retryKey) ?? 0) + 1;
     const timer = setTimeout(
       () => {
-        this.retryTimers.delete(claimId);
-        void this.sendDueRecords();
+        this.retryTimers.delete(retryKey);
+        void this.runExclusively(() => this.sendDueRecords());
       },
       getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS),
     );
-    this.failureCounts.set(claimId, failureCount);
-    this.retryTimers.set(claimId, timer);
+    this.failureCounts.set(retryKey, failureCount);
+    this.retryTimers.set(retryKey, timer);
   }
 }

@@ -2,18 +2,13 @@ import { z } from 'zod';
 
 import type { ApiErrorCode, Claim, InvalidDocumentReason } from '~/store/api';
 import { formatAmountInput } from '~/utils/amount';
+import { CLAIM_CATEGORIES } from '~/utils/claims/categories';
 
 export const DRAFT_SCHEMA_VERSION = 1;
 export const MAX_DOCUMENT_COUNT = 8;
 export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
 
-export const claimCategorySchema = z.enum([
-  'outpatient',
-  'dental',
-  'optical',
-  'specialist',
-  'medication',
-]);
+export const claimCategorySchema = z.enum(CLAIM_CATEGORIES);
 export const documentKindSchema = z.enum(['receipt', 'support']);
 
 const draftValuesSchema = z.object({

@@ -80,13 +80,13 @@ export class SessionManager {
     if (deleteDrafts) await this.userSession?.outbox.deleteAllDrafts();
 
     this.closeSession();
-    await this.storage
-      .savePendingRevocationToken(client.tokens.refreshToken)
-      .catch(this.reportError);
-    await this.storage.deleteSession();
+    await Promise.all([
+      this.storage.savePendingRevocationToken(client.tokens.refreshToken).catch(this.reportError),
+      this.storage.deleteSession(),
+      this.services.pushGateway.dismissAll().catch(this.reportError),
+      this.clearUserData({ hasExpired: false }),
+    ]);
     void this.revokePendingToken();
-    void this.services.pushGateway.dismissAll().catch(this.reportError);
-    await this.clearUserData({ hasExpired: false });
   }
 
   async setBiometricUnlockEnabled(isBiometricUnlockEnabled: boolean): Promise<void> {

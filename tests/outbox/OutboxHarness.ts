@@ -1,0 +1,76 @@
+import type { ClaimGateway } from '~/outbox/ClaimGateway';
+import { type Draft, isDraft } from '~/outbox/draft';
+import { Outbox } from '~/outbox/Outbox';
+import { OutboxError } from '~/outbox/OutboxError';
+import type { SendProgress } from '~/outbox/SendQueue';
+
+import { FakeClaimGateway } from './FakeClaimGateway';
+import { createFakeServices } from '../support/createFakeServices';
+import { queueClaim } from '../support/drafts';
+
+type Interceptor = (performCall: () => Promise<unknown>) => Promise<unknown>;
+
+function interceptCalls<Target extends object>(target: Target, intercept: Interceptor): Target {
+  return new Proxy(target, {
+    get:
+      (_target, name) =>
+      (...args: unknown[]) =>
+        intercept(() => Reflect.apply(Reflect.get(target, name) as () => never, target, args)),
+  });
+}
+
+export function rejectAsOffline(): Promise<never> {
+  return Promise.reject(new OutboxError({ code: 'network_error' }));
+}
+
+/** An outbox on a fake device. The device and the server outlive `restart`. */
+export class OutboxHarness {
+  readonly services = createFakeServices();
+  readonly server = new FakeClaimGateway(this.services.fileStorage);
+  readonly progressByClaimId = new Map<string, SendProgress>();
+  drafts: Draft[] = [];
+  isOnline = true;
+  interceptRequest: Interceptor = (send) => (this.isOnline ? send() : rejectAsOffline());
+  interceptStorageCall: Interceptor = (performCall) => performCall();
+  private launchCount = 0;
+  outbox = this.createOutbox('user-1');
+
+  /** Kills the running outbox, whose pending calls then never settle, and starts another. */
+  async restart(userId = 'user-1') {
+    this.outbox.stop();
+    this.launchCount += 1;
+    this.outbox = this.createOutbox(userId);
+    await this.outbox.loadDrafts();
+  }
+
+  /** Resolves after the first attempt. Needs fake timers. */
+  async queueClaim(claimId: string, claimedSen?: number) {
+    await queueClaim(this.outbox, this.services, claimId, claimedSen);
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  private createOutbox(userId: string) {
+    const { launchCount } = this;
+    const waitUnlessRunning = () =>
+      launchCount === this.launchCount ? undefined : new Promise<never>(() => {});
+    const runCall = (intercept: Interceptor, performCall: () => Promise<unknown>) =>
+      waitUnlessRunning() ?? intercept(performCall).finally(waitUnlessRunning);
+
+    return new Outbox({
+      userId,
+      services: {
+        ...this.services,
+        keyValueStorage: interceptCalls(this.services.keyValueStorage, (performCall) =>
+          runCall(this.interceptStorageCall, performCall),
+        ),
+      },
+      gateway: interceptCalls<ClaimGateway>(this.server, (send) =>
+        runCall(this.interceptRequest, send),
+      ),
+      onRecordsChange: (records) => (this.drafts = records.filter(isDraft)),
+      onProgressChange: (claimId, progress) => this.progressByClaimId.set(claimId, progress),
+      onClaimSubmitted: () => {},
+      onClaimDeleted: () => {},
+    });
+  }
+}

@@ -1,0 +1,55 @@
+import { api } from '~/store/api/api';
+import { AppRuntime } from '~/store/AppRuntime';
+import type { StoredSession } from '~/store/session/SessionStorage';
+
+import { cannedData } from '../support/cannedApi';
+import { createFakeServices, type FakeServices } from '../support/createFakeServices';
+import { storeSession } from '../support/storeSession';
+
+let runningRuntime: AppRuntime | undefined;
+
+afterEach(() => {
+  runningRuntime?.stop();
+  runningRuntime = undefined;
+  jest.useRealTimers();
+});
+
+/** Timers advance with real time, which msw needs, and a test can also advance them further. */
+export function enableTimerControl() {
+  jest.useFakeTimers({
+    advanceTimers: 1,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+}
+
+/** Launches the store without React. A second call in one test is a restart. */
+export async function startRuntime(services: FakeServices = createFakeServices()) {
+  runningRuntime?.stop();
+  const runtime = new AppRuntime(services);
+  runningRuntime = runtime;
+  await runtime.start();
+
+  const { store, sessionManager } = runtime;
+  return {
+    services,
+    store,
+    sessionManager,
+    getOutbox() {
+      if (!sessionManager.userSession) throw new Error('getOutbox requires a session');
+      return sessionManager.userSession.outbox;
+    },
+    fetchProfile: () =>
+      store.dispatch(api.endpoints.getProfile.initiate(undefined, { forceRefetch: true })),
+    fetchClaim: (claimId: string) => store.dispatch(api.endpoints.getClaim.initiate({ claimId })),
+  };
+}
+
+export async function startSignedIn(overrides: Partial<StoredSession> = {}) {
+  const services = createFakeServices();
+  await storeSession(services, cannedData.profile, overrides);
+  return startRuntime(services);
+}
+
+export function getStoredText({ keyValueStorage, secureStorage }: FakeServices) {
+  return JSON.stringify([...keyValueStorage.items, ...secureStorage.items]);
+}
