@@ -10,6 +10,7 @@ from fastapi.staticfiles import StaticFiles
 from dev.codegen import write_migration, write_openapi_file
 from dev.databases import create_database_if_missing, drop_scratch_database
 from dev.fixture_routes import router as fixture_router
+from dev.mail_preview import print_mail_preview
 from dev.sample_data.seed import seed_database
 from dev.settings import load_dev_settings
 from dev.worker import run_dev_worker
@@ -74,6 +75,7 @@ main = create_cli(
         "drop": drop_database,
         "serve": run_server,
         "worker": run_dev_worker,
+        "mail-preview": print_mail_preview,
         "openapi": write_openapi_file,
         "migration": write_migration,
     },

@@ -33,8 +33,9 @@ class InMemoryDocumentStorage:
     async def delete_file(self, key: str) -> None:
         self.files.pop(key, None)
 
-    async def list_files(self) -> list[StoredFile]:
+    async def list_files(self, directory_key: str) -> list[StoredFile]:
         return [
             StoredFile(key, len(content), self._modification_times[key])
             for key, content in self.files.items()
+            if key.rpartition("/")[0] == directory_key
         ]

@@ -40,8 +40,8 @@ class DocumentStorage(Protocol):
     async def delete_file(self, key: str) -> None:
         """Delete the file if it exists."""
 
-    async def list_files(self) -> list[StoredFile]:
-        """Return every file, including the temporary file of an interrupted write."""
+    async def list_files(self, directory_key: str) -> list[StoredFile]:
+        """Return the files of one directory, including those of interrupted writes."""
 
 
 class DirectoryDocumentStorage:
@@ -63,8 +63,10 @@ class DirectoryDocumentStorage:
     async def delete_file(self, key: str) -> None:
         await asyncio.to_thread(self._resolve_path(key).unlink, missing_ok=True)
 
-    async def list_files(self) -> list[StoredFile]:
-        return await asyncio.to_thread(_scan_directory, self._root_directory)
+    async def list_files(self, directory_key: str) -> list[StoredFile]:
+        return await asyncio.to_thread(
+            _scan_directory, self._resolve_path(directory_key), directory_key
+        )
 
     def _resolve_path(self, key: str) -> Path:
         if not _KEY_PATTERN.fullmatch(key):
@@ -122,10 +124,10 @@ def _sync_directory(directory: Path) -> None:
         os.close(descriptor)
 
 
-def _scan_directory(root_directory: Path) -> list[StoredFile]:
+def _scan_directory(directory: Path, directory_key: str) -> list[StoredFile]:
     files = []
-    for path in root_directory.rglob("*"):
-        key = path.relative_to(root_directory).as_posix()
+    for path in directory.glob("*"):
+        key = f"{directory_key}/{path.name}"
         if not _KEY_PATTERN.fullmatch(key) or not path.is_file():
             continue
         try:

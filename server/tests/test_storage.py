@@ -41,6 +41,12 @@ async def test_missing_file_raises(storage, method_name):
         await getattr(storage, method_name)("ab/missing")
 
 
+async def test_listing_excludes_other_directories(storage):
+    await storage.write_file("abc/receipt", b"content")
+
+    assert await storage.list_files("ab") == []
+
+
 async def test_delete_is_idempotent(storage):
     await storage.write_file("ab/kept", b"12345")
     await storage.write_file("ab/deleted", b"1")
@@ -48,7 +54,9 @@ async def test_delete_is_idempotent(storage):
 
     await storage.delete_file("ab/deleted")
 
-    assert [(file.key, file.byte_count) for file in await storage.list_files()] == [("ab/kept", 5)]
+    assert [(file.key, file.byte_count) for file in await storage.list_files("ab")] == [
+        ("ab/kept", 5)
+    ]
 
 
 @pytest.mark.parametrize("key", ["", "../outside", "/absolute", "ab/../../outside", "a\0b"])
@@ -64,7 +72,7 @@ async def test_file_is_readable_by_owner_only(directory_storage, tmp_path):
 
 
 async def test_failed_write_keeps_previous_content(directory_storage, monkeypatch):
-    await directory_storage.write_file("receipt", b"previous")
+    await directory_storage.write_file("ab/receipt", b"previous")
 
     def fail_sync(descriptor):
         raise OSError(errno.ENOSPC, "No space left on device")
@@ -72,7 +80,7 @@ async def test_failed_write_keeps_previous_content(directory_storage, monkeypatc
     monkeypatch.setattr("os.fsync", fail_sync)
 
     with pytest.raises(OSError, match="No space left"):
-        await directory_storage.write_file("receipt", b"replacement")
+        await directory_storage.write_file("ab/receipt", b"replacement")
 
-    assert [file.key for file in await directory_storage.list_files()] == ["receipt"]
-    assert await directory_storage.read_file("receipt") == b"previous"
+    assert [file.key for file in await directory_storage.list_files("ab")] == ["ab/receipt"]
+    assert await directory_storage.read_file("ab/receipt") == b"previous"

@@ -20,7 +20,7 @@ from pulih.members.models import User
 from pulih.settings import Settings
 from pulih.web.translation import translate
 
-_LINK_LIFETIME_BY_KIND = {
+LINK_LIFETIME_BY_KIND = {
     MailKind.INVITATION: INVITATION_LINK_LIFETIME,
     MailKind.PASSWORD_RESET: RESET_LINK_LIFETIME,
 }
@@ -32,32 +32,36 @@ async def deliver_pending_mail(
     await drain_outbox(session_factory, sender, partial(_compose_mail, settings=settings), clock)
 
 
-async def _compose_mail(
-    session: AsyncSession, mail: PendingMail, now: datetime, settings: Settings
+def render_account_mail(
+    kind: MailKind, user: User, recipient: str, link_url: str | None, settings: Settings
 ) -> MailMessage:
-    user = await session.get_one(User, mail.user_id)
-
     def get_text(key: str, **params: object) -> str:
         organisation = settings.organisation_name
         return translate(user.locale, f"account_mail.{key}", organisation=organisation, **params)
 
     link = None
-    if lifetime := _LINK_LIFETIME_BY_KIND.get(mail.kind):
-        link = MailLink(
-            label=get_text(f"{mail.kind}.link_label"),
-            url=await create_password_link(session, user.id, settings, now, lifetime),
-            hint=get_text(
-                f"{mail.kind}.link_hint", days=lifetime.days, minutes=lifetime.seconds // 60
-            ),
-        )
+    if link_url is not None:
+        lifetime = LINK_LIFETIME_BY_KIND[kind]
+        hint = get_text(f"{kind}.link_hint", days=lifetime.days, minutes=lifetime.seconds // 60)
+        link = MailLink(get_text(f"{kind}.link_label"), link_url, hint)
     content = MailContent(
-        subject=get_text(f"{mail.kind}.subject"),
+        subject=get_text(f"{kind}.subject"),
         greeting=get_text("greeting", name=user.name),
-        body=get_text(f"{mail.kind}.body"),
+        body=get_text(f"{kind}.body"),
         link=link,
-        closing=get_text(f"{mail.kind}.closing"),
+        closing=get_text(f"{kind}.closing"),
         footer=get_text("footer"),
     )
-    # A link goes only to the current address, even if its request raced with an email change.
-    recipient = user.email if link else mail.recipient
     return render_mail(recipient, user.locale, content)
+
+
+async def _compose_mail(
+    session: AsyncSession, mail: PendingMail, now: datetime, settings: Settings
+) -> MailMessage:
+    user = await session.get_one(User, mail.user_id)
+    lifetime = LINK_LIFETIME_BY_KIND.get(mail.kind)
+    if lifetime is None:
+        return render_account_mail(mail.kind, user, mail.recipient, None, settings)
+    link_url = await create_password_link(session, user.id, settings, now, lifetime)
+    # A link goes only to the current address, even if its request raced with an email change.
+    return render_account_mail(mail.kind, user, user.email, link_url, settings)
