@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { Claim, ReviewQueueItem, Role } from '~/store/api';
+
+import {
+  buildClaim,
+  buildPage,
+  buildProfile,
+  buildReviewQueueItem,
+  mockApi,
+} from '../../support/cannedApi';
+import { renderApp } from '../../support/renderApp';
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** A submitted RM150 claim, as a verifier reads it. */
+export function buildReviewClaim(overrides: Partial<Claim> = {}) {
+  return buildClaim({
+    id: 'claim-under-review',
+    member: { name: 'Tan Wei Ming', memberNo: 'S20113', staffCategory: 'Support', locale: 'en' },
+    availableSen: 85_000,
+    allowedActions: ['verify', 'return', 'reject'],
+    ...overrides,
+  });
+}
+
+export async function openQueue(roles: Role[] = ['verifier', 'approver']) {
+  const app = await renderApp({ profile: buildProfile({ roles: ['member', ...roles] }) });
+  fireEvent.press(await screen.findByLabelText(/^Review/));
+  return app;
+}
+
+export function mockQueue(items: ReviewQueueItem[]) {
+  return mockApi('get', '/review-queue', buildPage(items));
+}
+
+export async function openReviewDetail(overrides: Partial<Claim> = {}) {
+  const claim = buildReviewClaim(overrides);
+  mockQueue([buildReviewQueueItem({ id: claim.id })]);
+  mockApi('get', '/claims/:claimId', claim);
+  const actionRequests = mockApi('post', '/claims/:claimId/actions', claim);
+  const { services } = await openQueue();
+  await pressButton(/Tan Wei Ming/);
+  await screen.findByText('Klinik Seri Mawar');
+  return { services, actionRequests };
+}
