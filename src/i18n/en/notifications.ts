@@ -5,7 +5,7 @@ export const notifications = {
   unread: 'Unread',
   today: 'Today',
   earlier: 'Earlier',
-  errorTitle: 'Couldn’t load your notifications',
+  errorTitle: 'We couldn’t load your notifications',
   emptyTitle: 'No notifications yet',
   emptyMessage: 'We’ll tell you here each time one of your claims moves a step.',
   channelName: 'Claim updates',
