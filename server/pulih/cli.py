@@ -9,6 +9,7 @@ from pulih.command_support import create_cli
 from pulih.http_server import run_http_server
 from pulih.imports.commands import import_file
 from pulih.logs import configure_logging
+from pulih.maintenance.commands import check_integrity
 from pulih.migrator import check_database, list_revisions, upgrade_database
 from pulih.settings import load_settings
 from pulih.storage import prepare_document_directory
@@ -45,5 +46,6 @@ main = create_cli(
         "serve": run_server,
         "worker": run_production_worker,
         "import": import_file,
+        "check-integrity": check_integrity,
     },
 )

@@ -16,6 +16,7 @@ from pulih.mail.sender import create_mail_sender
 from pulih.migrator import load_metadata, upgrade_database
 from pulih.settings import Settings
 from tests.support.accounts import AccountFactory
+from tests.support.claims import ClaimFactory
 from tests.support.fakes import FakeClock, FakeTaskQueue
 from tests.support.live_server import run_live_server
 from tests.support.smtp import run_smtp_server
@@ -182,6 +183,11 @@ def deliver_mail(smtp_inbox, session_factory, settings, clock):
         await deliver_pending_mail(session_factory, create_mail_sender(settings), settings, clock)
 
     return run_delivery
+
+
+@pytest.fixture
+def claims(app_context, accounts):
+    return ClaimFactory(app_context, accounts)
 
 
 @pytest.fixture

@@ -9,10 +9,15 @@ from dev.sample_data.claims import ACTIONS_BY_STATUS
 from pulih.claims.actions import apply_claim_action
 from pulih.claims.documents.files import Upload, store_upload
 from pulih.claims.documents.service import add_document
-from pulih.claims.drafts import create_draft
+from pulih.claims.drafts import create_draft, update_claim
 from pulih.claims.enums import DocumentKind
 from pulih.claims.models import Claim, ClaimDocument
-from pulih.claims.schemas import ClaimActionRequest, ClaimFields, CreateClaimRequest
+from pulih.claims.schemas import (
+    ClaimActionRequest,
+    ClaimFields,
+    CreateClaimRequest,
+    UpdateClaimRequest,
+)
 from pulih.clock import get_malaysia_date
 from tests.support.documents import build_receipt
 
@@ -80,6 +85,14 @@ class ClaimFactory:
             return await apply_claim_action(
                 session, actor.authenticated_user, claim.id, request, self._get_current_time()
             )
+
+    async def edit_claim(self, owner, claim, **fields) -> Claim:
+        request = UpdateClaimRequest(**claim.model_dump() | fields)
+        async with self._context.session_factory.begin() as session:
+            await update_claim(
+                session, owner.authenticated_user, claim.id, request, self._get_current_time()
+            )
+            return await session.get_one(Claim, claim.id)
 
     async def reload_claim(self, claim) -> Claim | None:
         async with self._context.session_factory() as session:
@@ -154,7 +167,3 @@ class ClaimsApi:
 def build_action_body(claim, action, **body):
     comment = DEFAULT_COMMENT if action in ("return", "reject") else None
     return {"action": action, "version": claim.version, "comment": comment} | body
-
-
-def get_error(response):
-    return response.status_code, response.json().get("code")

@@ -2,16 +2,20 @@
 
 import asyncio
 import logging
-import re
 from collections.abc import AsyncIterator, Callable
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime
 from functools import partial
 from typing import BinaryIO
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pulih.claims.documents import processing
+from pulih.claims.documents.storage_keys import (
+    generate_storage_key,
+    get_page_key,
+    get_thumbnail_key,
+)
 from pulih.claims.enums import DocumentKind
 from pulih.claims.models import ClaimDocument
 from pulih.errors import DomainError, ErrorCode
@@ -22,8 +26,6 @@ logger = logging.getLogger(__name__)
 # A whole file is in memory only while its request holds the semaphore.
 MAX_CONCURRENT_CONVERSIONS = 3
 _conversion_semaphore = asyncio.Semaphore(MAX_CONCURRENT_CONVERSIONS)
-
-_FILE_KEY_PATTERN = re.compile(r"(?P<storage_key>[0-9a-f]{2}/[0-9a-f]{32})(\.[\w.-]+)?")
 
 
 @dataclass(frozen=True)
@@ -37,8 +39,7 @@ class Upload:
 async def store_upload(storage: DocumentStorage, upload: Upload, now: datetime) -> ClaimDocument:
     """Validate the file and store it durably. Returns its row, which is not yet inserted."""
     # A new key for each attempt keeps a replay from overwriting an accepted file.
-    file_name = uuid4().hex
-    storage_key = f"{file_name[:2]}/{file_name}"
+    storage_key = generate_storage_key()
     async with _conversion_semaphore:
         inspected = await asyncio.to_thread(processing.inspect_document, upload.file)
         try:
@@ -63,8 +64,9 @@ async def store_upload(storage: DocumentStorage, upload: Upload, now: datetime) 
 
 
 async def open_thumbnail(storage: DocumentStorage, document: ClaimDocument) -> AsyncIterator[bytes]:
+    thumbnail_key = get_thumbnail_key(document.storage_key)
     render_image = partial(processing.render_thumbnail, mime=document.mime)
-    return await _open_rendition(storage, document, _get_thumbnail_key(document), render_image)
+    return await _open_rendition(storage, document, thumbnail_key, render_image)
 
 
 async def open_page(
@@ -77,33 +79,20 @@ async def open_page(
         )
     if document.mime == processing.JPEG_MIME:
         return await storage.open_stream(document.storage_key)
-    page_key = _get_page_key(document, page_number)
+    page_key = get_page_key(document.storage_key, page_number)
     render_image = partial(processing.render_page, page_number=page_number)
     return await _open_rendition(storage, document, page_key, render_image)
 
 
 async def delete_document_files(storage: DocumentStorage, document: ClaimDocument) -> None:
     """Delete the file and its renditions. After a failure, the scheduled cleanup deletes them."""
-    page_keys = [_get_page_key(document, index + 1) for index in range(document.page_count)]
+    storage_key = document.storage_key
+    page_keys = [get_page_key(storage_key, index + 1) for index in range(document.page_count)]
     try:
-        for key in (document.storage_key, _get_thumbnail_key(document), *page_keys):
+        for key in (storage_key, get_thumbnail_key(storage_key), *page_keys):
             await storage.delete_file(key)
     except OSError as error:
-        logger.warning("Cannot delete storage_key=%s: %s", document.storage_key, error)
-
-
-def parse_storage_key(file_key: str) -> str | None:
-    """Return the `storage_key` that a file or rendition belongs to; None for a foreign file."""
-    match = _FILE_KEY_PATTERN.fullmatch(file_key)
-    return match["storage_key"] if match else None
-
-
-def _get_thumbnail_key(document: ClaimDocument) -> str:
-    return f"{document.storage_key}.thumbnail.jpg"
-
-
-def _get_page_key(document: ClaimDocument, page_number: int) -> str:
-    return f"{document.storage_key}.page-{page_number}.jpg"
+        logger.warning("Cannot delete storage_key=%s: %s", storage_key, error)
 
 
 async def _open_rendition(

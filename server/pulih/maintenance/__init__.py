@@ -1,0 +1,1 @@
+"""The scheduled cleanup and the integrity check."""
