@@ -1,11 +1,6 @@
 import pytest
 
-from tests.support.claims import ClaimFactory, ClaimsApi
-
-
-@pytest.fixture
-def claims(app_context, accounts):
-    return ClaimFactory(app_context, accounts)
+from tests.support.claims import ClaimsApi
 
 
 @pytest.fixture

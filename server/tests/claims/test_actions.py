@@ -1,7 +1,8 @@
 import pytest
 
 from pulih.task_queue import TaskName
-from tests.support.claims import DEFAULT_COMMENT, get_error
+from tests.support.claims import DEFAULT_COMMENT
+from tests.support.responses import get_error
 
 
 async def test_submit_reserves_claimed_amount(api, claims, member):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.claims import get_error
+from tests.support.responses import get_error
 
 
 async def test_repeated_submit_changes_nothing(api, claims, member):

@@ -1,0 +1,68 @@
+import pytest
+from PIL import Image
+
+from tests.support.documents import build_pdf, decode_image, encode_image
+from tests.support.responses import get_error
+
+TALL_RECEIPT = encode_image(Image.new("L", (800, 2000), "white"))
+
+
+@pytest.fixture
+async def attach_file(claims, member):
+    draft = await claims.create_empty_draft(member)
+    return lambda content: claims.attach_document(member, draft, content)
+
+
+async def test_download_returns_stored_file_as_attachment(api, member, attach_file):
+    content = build_pdf()
+    document = await attach_file(content)
+
+    response = await api.get_document(member, document.id)
+
+    assert response.content == content
+    assert response.headers["Content-Type"] == "application/pdf"
+    assert response.headers["Content-Disposition"] == f'attachment; filename="{document.id}.pdf"'
+
+
+@pytest.mark.parametrize(
+    ("content", "suffix", "expected_size"),
+    [
+        pytest.param(TALL_RECEIPT, "/thumbnail", (320, 800), id="image-thumbnail"),
+        pytest.param(TALL_RECEIPT, "/pages/1", (800, 2000), id="image-page"),
+        pytest.param(build_pdf(), "/thumbnail", (400, 534), id="pdf-thumbnail"),
+    ],
+)
+async def test_rendition_keeps_aspect_ratio(
+    api, member, attach_file, content, suffix, expected_size
+):
+    document = await attach_file(content)
+
+    response = await api.get_document(member, document.id, suffix)
+
+    assert decode_image(response.content).size == expected_size
+
+
+async def test_page_number_selects_pdf_page(api, member, attach_file):
+    document = await attach_file(build_pdf(["white", "red", "blue"]))
+
+    response = await api.get_document(member, document.id, "/pages/2")
+
+    assert decode_image(response.content).getpixel((750, 1000)) == pytest.approx((255, 0, 0), abs=5)
+
+
+async def test_page_past_end_is_not_found(api, member, attach_file):
+    document = await attach_file(TALL_RECEIPT)
+
+    response = await api.get_document(member, document.id, "/pages/2")
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_rendition_is_cached(api, storage, member, attach_file):
+    document = await attach_file(TALL_RECEIPT)
+    first_response = await api.get_document(member, document.id, "/thumbnail")
+    await storage.delete_file(document.storage_key)
+
+    response = await api.get_document(member, document.id, "/thumbnail")
+
+    assert response.content == first_response.content

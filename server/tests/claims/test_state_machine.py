@@ -1,0 +1,153 @@
+"""Random sequences of valid and invalid requests against PostgreSQL."""
+
+import asyncio
+from contextlib import suppress
+from datetime import UTC, datetime, timedelta
+
+from hypothesis import HealthCheck, settings
+from hypothesis import strategies as st
+from hypothesis.stateful import (
+    RuleBasedStateMachine,
+    initialize,
+    invariant,
+    precondition,
+    rule,
+    run_state_machine_as_test,
+)
+
+from pulih.claims.enums import ClaimAction
+from pulih.claims.workflow import TRANSITIONS
+from pulih.clock import get_malaysia_date
+from pulih.errors import DomainError
+from tests.support.accounts import AccountFactory
+from tests.support.claim_invariants import assert_claim_invariants
+from tests.support.claims import ClaimFactory
+
+LAST_DAY_OF_YEAR = datetime(2026, 12, 31, 4, 0, tzinfo=UTC)
+FINAL_STATUSES = ("approved", "rejected", "cancelled")
+
+AMOUNTS_SEN = st.sampled_from([15_000, 1, 40_000, 60_000, 100_000])
+APPROVED_AMOUNTS_SEN = st.none() | AMOUNTS_SEN
+TREATMENT_AGES = st.sampled_from([0, 1, 2, 90]).map(lambda days: timedelta(days=days))
+
+
+class ClaimStateMachine(RuleBasedStateMachine):
+    """Runs in a thread, because Hypothesis is synchronous and the engine belongs to `loop`."""
+
+    def __init__(self, loop, context, empty_database):
+        super().__init__()
+        self.loop = loop
+        self.context = context
+        self.accounts = AccountFactory(context)
+        self.factory = ClaimFactory(context, self.accounts)
+        self.claims = {}
+        self.final_rows = {}
+        self.sent_actions = []
+        context.clock.set_time(LAST_DAY_OF_YEAR)
+        self.run_coroutine(empty_database())
+        self.users = [self.run_coroutine(self.create_user()) for _ in range(3)]
+
+    async def create_user(self):
+        user = await self.accounts.create_member(roles=["verifier", "approver"])
+        await self.accounts.create_allocation(user, year=LAST_DAY_OF_YEAR.year + 1)
+        return user
+
+    def run_coroutine(self, coroutine):
+        return asyncio.run_coroutine_threadsafe(coroutine, self.loop).result()
+
+    def get_today(self):
+        return get_malaysia_date(self.context.clock.get_current_time())
+
+    def get_owner(self, claim):
+        return next(user for user in self.users if user.member.id == claim.member_id)
+
+    def list_open_claims(self):
+        return [claim for claim in self.claims.values() if claim.status not in FINAL_STATUSES]
+
+    def send_action(self, actor, claim, action, approved_sen):
+        self.sent_actions.append((actor, claim, action, approved_sen))
+        with suppress(DomainError):
+            self.claims[claim.id] = self.run_coroutine(
+                self.factory.apply_action(actor, claim, action, approvedSen=approved_sen)
+            )
+
+    @initialize(claimed_sen=AMOUNTS_SEN)
+    def create_first_draft(self, claimed_sen):
+        self.create_draft(0, claimed_sen, timedelta())
+
+    @rule(owner_index=st.integers(0, 1), claimed_sen=AMOUNTS_SEN, age=TREATMENT_AGES)
+    def create_draft(self, owner_index, claimed_sen, age):
+        fields = {"claimed_sen": claimed_sen, "treatment_date": self.get_today() - age}
+        claim = self.run_coroutine(self.factory.create_claim(self.users[owner_index], **fields))
+        self.claims[claim.id] = claim
+
+    @precondition(list_open_claims)
+    @rule(random=st.randoms(use_true_random=True), approved_sen=APPROVED_AMOUNTS_SEN)
+    def follow_workflow(self, random, approved_sen):
+        """Uniformly random actions would rarely reach an approval."""
+        claim_id = random.choice(self.list_open_claims()).id
+        for _ in range(random.randint(1, 4)):
+            claim = self.claims[claim_id]
+            transitions = [item for item in TRANSITIONS if item.from_status == claim.status]
+            if not transitions:
+                break
+            weights = [1 if item.action in ("cancel", "reject") else 4 for item in transitions]
+            [transition] = random.choices(transitions, weights)
+            is_owner_action = transition.role == "member"
+            actor = self.get_owner(claim) if is_owner_action else random.choice(self.users)
+            self.send_action(actor, claim, transition.action, approved_sen)
+
+    @rule(random=st.randoms(), action=st.sampled_from(ClaimAction))
+    def send_arbitrary_action(self, random, action):
+        claim = random.choice(list(self.claims.values()))
+        self.send_action(random.choice(self.users), claim, action, None)
+
+    @precondition(lambda self: self.sent_actions)
+    @rule(random=st.randoms())
+    def repeat_earlier_action(self, random):
+        self.send_action(*random.choice(self.sent_actions))
+
+    @rule(random=st.randoms(), claimed_sen=AMOUNTS_SEN, age=TREATMENT_AGES)
+    def edit_claim(self, random, claimed_sen, age):
+        claim = random.choice(list(self.claims.values()))
+        fields = {"claimed_sen": claimed_sen, "treatment_date": self.get_today() - age}
+        with suppress(DomainError):
+            self.run_coroutine(self.factory.edit_claim(self.get_owner(claim), claim, **fields))
+
+    @precondition(lambda self: self.get_today().year == LAST_DAY_OF_YEAR.year)
+    @rule()
+    def advance_to_next_year(self):
+        self.context.clock.advance_time(timedelta(days=1))
+
+    @invariant()
+    def check_tables(self):
+        stored_claims = self.run_coroutine(assert_claim_invariants(self.context.session_factory))
+        self.claims |= {claim.id: claim for claim in stored_claims}
+        final_rows = {
+            claim.id: claim.model_dump()
+            for claim in stored_claims
+            if claim.status in FINAL_STATUSES
+        }
+        assert final_rows.items() >= self.final_rows.items()
+        self.final_rows = final_rows
+
+
+async def test_invariants_hold_after_any_request_sequence(app_context, engine, cleanup_sql):
+    async def empty_database():
+        async with engine.begin() as connection:
+            await connection.exec_driver_sql(cleanup_sql)
+
+    loop = asyncio.get_running_loop()
+
+    await asyncio.to_thread(
+        run_state_machine_as_test,
+        lambda: ClaimStateMachine(loop, app_context, empty_database),
+        settings=settings(
+            max_examples=12,
+            stateful_step_count=30,
+            derandomize=True,
+            deadline=None,
+            # Every step waits for PostgreSQL.
+            suppress_health_check=[HealthCheck.too_slow],
+        ),
+    )
