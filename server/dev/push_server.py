@@ -52,6 +52,11 @@ class LoopbackPushServer:
         self.responses: dict[str, Response] = {}
         self.stalled_responses: dict[str, asyncio.Event] = {}
 
+    @property
+    def environment(self) -> dict[str, str]:
+        """The variables that point a worker process at this server."""
+        return {name.upper(): str(value) for name, value in self.settings}
+
     async def wait_for_request(self, timeout_seconds: float = 60) -> PushRequest:
         return await asyncio.wait_for(self.requests.get(), timeout_seconds)
 

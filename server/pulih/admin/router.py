@@ -6,8 +6,12 @@ from pulih.admin import sign_in
 from pulih.admin.audit.router import router as audit_router
 from pulih.admin.csrf import verify_csrf_token
 from pulih.admin.dependencies import get_current_administrator
+from pulih.admin.payments.router import router as payments_router
 
-_SECTION_ROUTERS = (audit_router,)
+_SECTION_ROUTERS = (
+    audit_router,
+    payments_router,
+)
 
 router = APIRouter(include_in_schema=False)
 router.include_router(sign_in.router, dependencies=[Depends(verify_csrf_token)])

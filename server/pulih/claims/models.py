@@ -39,6 +39,10 @@ class Claim(SQLModel, table=True):
             postgresql_include=["member_id", "verifier_user_ids"],
             postgresql_where=text("status IN ('submitted', 'verified')"),
         ),
+        # A new payment batch finds its claims on this index alone.
+        Index(
+            "ix_claims_approved", "id", "updated_at", postgresql_where=text("status = 'approved'")
+        ),
     )
 
     id: UUID = Field(primary_key=True)

@@ -5,10 +5,12 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import Subquery, func, insert, literal, select, text
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.enums import ClaimStatus, Role
+from pulih.notifications.models import Notification, NotificationAudience, NotificationType
 from pulih.updates.hints import Hint, RefetchMessage, Topic, publish_hints
 
 # The role whose review queue holds a claim in each status.
@@ -66,6 +68,30 @@ async def notify_claim_transition(
     connection = await session.connection()
     await connection.execute(_INSERT_NOTIFICATIONS, parameters)
     await publish_hints(session, _build_hints(transition))
+
+
+async def notify_claims_paid(session: AsyncSession, paid_claims: Subquery, now: datetime) -> None:
+    """Notify each claim's owner. After commit, the caller triggers `TaskName.DELIVER_PUSHES`.
+
+    `paid_claims` has the columns user_id, claim_id, reference_no, provider_name, claimed_sen and
+    approved_sen. It is a subquery because a batch can hold tens of thousands of claims.
+    """
+    rows = select(
+        paid_claims,
+        func.gen_random_uuid().label("id"),
+        literal(NotificationType.PAYMENT.value).label("notification_type"),
+        literal(NotificationAudience.MEMBER.value).label("audience"),
+        literal(ClaimStatus.APPROVED.value).label("to_status"),
+        literal(now).label("at"),
+    )
+    result = await session.exec(
+        insert(Notification)
+        .from_select(rows.selected_columns.keys(), rows)
+        .returning(col(Notification.user_id))
+    )
+    message = RefetchMessage(topics=[Topic.CLAIMS, Topic.NOTIFICATIONS])
+    hints = [Hint(recipient=user_id, message=message) for user_id in set(result.scalars())]
+    await publish_hints(session, hints)
 
 
 def _build_hints(transition: ClaimTransition) -> list[Hint]:

@@ -1,0 +1,97 @@
+"""Runs `pulih worker` as a process, on the SQLAlchemy broker and the loopback push server."""
+
+import asyncio
+from dataclasses import replace
+from datetime import UTC, datetime
+
+import pytest
+from sqlmodel import update
+
+from dev.databases import create_scratch_database
+from dev.processes import run_pulih_process
+from dev.push_server import run_push_server
+from dev.settings import build_broker_url
+from pulih.heartbeat.service import is_worker_running
+from pulih.notifications.models import PushDelivery
+from pulih.notifications.push.delivery import deliver_pending_pushes
+from pulih.notifications.push.outbox import LEASE_DURATION
+from pulih.task_queue import CeleryTaskQueue
+from tests.support.claims import ClaimFactory, ClaimsApi
+from tests.support.notifications import commit_transition, register_push_token
+from tests.support.polling import wait_until
+
+
+@pytest.fixture(scope="module")
+def broker_url():
+    with create_scratch_database() as database_url:
+        yield build_broker_url(database_url)
+
+
+@pytest.fixture(autouse=True)
+def use_system_time(clock):
+    """The worker reads the system clock, and would treat older notifications as expired."""
+    clock.set_time(datetime.now(UTC))
+
+
+@pytest.fixture
+async def push_server(tmp_path):
+    async with run_push_server(tmp_path) as server:
+        yield server
+
+
+@pytest.fixture
+def run_worker(command_environment, push_server, broker_url):
+    environment = command_environment | push_server.environment | {"CELERY_BROKER_URL": broker_url}
+    return lambda: run_pulih_process("worker", environment=environment)
+
+
+@pytest.fixture
+async def submitted_claim(app_context, accounts, member):
+    """A claim whose own notifications have already left the outbox."""
+    claim = await ClaimFactory(app_context, accounts).create_claim(member, "submitted")
+    await deliver_pending_pushes(app_context.session_factory, {}, app_context.clock)
+    return claim
+
+
+async def test_verification_is_pushed_through_apns_and_fcm(
+    app,
+    client,
+    session,
+    member,
+    verifier,
+    approver,
+    submitted_claim,
+    run_worker,
+    push_server,
+    broker_url,
+):
+    app.state.context = replace(app.state.context, task_queue=CeleryTaskQueue(broker_url))
+    await register_push_token(client, member, "member", "ios")
+    await register_push_token(client, approver, "approver", "android")
+
+    async with run_worker():
+        await wait_until(lambda: is_worker_running(session, datetime.now(UTC)), 60)
+        await ClaimsApi(client).apply_action(verifier, submitted_claim, "verify")
+        requests = [await push_server.wait_for_request() for _ in range(2)]
+
+    body_by_token = {request.device_token: request.body.decode() for request in requests}
+    assert f"Your claim {submitted_claim.reference_no} was verified" in body_by_token["member"]
+    assert "New claim to approve" in body_by_token["approver"]
+
+
+async def test_push_of_a_killed_worker_is_sent_by_the_next_one(
+    client, session, member, run_worker, push_server
+):
+    await register_push_token(client, member, "member")
+    push_server.stalled_responses["member"] = asyncio.Event()
+    await commit_transition(member)
+    async with run_worker():
+        interrupted_request = await push_server.wait_for_request()
+    expired_lease = PushDelivery.next_attempt_at - LEASE_DURATION
+    await session.exec(update(PushDelivery).values(next_attempt_at=expired_lease))
+    await session.commit()
+
+    async with run_worker():
+        repeated_request = await push_server.wait_for_request()
+
+    assert repeated_request.body == interrupted_request.body
