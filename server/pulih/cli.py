@@ -12,6 +12,7 @@ from pulih.logs import configure_logging
 from pulih.maintenance.commands import check_integrity
 from pulih.migrator import check_database, list_revisions, upgrade_database
 from pulih.settings import load_settings
+from pulih.staff.commands import create_administrator, remove_administrator, set_password
 from pulih.storage import prepare_document_directory
 from pulih.worker import run_production_worker
 
@@ -45,6 +46,9 @@ main = create_cli(
         "migrate": migrate_database,
         "serve": run_server,
         "worker": run_production_worker,
+        "create-admin": create_administrator,
+        "remove-admin": remove_administrator,
+        "set-password": set_password,
         "import": import_file,
         "check-integrity": check_integrity,
     },

@@ -2,12 +2,14 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass, field
+from datetime import date
 from typing import Annotated
 
 from fastapi import Depends, Request
 
 from pulih.enums import Locale
 from pulih.fields.errors import FieldError
+from pulih.money import format_amount
 from pulih.web.translation import translate
 
 
@@ -19,7 +21,9 @@ class FormState:
     errors: Mapping[str, FieldError] = field(default_factory=dict)
 
     def get_value(self, name: str) -> object:
-        return self.values.get(name, "")
+        value = self.values.get(name, "")
+        # Dates are typed as text: a native date input follows the browser's month-first locale.
+        return f"{value:%d/%m/%Y}" if isinstance(value, date) else value
 
     def describe_error(self, name: str, locale: Locale) -> str | None:
         error = self.errors.get(name)
@@ -32,3 +36,8 @@ async def read_form_values(request: Request) -> dict[str, str]:
 
 
 FormValues = Annotated[dict[str, str], Depends(read_form_values)]
+
+
+def format_amount_input(amount_sen: int) -> str:
+    """Format an amount for a field that displays the currency as its prefix."""
+    return format_amount(amount_sen).removeprefix("RM")

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from functools import partial
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Request, Response, status
 from fastapi.responses import RedirectResponse
@@ -22,6 +23,10 @@ class PageRenderer:
     request: Request
     administrator: Administrator
     settings: Settings
+
+    @property
+    def actor_user_id(self) -> UUID:
+        return self.administrator.user_id
 
     def render(self, template_path: str, /, status_code: int = 200, **context: object) -> Response:
         session_cookie = self.request.cookies[cookies.SESSION_COOKIE]

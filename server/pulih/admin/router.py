@@ -3,12 +3,22 @@
 from fastapi import APIRouter, Depends
 
 from pulih.admin import sign_in
+from pulih.admin.allocations.router import router as allocations_router
 from pulih.admin.audit.router import router as audit_router
+from pulih.admin.centres.router import router as centres_router
+from pulih.admin.claims.router import router as claims_router
 from pulih.admin.csrf import verify_csrf_token
 from pulih.admin.dependencies import get_current_administrator
+from pulih.admin.overview.router import router as overview_router
 from pulih.admin.payments.router import router as payments_router
+from pulih.admin.staff.router import router as staff_router
 
 _SECTION_ROUTERS = (
+    overview_router,
+    staff_router,
+    allocations_router,
+    centres_router,
+    claims_router,
     audit_router,
     payments_router,
 )

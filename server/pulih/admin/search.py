@@ -2,6 +2,9 @@
 
 from sqlalchemy import ColumnElement, Text, and_, func, true
 from sqlalchemy.orm import Mapped
+from sqlmodel import col
+
+from pulih.members.models import Member, User
 
 
 def match_every_word(query: str, *columns: Mapped[str] | Mapped[str | None]) -> ColumnElement[bool]:
@@ -9,3 +12,9 @@ def match_every_word(query: str, *columns: Mapped[str] | Mapped[str | None]) -> 
     text = func.concat_ws(" ", *columns, type_=Text)
     words = dict.fromkeys(query.split())
     return and_(true(), *(text.icontains(word, autoescape=True) for word in words))
+
+
+def match_staff(query: str) -> ColumnElement[bool]:
+    return match_every_word(
+        query, col(User.name), col(User.email), col(Member.member_no), col(Member.staff_category)
+    )

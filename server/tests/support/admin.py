@@ -24,6 +24,11 @@ class AdminClient:
         data = {"csrf_token": self.csrf_token, **(data or {})}
         return await self.http_client.post(url, data=data, **{"follow_redirects": True} | options)
 
+    async def submit_form(self, url, **changes):
+        """Load the form at `url` and submit it with `changes`. None clears a checkbox."""
+        values = get_form_values(await self.get(url)) | changes
+        return await self.post(url, {name: value for name, value in values.items() if value})
+
 
 async def load_csrf_token(client):
     response = await client.get("/admin/sign-in")
@@ -51,6 +56,18 @@ def get_texts(response, selector):
 def get_table_rows(response):
     rows = parse_page(response).select("tbody tr")
     return [[_get_text(cell) for cell in row.select("th, td")] for row in rows]
+
+
+def get_form_values(response):
+    """Return what a browser would submit for the page's main form, without the CSRF token."""
+    values = {}
+    for control in parse_page(response).select("form.form [name]:not([disabled])"):
+        if control.name == "select":
+            values[control["name"]] = (control.select_one("[selected]") or control.option)["value"]
+        elif control["type"] not in ("checkbox", "radio") or control.has_attr("checked"):
+            values[control["name"]] = control.get("value", "")
+    values.pop("csrf_token", None)
+    return values
 
 
 def get_field_errors(response):

@@ -1,11 +1,11 @@
 """Converts an audit entry's stored values to display text."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date
 
 from pydantic import JsonValue
 
-from pulih.audit.models import AuditEntry
 from pulih.enums import Locale
 from pulih.money import format_amount
 from pulih.web.formatting import format_date, format_number
@@ -14,19 +14,23 @@ from pulih.web.translation import has_translation, translate
 
 @dataclass(frozen=True)
 class FieldChange:
+    name: str
     label: str
     old_text: str
     new_text: str
 
 
-def describe_changes(entry: AuditEntry, locale: Locale) -> list[FieldChange]:
+def describe_changes(
+    before: Mapping[str, JsonValue], after: Mapping[str, JsonValue], locale: Locale
+) -> list[FieldChange]:
     return [
         FieldChange(
+            name=name,
             label=_translate_or_default(locale, f"audit.fields.{name}", name),
-            old_text=_format_value(name, entry.before.get(name), locale),
-            new_text=_format_value(name, entry.after.get(name), locale),
+            old_text=_format_value(name, before.get(name), locale),
+            new_text=_format_value(name, after.get(name), locale),
         )
-        for name in entry.before | entry.after
+        for name in {**before, **after}
     ]
 
 

@@ -58,3 +58,9 @@
   {% endcall %}
 </div>
 {% endmacro %}
+
+{# The current section's link, followed by one link for each (label, url) argument. #}
+{% macro breadcrumb_links(section_name) -%}
+<a href="{{ section_path }}">{{ t("admin.sections." ~ section_name) }}</a> ›
+{%- for label, url in varargs %} <a href="{{ url }}">{{ label }}</a> ›{% endfor %}
+{%- endmacro %}

@@ -22,7 +22,7 @@
     "aria-describedby": name ~ "-error" if error else (name ~ "-hint" if hint else none),
   } | xmlattr) }}
   {{ field_error(name, error) }}
-  {% if hint %}<p class="field-hint" id="{{ name }}-hint">{{ hint }}</p>{% endif %}
+  {% if hint and not error %}<p class="field-hint" id="{{ name }}-hint">{{ hint }}</p>{% endif %}
 </div>
 {% endmacro %}
 

@@ -1,4 +1,6 @@
 {% extends "admin/templates/frame.html" %}
+{% from "admin/audit/templates/macros.html" import change_list %}
+
 {% block title %}{{ t("admin.sections.audit") }}{% endblock %}
 {% block subtitle %}{{ t("audit.filtered_subtitle") if subject_id else t("audit.subtitle") }}{% endblock %}
 {% block actions %}{% if subject_id %}{{ ui.link_button(t("audit.show_all"), section_path, "secondary") }}{% endif %}{% endblock %}
@@ -14,18 +16,7 @@
 <tr>
   <td class="nowrap">{{ entry.at | datetime }}<small>{{ actor_email or t("audit.command_line") }}</small></td>
   <td class="wide"><strong>{{ t("audit.actions." ~ entry.action) }}</strong><small>{{ entry.subject }}</small></td>
-  <td class="wide">
-    <ul class="changes">
-      {% for change in describe_changes(entry, locale) %}
-      <li>
-        <span class="muted">{{ change.label }}:</span>
-        {% if change.old_text %}<del>{{ change.old_text }}</del>{% endif %}
-        {% if change.old_text and change.new_text %} <span class="muted">{{ t("audit.changed_to") }}</span> {% endif %}
-        {% if change.new_text %}<ins>{{ change.new_text }}</ins>{% endif %}
-      </li>
-      {% endfor %}
-    </ul>
-  </td>
+  <td class="wide">{{ change_list(describe_changes(entry.before, entry.after, locale)) }}</td>
 </tr>
 {% endfor %}
 {% endcall %}

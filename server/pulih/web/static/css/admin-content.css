@@ -86,6 +86,31 @@
   margin-bottom: -8px;
 }
 
+.card-header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 4px 12px;
+}
+
+.actions-sticky {
+  position: sticky;
+  bottom: 0;
+  padding-block: 12px;
+  background: var(--background);
+}
+
+.card-highlighted {
+  border-color: var(--brand);
+}
+
+.form-section {
+  margin-top: 8px;
+  padding-top: 20px;
+  border-top: 1px solid var(--card-border);
+}
+
 .pagination {
   justify-content: flex-end;
 }

@@ -108,7 +108,7 @@
 }
 
 /* Scales with the card, so that an amount of 16 characters is never truncated. */
-.stat-value-long {
+.stats:has(.stat-value-long) .stat-value {
   font-size: min(1.75rem, 11cqi);
 }
 

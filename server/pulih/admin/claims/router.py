@@ -1,0 +1,48 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Response
+
+from pulih.admin.claims import queries
+from pulih.admin.pages import AdminPage
+from pulih.admin.paging import PAGE_SIZE, PageNumber, SearchQuery
+from pulih.dependencies import DatabaseSession
+from pulih.enums import ClaimStatus
+from pulih.staff.records import get_staff
+
+router = APIRouter(prefix="/admin/claims")
+
+
+@router.get("")
+async def show_claim_list(
+    page: AdminPage,
+    session: DatabaseSession,
+    query: SearchQuery = "",
+    status: ClaimStatus | None = None,
+    user_id: UUID | None = None,
+    is_blocked: Annotated[bool, Query(alias="blocked")] = False,
+    page_number: PageNumber = 1,
+) -> Response:
+    staff = await get_staff(session, user_id) if user_id else None
+    filters = queries.ClaimFilters(query, status, staff.member.id if staff else None, is_blocked)
+    # Counting every claim is slow, so one extra row reveals whether there is a next page.
+    claims = await queries.list_claim_summaries(
+        session, filters, offset=(page_number - 1) * PAGE_SIZE, limit=PAGE_SIZE + 1
+    )
+    return page.render(
+        "admin/claims/templates/list.html",
+        claims=claims[:PAGE_SIZE],
+        has_next_page=len(claims) > PAGE_SIZE,
+        page_number=page_number,
+        filters=filters,
+        staff=staff,
+    )
+
+
+@router.get("/{claim_id:uuid}")
+async def show_claim(claim_id: UUID, page: AdminPage, session: DatabaseSession) -> Response:
+    return page.render(
+        "admin/claims/templates/detail.html",
+        claim=await queries.get_claim_summary(session, claim_id),
+        status_changes=await queries.list_status_changes(session, claim_id),
+    )
