@@ -41,6 +41,12 @@ def parse_token(text: str, max_length: int = 64) -> str:
     return parse_text(unicodedata.normalize("NFKC", text), max_length)
 
 
+def check_no_exponent(text: str) -> None:
+    """Refuse a number such as 8.50423E+11, which a spreadsheet has rounded."""
+    if _EXPONENT_NOTATION_PATTERN.fullmatch(text):
+        raise FieldError("validation.exponent_notation")
+
+
 def parse_name(text: str) -> str:
     return parse_text(text, MAX_NAME_LENGTH)
 
@@ -51,8 +57,7 @@ def parse_staff_category(text: str) -> str:
 
 def parse_member_no(text: str) -> str:
     member_no = parse_token(text, MAX_MEMBER_NO_LENGTH)
-    if _EXPONENT_NOTATION_PATTERN.fullmatch(member_no):
-        raise FieldError("validation.exponent_notation")
+    check_no_exponent(member_no)
     if not _MEMBER_NO_PATTERN.fullmatch(member_no):
         raise FieldError("validation.invalid_member_no")
     return member_no

@@ -6,7 +6,14 @@ from pulih.fields.numbers import parse_limit_sen, parse_year
 
 @pytest.mark.parametrize(
     ("text", "expected_sen"),
-    [("RM 1,500.00", 150_000), ("RM\xa01500", 150_000), ("1500,5", 150_050), ("0", 0)],
+    [
+        ("RM 1,500.00", 150_000),
+        ("RM\xa01500", 150_000),
+        ("1500,5", 150_050),
+        ("1.500,50", 150_050),
+        ("1\xa0500,50", 150_050),
+        ("0", 0),
+    ],
 )
 def test_limit_is_parsed_to_sen(text, expected_sen):
     assert parse_limit_sen(text) == expected_sen
@@ -16,6 +23,7 @@ def test_limit_is_parsed_to_sen(text, expected_sen):
     ("text", "expected_rule"),
     [
         ("1.500", "ambiguous_amount"),
+        ("1.5E+03", "exponent_notation"),
         ("-100", "invalid_amount"),
         ("NaN", "invalid_amount"),
         ("10,000,000.01", "invalid_amount"),

@@ -7,9 +7,10 @@ from contextlib import contextmanager
 from typing import IO
 from zipfile import ZipFile
 
-from openpyxl import Workbook, load_workbook
+from openpyxl.reader.excel import ExcelReader
 
 from pulih.imports.errors import ImportFileError
+from pulih.imports.reading.merged_cells import fill_merged_cells, find_merged_ranges
 from pulih.imports.reading.sheets import MAX_HEADING_ROW_NUMBER, Sheet, enumerate_rows
 from pulih.limits import MAX_IMPORT_ROW_COUNT
 
@@ -25,12 +26,11 @@ _ZERO_PADDED_FORMAT = re.compile(r'(?P<prefix>(?:"[^"]*"|\\.)*)(?P<zeros>0+)')
 def read_xlsx_sheets(content: bytes) -> list[Sheet]:
     with _translate_parser_errors():
         _check_expanded_size(content)
-        workbook = load_workbook(
-            io.BytesIO(content), read_only=True, data_only=True, keep_links=False
-        )
+        reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+        reader.read()
     return [
-        Sheet(name=worksheet.title, rows=enumerate_rows(_read_rows(workbook, worksheet.title)))
-        for worksheet in workbook.worksheets
+        Sheet(name=worksheet.title, rows=enumerate_rows(_read_rows(reader, worksheet.title)))
+        for worksheet in reader.wb.worksheets
         if worksheet.sheet_state == "visible"
     ]
 
@@ -64,13 +64,16 @@ def _count_row_elements(stream: IO[bytes]) -> int:
     return sum(chunk.count(b"</row>") for chunk in iter(lambda: stream.read(_MEBIBYTE), b""))
 
 
-def _read_rows(workbook: Workbook, sheet_name: str) -> Iterator[list[str]]:
-    worksheet = workbook[sheet_name]
+def _read_rows(reader: ExcelReader, sheet_name: str) -> Iterator[list[str]]:
+    worksheet = reader.wb[sheet_name]
     # Some programs record the wrong dimensions, and openpyxl would drop the cells outside them.
     worksheet.reset_dimensions()
     with _translate_parser_errors():
-        for cells in worksheet.iter_rows():
-            yield [_format_cell(cell.value, cell.number_format) for cell in cells]
+        rows = (
+            [_format_cell(cell.value, cell.number_format) for cell in cells]
+            for cells in worksheet.iter_rows()
+        )
+        yield from fill_merged_cells(rows, find_merged_ranges(reader, sheet_name))
 
 
 def _format_cell(value: object, number_format: str | None) -> str:

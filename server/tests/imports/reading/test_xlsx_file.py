@@ -86,3 +86,11 @@ def test_workbook_over_the_row_limit_is_refused():
 def test_malformed_sheet_is_refused():
     with pytest.raises(ImportFileError, match="damaged_workbook"):
         read_table(replace_in_sheet_xml(b"</sheetData>", b""), ALLOCATION_COLUMNS)
+
+
+def test_merged_cell_applies_to_each_row_it_spans():
+    rows = [ROWS[0], ["S1", 2027, 1500], ["S2", None, 1500], ["S3", None, 1500]]
+    workbook = create_workbook({"Data": rows})
+    workbook["Data"].merge_cells("B2:B3")
+
+    assert [row.cells["year"] for row in read_workbook(workbook).rows] == ["2027", "2027", ""]
