@@ -18,8 +18,10 @@ from pulih.database import (
     open_session_factory,
 )
 from pulih.heartbeat.service import HEARTBEAT_INTERVAL, record_worker_heartbeat
+from pulih.imports.uploads import delete_expired_uploads
 from pulih.logs import configure_logging
 from pulih.mail.sender import MailSender, create_mail_sender
+from pulih.maintenance.cleanup import run_cleanup
 from pulih.migrator import check_database
 from pulih.notifications.push.delivery import deliver_pending_pushes
 from pulih.notifications.push.providers import open_push_senders
@@ -30,6 +32,7 @@ from pulih.task_queue import TaskName
 from pulih.tasks import PeriodicTask, run_celery_worker
 
 OUTBOX_POLL_INTERVAL = timedelta(seconds=10)
+CLEANUP_INTERVAL = timedelta(hours=3)
 PUSH_DATABASE_POOL_SIZE = 2
 
 logger = logging.getLogger(__name__)
@@ -69,8 +72,13 @@ def run_worker(
         async with session_factory.begin() as session:
             await record_worker_heartbeat(session, clock.get_current_time())
 
+    async def delete_expired_data(session_factory: SessionFactory) -> None:
+        async with session_factory.begin() as session:
+            await delete_expired_uploads(session, clock.get_current_time())
+        await run_cleanup(session_factory, storage, clock.get_current_time())
+
     create_task = partial(_create_isolated_task, settings.database_url)
-    # Pushes share one long-lived event loop, because Apple requires connections to be reused.
+    # Pushes share one long-lived event loop, because Apple asks that connections be reused.
     with (
         start_blocking_portal() as portal,
         portal.wrap_async_context_manager(push_senders) as senders,
@@ -83,6 +91,7 @@ def run_worker(
             PeriodicTask(TaskName.DELIVER_PUSHES.value, OUTBOX_POLL_INTERVAL, deliver_pushes),
             create_task(TaskName.DELIVER_MAIL.value, OUTBOX_POLL_INTERVAL, deliver_mail),
             create_task("pulih.record_heartbeat", HEARTBEAT_INTERVAL, record_heartbeat),
+            create_task("pulih.delete_expired_data", CLEANUP_INTERVAL, delete_expired_data),
         ]
         logger.info("Worker started")
         run_celery_worker(settings.celery_broker_url, tasks)

@@ -16,7 +16,7 @@ from pulih.notifications.models import PushDelivery
 from pulih.notifications.push.delivery import deliver_pending_pushes
 from pulih.notifications.push.outbox import LEASE_DURATION
 from pulih.task_queue import CeleryTaskQueue
-from tests.support.claims import ClaimFactory, ClaimsApi
+from tests.support.claims import ClaimsApi
 from tests.support.notifications import commit_transition, register_push_token
 from tests.support.polling import wait_until
 
@@ -46,9 +46,9 @@ def run_worker(command_environment, push_server, broker_url):
 
 
 @pytest.fixture
-async def submitted_claim(app_context, accounts, member):
+async def submitted_claim(app_context, claims, member):
     """A claim whose own notifications have already left the outbox."""
-    claim = await ClaimFactory(app_context, accounts).create_claim(member, "submitted")
+    claim = await claims.create_claim(member, "submitted")
     await deliver_pending_pushes(app_context.session_factory, {}, app_context.clock)
     return claim
 

@@ -4,5 +4,5 @@ from tests.support.payments import PaymentFactory
 
 
 @pytest.fixture
-async def payments(app_context, accounts):
-    return PaymentFactory(app_context, accounts, await accounts.create_administrator())
+async def payments(app_context, claims, accounts):
+    return PaymentFactory(app_context, claims, await accounts.create_administrator())

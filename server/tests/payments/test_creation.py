@@ -27,9 +27,9 @@ async def test_totals_sum_the_approved_amounts(payments, member, verifier):
     assert (batch.total_sen, batch.claim_count, batch.member_count) == (15_981, 3, 2)
 
 
-async def test_batch_takes_only_approved_claims(payments, session, member):
+async def test_batch_takes_only_approved_claims(payments, claims, session, member):
     for status in ("draft", "submitted", "returned", "verified", "rejected", "cancelled"):
-        await payments.claims.create_claim(member, status)
+        await claims.create_claim(member, status)
     approved_claim = await payments.create_approved_claim(member)
 
     batch = await payments.create_batch()

@@ -32,10 +32,10 @@ async def test_payment_date_appears_on_the_claim(payments, batch, client, member
     assert (await ClaimsApi(client).get_detail(member, claim))["paidOn"] == "2026-06-15"
 
 
-async def test_payment_leaves_the_claim_row_unchanged(payments, batch, claim):
+async def test_payment_leaves_the_claim_row_unchanged(payments, claims, batch, claim):
     await payments.mark_batch_paid(batch)
 
-    assert (await payments.claims.reload_claim(claim)).model_dump() == claim.model_dump()
+    assert (await claims.reload_claim(claim)).model_dump() == claim.model_dump()
 
 
 async def test_payment_notifies_the_member(payments, batch, client, member, claim):

@@ -7,17 +7,16 @@ from pulih.enums import Locale
 from pulih.payments import creation, service
 from pulih.payments.exports import ExportKind, build_export
 from pulih.payments.inputs import PaymentInput
-from tests.support.claims import ClaimFactory
 
 
 class PaymentFactory:
-    def __init__(self, context, accounts, administrator):
+    def __init__(self, context, claims, administrator):
         self._context = context
         self._actor_user_id = administrator.user.id
-        self.claims = ClaimFactory(context, accounts)
+        self._claims = claims
 
     async def create_approved_claim(self, owner, approved_sen=12_000, **fields):
-        return await self.claims.create_claim(
+        return await self._claims.create_claim(
             owner, "approved", approved_sen=approved_sen, **fields
         )
 

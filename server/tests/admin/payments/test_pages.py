@@ -10,8 +10,8 @@ PAYMENT = {"paid_on": "2026-06-15", "payment_reference": "EFT-1"}
 
 
 @pytest.fixture
-def payments(app_context, accounts, administrator):
-    return PaymentFactory(app_context, accounts, administrator)
+def payments(app_context, claims, administrator):
+    return PaymentFactory(app_context, claims, administrator)
 
 
 @pytest.fixture
