@@ -39,6 +39,14 @@ class Claim(SQLModel, table=True):
             postgresql_include=["member_id", "verifier_user_ids"],
             postgresql_where=text("status IN ('submitted', 'verified')"),
         ),
+        # The back office's claim list and spending chart.
+        Index("ix_claims_status_reference_no", "status", "reference_no"),
+        Index(
+            "ix_claims_spending",
+            "updated_at",
+            postgresql_include=["approved_sen"],
+            postgresql_where=text("status = 'approved'"),
+        ),
         # A new payment batch finds its claims on this index alone.
         Index(
             "ix_claims_approved", "id", "updated_at", postgresql_where=text("status = 'approved'")
