@@ -2,11 +2,13 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
+from datetime import datetime
 from typing import Generic, Self, TypeVar
 
-from pydantic import BaseModel
+from pydantic import BaseModel, field_validator
 
 from pulih.errors import DomainError, ErrorCode
+from pulih.limits import MAX_YEAR, MIN_YEAR
 from pulih.schemas import ApiModel
 
 ItemT = TypeVar("ItemT")
@@ -19,6 +21,14 @@ class PageResponse(ApiModel, Generic[ItemT]):
 
 class Cursor(BaseModel):
     """A subclass declares one field per sort column. Clients can edit it, so bound each field."""
+
+    @field_validator("*")
+    @classmethod
+    def validate_timestamp_range(cls, value: object) -> object:
+        # Converting a timestamp of year 1 or 9999 to UTC can overflow.
+        if isinstance(value, datetime) and not MIN_YEAR <= value.year <= MAX_YEAR:
+            raise ValueError(f"year={value.year} is outside {MIN_YEAR}..{MAX_YEAR}")
+        return value
 
     def encode(self) -> str:
         return urlsafe_b64encode(self.model_dump_json().encode()).decode()

@@ -1,3 +1,5 @@
+from datetime import datetime
+
 import pytest
 
 from pulih.errors import DomainError
@@ -7,6 +9,10 @@ from pulih.schemas import NonNegativeInt32
 
 class IndexCursor(Cursor):
     index: NonNegativeInt32
+
+
+class TimeCursor(Cursor):
+    at: datetime
 
 
 def build_cursor(index):
@@ -30,3 +36,10 @@ def test_last_page_has_no_cursor(rows):
 def test_invalid_cursor_is_refused(cursor):
     with pytest.raises(DomainError, match="cursor is not"):
         IndexCursor.decode(cursor)
+
+
+def test_timestamp_that_overflows_in_utc_is_refused():
+    cursor = TimeCursor.model_construct(at=datetime.fromisoformat("0001-01-01T00:00+23:00"))
+
+    with pytest.raises(DomainError, match="cursor is not"):
+        TimeCursor.decode(cursor.encode())
