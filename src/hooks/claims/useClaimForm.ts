@@ -57,6 +57,12 @@ export function useClaimForm(draft: Draft): { form: ClaimFormHandle; context: Cl
     [subscribe],
   );
 
+  // The cached balance may be stale when the form opens, and a refusal suggests that it is.
+  const refreshAllocations = allocations.refresh;
+  useEffect(() => {
+    void refreshAllocations();
+  }, [refreshAllocations, draft.refusal?.code]);
+
   const refusedFieldName = getRefusedFieldName(draft.refusal);
   const refusalMessage = draft.refusal ? getErrorMessage(draft.refusal, t) : undefined;
   useEffect(() => {

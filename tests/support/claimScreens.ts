@@ -1,0 +1,47 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from './renderApp';
+
+type RenderOptions = Parameters<typeof renderApp>[0];
+
+/** Queries by label, which is several times faster than a role query on the whole app. */
+export async function pressControl(label: string | RegExp) {
+  fireEvent.press(await screen.findByLabelText(label));
+}
+
+export function typeText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export async function pickTreatmentDate(date: string) {
+  await pressControl(/^Treatment date/);
+  fireEvent.changeText(screen.getByTestId('calendar'), date);
+  await pressControl('Done');
+}
+
+export async function openNewClaim(options?: RenderOptions) {
+  const app = await renderApp(options);
+  await pressControl('New claim');
+  await screen.findByText(/available in \d{4}$/);
+  return app;
+}
+
+export async function selectDocumentSource(label: RegExp) {
+  await pressControl(/^Add (your receipt|a document)$/);
+  await pressControl(label);
+}
+
+export async function attachReceipt() {
+  await selectDocumentSource(/^Choose from photos/);
+  await screen.findByLabelText('View receipt');
+}
+
+/** Leaves a valid RM150 claim with one receipt in the form. */
+export async function openCompletedClaim(options?: RenderOptions) {
+  const app = await openNewClaim(options);
+  typeText('Amount', '150');
+  typeText('Provider name', 'Klinik Seri Mawar');
+  typeText('Provider address', '12 Jalan Reko');
+  await attachReceipt();
+  return app;
+}
