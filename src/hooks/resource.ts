@@ -5,6 +5,9 @@ import type { CacheEntry } from '~/store/readCacheSchema';
 
 import { useIsOnline } from './useIsOnline';
 
+/** A screen that opens refetches data older than 5 s, so it is current without the socket too. */
+export const REFETCH_ON_OPEN = { refetchOnMountOrArgChange: 5 };
+
 /** Server data in the form that screens render. */
 export interface Resource<Data> {
   data: Data | undefined;

@@ -3,12 +3,12 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { Claim } from '~/store/api';
 import { api } from '~/store/api/api';
 
-import { type Resource, useResource } from './resource';
+import { REFETCH_ON_OPEN, type Resource, useResource } from './resource';
 import { useAppSelector } from './store';
 
 /** One of the member's own claims. A `null` id sends no request. */
 export function useClaim(claimId: string | null): Resource<Claim> {
-  const query = api.useGetClaimQuery(claimId === null ? skipToken : { claimId });
+  const query = api.useGetClaimQuery(claimId === null ? skipToken : { claimId }, REFETCH_ON_OPEN);
   const cacheEntry = useAppSelector((state) =>
     state.readCache.openedClaims.find(({ data }) => data.id === claimId),
   );

@@ -189,6 +189,19 @@ describe('push registration', () => {
   });
 });
 
+test('a notification setting changed offline reaches the server after a restart', async () => {
+  const { services } = await renderApp();
+  fireEvent.press(await screen.findByLabelText('Settings'));
+  await screen.findByText(cannedData.profile.email);
+  await setOnline(services, false);
+  fireEvent.press(screen.getByRole('switch', { name: 'Notifications' }));
+  await restartApp(services);
+
+  await setOnline(services, true);
+
+  await waitFor(() => expect(cannedData.profile.pushEnabled).toBe(false));
+});
+
 describe('a tapped push', () => {
   async function signInAfterExpiry() {
     fireEvent.changeText(await screen.findByLabelText('Email or staff number'), 'S10482');

@@ -3,7 +3,7 @@ import type { notifications as en } from '~/i18n/en/notifications';
 export const notifications: typeof en = {
   title: 'Pemberitahuan',
   bellWithUnread: 'Pemberitahuan, {{unreadCount}} belum dibaca',
-  markAllRead: 'Tanda semua dibaca',
+  markAllRead: 'Baca semua',
   unread: 'Belum dibaca',
   today: 'Hari ini',
   earlier: 'Sebelum ini',

@@ -47,6 +47,7 @@ export const api = generatedApi
   .enhanceEndpoints({
     endpoints: {
       getProfile: { providesTags: ['Profile'] },
+      updateProfile: { invalidatesTags: (profile) => (profile ? ['Profile'] : []) },
       listAllocations: { providesTags: ['Allocations'] },
       getClaim: {
         providesTags: (_claim, _error, { claimId }) => [{ type: 'Claim', id: claimId }],
