@@ -95,8 +95,10 @@ class LoopbackPushServer:
 
 
 @asynccontextmanager
-async def run_push_server(credentials_directory: Path) -> AsyncIterator[LoopbackPushServer]:
-    listening_socket = socket.create_server(("127.0.0.1", 0))
+async def run_push_server(
+    credentials_directory: Path, port: int = 0
+) -> AsyncIterator[LoopbackPushServer]:
+    listening_socket = socket.create_server(("127.0.0.1", port))
     url = f"http://127.0.0.1:{listening_socket.getsockname()[1]}"
     server = LoopbackPushServer(_write_credentials(credentials_directory, url))
     handlers = {

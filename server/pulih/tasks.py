@@ -1,15 +1,19 @@
-"""Runs periodic tasks on Celery. `pulih.worker` defines what they do."""
+"""Runs tasks on Celery triggers and on a schedule. `pulih.worker` defines what they do."""
 
 import logging
-from collections.abc import Callable, Sequence
-from dataclasses import dataclass
+from collections.abc import Callable, Iterator, Sequence
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
+from dataclasses import dataclass, replace
 from datetime import timedelta
-from threading import Lock, Thread
+from threading import Event, Lock
 
-from celery import Celery, beat, signals
+from celery import Celery
 
 # One thread for a task's current run, and one for the run that waits behind it.
 THREADS_PER_TASK = 2
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
@@ -22,20 +26,11 @@ class PeriodicTask:
 
 
 def run_celery_worker(broker_url: str, tasks: Sequence[PeriodicTask]) -> None:
-    """Run the worker and its scheduler in this process until SIGTERM or SIGINT."""
-    celery = _create_celery_app(broker_url, tasks)
-    # At INFO, Celery logs three lines for every run of every task.
+    """Run `tasks` on their triggers and on their schedule, until SIGTERM or SIGINT."""
+    tasks = [replace(task, function=coalesce_calls(task.function)) for task in tasks]
+    # At INFO, Celery logs two lines for every trigger.
     logging.getLogger("celery").setLevel(logging.WARNING)
-
-    def start_scheduler(**_: object) -> None:
-        # The `--beat` option forks a process, which would outlive a killed worker.
-        scheduler = beat.Service(celery, scheduler_cls=beat.Scheduler)
-        Thread(target=scheduler.start, name="scheduler", daemon=True).start()
-        for task in tasks:
-            celery.send_task(task.name)
-
-    signals.worker_ready.connect(start_scheduler)
-    worker = celery.Worker(
+    worker = _create_celery_app(broker_url, tasks).Worker(
         pool_cls="threads",
         concurrency=THREADS_PER_TASK * len(tasks),
         quiet=True,
@@ -43,8 +38,35 @@ def run_celery_worker(broker_url: str, tasks: Sequence[PeriodicTask]) -> None:
         without_heartbeat=True,
         without_mingle=True,
     )
-    worker.start()
+    with run_schedule(tasks):
+        worker.start()
     raise SystemExit(worker.exitcode)
+
+
+@contextmanager
+def run_schedule(tasks: Sequence[PeriodicTask]) -> Iterator[None]:
+    """Repeat each task in its own thread until the block exits.
+
+    Celery beat is not used because it publishes through the broker, and the schedule exists to
+    drain the outboxes when the broker fails.
+    """
+    stop_event = Event()
+
+    def repeat_task(task: PeriodicTask) -> None:
+        while not stop_event.is_set():
+            try:
+                task.function()
+            except Exception:
+                logger.exception("Scheduled task=%s failed", task.name)
+            stop_event.wait(task.interval.total_seconds())
+
+    with ThreadPoolExecutor(max_workers=len(tasks)) as executor:
+        try:
+            for task in tasks:
+                executor.submit(repeat_task, task)
+            yield
+        finally:
+            stop_event.set()
 
 
 def coalesce_calls(function: Callable[[], object]) -> Callable[[], None]:
@@ -71,11 +93,11 @@ def _create_celery_app(broker_url: str, tasks: Sequence[PeriodicTask]) -> Celery
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
         task_ignore_result=True,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
         worker_redirect_stdouts=False,
     )
     for task in tasks:
-        celery_task = celery.task(name=task.name, shared=False)(coalesce_calls(task.function))
-        celery.add_periodic_task(task.interval.total_seconds(), celery_task.s(), name=task.name)
+        celery.task(name=task.name, shared=False)(task.function)
     return celery

@@ -1,8 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor, as_completed
+from datetime import timedelta
 from threading import Event
 from unittest.mock import Mock
 
-from pulih.tasks import coalesce_calls
+from pulih.tasks import PeriodicTask, coalesce_calls, run_schedule
+from tests.support.polling import wait_until
 
 TIMEOUT_SECONDS = 30
 
@@ -25,3 +27,10 @@ def test_calls_during_a_run_are_coalesced_into_one_more_run():
         run_released.set()
 
     assert function.call_count == 2
+
+
+async def test_schedule_repeats_a_task_after_it_fails():
+    function = Mock(side_effect=ConnectionError)
+
+    with run_schedule([PeriodicTask("task", timedelta(milliseconds=1), function)]):
+        assert await wait_until(lambda: function.call_count > 1)

@@ -17,6 +17,7 @@ from pulih.notifications.push.delivery import deliver_pending_pushes
 from pulih.notifications.push.outbox import LEASE_DURATION
 from pulih.task_queue import CeleryTaskQueue
 from tests.support.claims import ClaimsApi
+from tests.support.live_server import find_free_port
 from tests.support.notifications import commit_transition, register_push_token
 from tests.support.polling import wait_until
 
@@ -25,6 +26,11 @@ from tests.support.polling import wait_until
 def broker_url():
     with create_scratch_database() as database_url:
         yield build_broker_url(database_url)
+
+
+@pytest.fixture
+def unreachable_broker_url():
+    return f"redis://127.0.0.1:{find_free_port()}"
 
 
 @pytest.fixture(autouse=True)
@@ -41,8 +47,15 @@ async def push_server(tmp_path):
 
 @pytest.fixture
 def run_worker(command_environment, push_server, broker_url):
-    environment = command_environment | push_server.environment | {"CELERY_BROKER_URL": broker_url}
-    return lambda: run_pulih_process("worker", environment=environment)
+    def run_worker(broker_url=broker_url):
+        environment = {
+            **command_environment,
+            **push_server.environment,
+            "CELERY_BROKER_URL": broker_url,
+        }
+        return run_pulih_process("worker", environment=environment)
+
+    return run_worker
 
 
 @pytest.fixture
@@ -79,8 +92,8 @@ async def test_verification_is_pushed_through_apns_and_fcm(
     assert "New claim to approve" in body_by_token["approver"]
 
 
-async def test_push_of_a_killed_worker_is_sent_by_the_next_one(
-    client, session, member, run_worker, push_server
+async def test_push_of_a_killed_worker_is_sent_by_the_next_one_even_without_a_broker(
+    client, session, member, run_worker, push_server, unreachable_broker_url
 ):
     await register_push_token(client, member, "member")
     push_server.stalled_responses["member"] = asyncio.Event()
@@ -91,7 +104,7 @@ async def test_push_of_a_killed_worker_is_sent_by_the_next_one(
     await session.exec(update(PushDelivery).values(next_attempt_at=expired_lease))
     await session.commit()
 
-    async with run_worker():
+    async with run_worker(unreachable_broker_url):
         repeated_request = await push_server.wait_for_request()
 
     assert repeated_request.body == interrupted_request.body

@@ -34,9 +34,7 @@ async def export_batch(
 ) -> Response:
     """A POST, because an export is recorded and changes what a discard requires."""
     try:
-        batch = await service.record_export(
-            session, batch_id, kind, page.administrator.user_id, now
-        )
+        batch = await service.record_export(session, batch_id, kind, page.actor_user_id, now)
     except service.BatchClosedError as error:
         return _render_conflict(page, error.batch)
     file = await build_export(session, batch, kind, page.administrator.locale)
@@ -64,7 +62,7 @@ async def mark_batch_paid(
 ) -> Response:
     try:
         payment = PaymentInput.parse_values(values, today=get_malaysia_date(now))
-        await service.mark_batch_paid(session, batch_id, payment, page.administrator.user_id, now)
+        await service.mark_batch_paid(session, batch_id, payment, page.actor_user_id, now)
     except InvalidInputError as error:
         form = FormState(values, error.errors_by_field)
         return _render_form(page, PAYMENT_TEMPLATE, form, await get_batch(session, batch_id))
@@ -86,7 +84,7 @@ async def discard_batch(
 ) -> Response:
     try:
         reason = DiscardInput.parse_values(values).discard_reason
-        await service.discard_batch(session, batch_id, reason, page.administrator.user_id, now)
+        await service.discard_batch(session, batch_id, reason, page.actor_user_id, now)
     except InvalidInputError as error:
         form = FormState(values, error.errors_by_field)
         return _render_form(page, DISCARD_TEMPLATE, form, await get_batch(session, batch_id))

@@ -37,7 +37,7 @@ async def create_batch(
 ) -> Response:
     try:
         cutoff_date = NewBatchInput.parse_values(values, today=get_malaysia_date(now)).cutoff_date
-        batch = await creation.create_batch(session, cutoff_date, page.administrator.user_id, now)
+        batch = await creation.create_batch(session, cutoff_date, page.actor_user_id, now)
     except InvalidInputError as error:
         await session.rollback()
         return await _render_list(page, session, FormState(values, error.errors_by_field))

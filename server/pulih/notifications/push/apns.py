@@ -40,7 +40,8 @@ class ApnsSender:
     async def send_push(self, device_token: str, message: PushMessage) -> PushResult:
         if self._clock.get_current_time() >= self._provider_token_expires_at:
             self._renew_provider_token()
-        response = await self._client.post(
+        request = self._client.build_request(
+            "POST",
             f"/3/device/{quote(device_token, safe='')}",
             headers={
                 "authorization": f"bearer {self._provider_token}",
@@ -60,6 +61,11 @@ class ApnsSender:
                 "body": message.data,
             },
         )
+        try:
+            response = await self._client.send(request)
+        except (httpx.NetworkError, httpx.RemoteProtocolError):
+            # httpx learns that the server closed an idle HTTP/2 connection only by using it.
+            response = await self._client.send(request)
         return _parse_response(response)
 
     def _renew_provider_token(self) -> None:

@@ -1,11 +1,14 @@
 import json
+from contextlib import AsyncExitStack
 from datetime import timedelta
 
 import pytest
 from jose import jwt
 from starlette.responses import JSONResponse
 
+from dev.push_server import run_push_server
 from pulih.notifications.models import PushPlatform
+from pulih.notifications.push.providers import open_push_senders
 from pulih.notifications.push.sender import PushStatus
 
 DEVICE_TOKEN = "a1b2c3"
@@ -53,6 +56,18 @@ async def test_requests_share_one_http2_connection(send_request):
 
     assert second_request.http_version == "2"
     assert second_request.client_port == first_request.client_port
+
+
+async def test_connection_closed_by_the_server_is_replaced(tmp_path, clock, push_message):
+    async with AsyncExitStack() as stack:
+        async with run_push_server(tmp_path) as server:
+            senders = await stack.enter_async_context(open_push_senders(server.settings, clock))
+            await senders[PushPlatform.IOS].send_push(DEVICE_TOKEN, push_message)
+        await stack.enter_async_context(run_push_server(tmp_path, server.settings.apns_url.port))
+
+        result = await senders[PushPlatform.IOS].send_push(DEVICE_TOKEN, push_message)
+
+    assert result.status == PushStatus.SENT
 
 
 async def test_provider_token_names_key_and_team(send_request, now):

@@ -2,7 +2,5 @@
 {% extends "admin/templates/frame.html" %}
 {% from "admin/payments/templates/macros.html" import batch_url with context %}
 
-{% block breadcrumbs %}
-<a href="{{ section_path }}">{{ t("admin.sections.payments") }}</a> › <a href="{{ batch_url(batch) }}">{{ batch.batch_no }}</a>
-{% endblock %}
+{% block breadcrumbs %}{{ breadcrumb_links("payments", (batch.batch_no, batch_url(batch))) }}{% endblock %}
 {% block subtitle %}{{ t("payments.summary", count=batch.claim_count, total=batch.total_sen | amount) }}{% endblock %}

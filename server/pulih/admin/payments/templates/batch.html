@@ -2,7 +2,7 @@
 {% from "admin/payments/templates/macros.html" import batch_url, status_chip with context %}
 {% from "admin/payments/templates/lines.html" import claim_lines, member_lines with context %}
 {% block title %}{{ t("payments.detail.title", batch_no=batch.batch_no) }}{% endblock %}
-{% block breadcrumbs %}<a href="{{ section_path }}">{{ t("admin.sections.payments") }}</a>{% endblock %}
+{% block breadcrumbs %}{{ breadcrumb_links("payments") }}{% endblock %}
 {% block subtitle %}{{ t("payments.detail.subtitle", date=batch.cutoff_date | date) }}{% endblock %}
 
 {% block actions %}
