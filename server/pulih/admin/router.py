@@ -9,6 +9,7 @@ from pulih.admin.centres.router import router as centres_router
 from pulih.admin.claims.router import router as claims_router
 from pulih.admin.csrf import verify_csrf_token
 from pulih.admin.dependencies import get_current_administrator
+from pulih.admin.imports.router import router as imports_router
 from pulih.admin.overview.router import router as overview_router
 from pulih.admin.payments.router import router as payments_router
 from pulih.admin.staff.router import router as staff_router
@@ -19,6 +20,7 @@ _SECTION_ROUTERS = (
     allocations_router,
     centres_router,
     claims_router,
+    imports_router,
     audit_router,
     payments_router,
 )

@@ -1,0 +1,160 @@
+import pytest
+from sqlmodel import select
+
+from pulih.enums import Locale
+from pulih.imports.models import ImportKind
+from pulih.limits import MAX_IMPORT_BYTES
+from pulih.members.models import Member
+from tests.support.admin import get_field_errors, get_table_rows, get_texts, sign_in_administrator
+from tests.support.import_files import create_csv
+
+HEADINGS = "No. Staf,Nama,E-mel,Kategori"
+VALID_LINE = "S1,Ali,ali@contoh.example,Sokongan"
+INVALID_LINE = "S2,Faiz,<b>faiz</b>,Sokongan"
+
+
+@pytest.fixture
+def upload_file(admin_client):
+    async def upload_file(content, kind="staff"):
+        files = {"file": ("Senarai Staf.csv", content)}
+        return await admin_client.post(f"/admin/imports?kind={kind}", files=files)
+
+    return upload_file
+
+
+@pytest.fixture
+def upload_staff(upload_file):
+    async def upload_staff(*lines):
+        return await upload_file(create_csv(HEADINGS, *lines))
+
+    return upload_staff
+
+
+async def list_member_numbers(session):
+    return (await session.exec(select(Member.member_no))).all()
+
+
+@pytest.mark.parametrize("locale", Locale)
+@pytest.mark.parametrize("kind", ImportKind)
+async def test_upload_page_describes_every_column(admin_client, kind, locale):
+    url = f"/admin/imports?kind={kind}"
+    template = await admin_client.get(f"/admin/imports/templates/{kind}.csv")
+
+    response = await admin_client.post("/admin/language", {"locale": locale, "next": url})
+
+    expected_names = template.content.decode("utf-8-sig").splitlines()[0].split(",")
+    assert get_texts(response, "tbody strong") == expected_names
+
+
+@pytest.mark.parametrize("extension", ["csv", "xlsx"])
+async def test_templates_import_unedited(admin_client, upload_file, extension):
+    counts = []
+    for kind in ImportKind:
+        template = await admin_client.get(f"/admin/imports/templates/{kind}.{extension}")
+        preview = await upload_file(template.content, kind)
+        counts.append(get_texts(await admin_client.post(preview.url), ".stat"))
+
+    assert counts == [["New 2", "Changed 0", "Unchanged 0", "Skipped 0"]] * len(ImportKind)
+
+
+async def test_preview_lists_problems_first_and_saves_nothing(upload_staff, session):
+    response = await upload_staff(VALID_LINE, INVALID_LINE)
+
+    assert get_texts(response, ".stat") == ["New 1", "Changed 0", "Unchanged 0", "Need fixing 1"]
+    assert get_table_rows(response) == [
+        ["3", "E-mel", "<b>faiz</b>", "This is not an email address."]
+    ]
+    assert await list_member_numbers(session) == []
+
+
+async def test_problems_follow_the_administrators_language(admin_client, upload_staff):
+    preview = await upload_staff(INVALID_LINE)
+
+    response = await admin_client.post(
+        "/admin/language", {"locale": "ms", "next": preview.url.path}
+    )
+
+    assert get_table_rows(response)[0][-1] == "Ini bukan alamat e-mel."
+
+
+async def test_changed_tab_shows_before_and_after(accounts, admin_client, upload_staff):
+    await accounts.create_member(member_no="S1", name="Ali", email="ali@contoh.example")
+    preview = await upload_staff(VALID_LINE, INVALID_LINE)
+
+    response = await admin_client.get(preview.url, tab="changed")
+
+    assert get_table_rows(response) == [["2", "Ali (S1)", "Staff category: Academic to Sokongan"]]
+
+
+async def test_long_list_is_paged(admin_client, upload_staff):
+    preview = await upload_staff(*[INVALID_LINE] * 51)
+
+    response = await admin_client.get(preview.url, page=2)
+
+    assert [row[0] for row in get_table_rows(response)] == ["52"]
+
+
+async def test_preview_names_ignored_columns(upload_file):
+    response = await upload_file(create_csv(f"{HEADINGS},Jabatan", f"{VALID_LINE},Kewangan"))
+
+    assert get_texts(response, ".notice") == ["Columns not imported: Jabatan"]
+
+
+@pytest.mark.parametrize(
+    ("form", "expected_member_numbers"), [({}, []), ({"skip_invalid": "on"}, ["S1"])]
+)
+async def test_invalid_rows_are_skipped_only_on_request(
+    admin_client, upload_staff, session, form, expected_member_numbers
+):
+    preview = await upload_staff(VALID_LINE, INVALID_LINE)
+
+    await admin_client.post(preview.url, form)
+
+    assert await list_member_numbers(session) == expected_member_numbers
+
+
+async def test_second_confirmation_shows_the_first_result(admin_client, upload_staff):
+    preview = await upload_staff(VALID_LINE)
+    await admin_client.post(preview.url)
+
+    response = await admin_client.post(preview.url)
+
+    assert get_texts(response, "h1, .stat")[:2] == ["Imported Senarai Staf.csv", "New 1"]
+
+
+async def test_outdated_preview_is_renewed_instead_of_applied(accounts, admin_client, upload_staff):
+    preview = await upload_staff(VALID_LINE)
+    await accounts.create_member(member_no="S1", email="ali@contoh.example")
+
+    response = await admin_client.post(preview.url)
+
+    assert get_texts(response, ".notice strong, .stat")[:3] == [
+        "Nothing was saved.",
+        "New 0",
+        "Changed 1",
+    ]
+
+
+async def test_another_administrator_cannot_apply_an_upload(accounts, client, upload_staff):
+    preview = await upload_staff(VALID_LINE)
+    client.cookies.clear()
+    other_client = await sign_in_administrator(client, await accounts.create_administrator())
+
+    assert (await other_client.post(preview.url)).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("byte_count", "expected_error"),
+    [(0, "The file is empty."), (MAX_IMPORT_BYTES + 1, "The file is larger than 20 MB.")],
+)
+async def test_refused_file_shows_its_cause_at_the_field(upload_file, byte_count, expected_error):
+    response = await upload_file(bytes(byte_count))
+
+    assert response.status_code == 422
+    assert get_field_errors(response)["file"].startswith(expected_error)
+
+
+async def test_form_without_a_file_asks_for_one(admin_client):
+    response = await admin_client.post("/admin/imports?kind=staff")
+
+    assert get_field_errors(response) == {"file": "Choose a file first."}
