@@ -19,7 +19,7 @@ INVALID_DOCUMENT_EXIT_CODE = 65
 class Conversion(StrEnum):
     COUNT_PDF_PAGES = "count-pdf-pages"
     RENDER_PDF_PAGE = "render-pdf-page"
-    SANITIZE_IMAGE = "sanitize-image"
+    REENCODE_IMAGE = "reencode-image"
 
 
 def run_converter(conversion: Conversion, content: bytes, *arguments: int) -> bytes:

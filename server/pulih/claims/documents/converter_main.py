@@ -6,7 +6,7 @@ import sys
 
 from pulih.claims.documents.converter import INVALID_DOCUMENT_EXIT_CODE, Conversion
 from pulih.claims.documents.errors import InvalidDocumentError
-from pulih.claims.documents.images import sanitize_image
+from pulih.claims.documents.images import reencode_image
 from pulih.claims.documents.pdf import count_pdf_pages, render_pdf_page
 
 _MEMORY_LIMIT_BYTES = 768 * 1024 * 1024
@@ -18,11 +18,13 @@ def convert_document(conversion: Conversion, content: bytes, arguments: list[int
             return str(count_pdf_pages(content)).encode()
         case Conversion.RENDER_PDF_PAGE:
             return render_pdf_page(content, *arguments)
-        case Conversion.SANITIZE_IMAGE:
-            return sanitize_image(content)
+        case Conversion.REENCODE_IMAGE:
+            return reencode_image(content)
 
 
 def main() -> int:
+    # A core dump would hold the document.
+    resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
     # macOS refuses to lower RLIMIT_AS.
     if sys.platform == "linux":
         resource.setrlimit(resource.RLIMIT_AS, (_MEMORY_LIMIT_BYTES, _MEMORY_LIMIT_BYTES))

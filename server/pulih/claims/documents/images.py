@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from io import BytesIO
 
-from PIL import ExifTags, Image, ImageOps
+from PIL import Image, ImageOps
 
 from pulih.claims.documents.errors import InvalidDocumentError
 from pulih.claims.documents.jpeg import strip_jpeg_metadata
@@ -17,33 +17,26 @@ MAX_STORED_PIXEL_COUNT = 8_000_000
 
 _FORMATS = ("JPEG", "PNG", "WEBP")
 _JPEG_QUALITY = 85
-_UPRIGHT_ORIENTATION = 1
 
 
-def count_pixels(content: bytes) -> int:
-    """Read the image's size from its header, without decoding it."""
-    with _open_image(content) as image:
-        pixel_count = image.width * image.height
-    if pixel_count > MAX_IMAGE_PIXEL_COUNT:
-        raise InvalidDocumentError(
-            InvalidDocumentReason.TOO_MANY_PIXELS,
-            f"pixel_count={pixel_count} exceeds {MAX_IMAGE_PIXEL_COUNT}",
-        )
-    return pixel_count
-
-
-def sanitize_image(content: bytes) -> bytes:
-    """Return the image upright, with at most MAX_STORED_PIXEL_COUNT pixels."""
-    with _open_image(content) as image:
-        if _requires_encoding(image):
-            resized_image = _limit_pixel_count(image)
-            return encode_jpeg(ImageOps.exif_transpose(resized_image))
-        stripped_content = strip_jpeg_metadata(content)
+def sanitize_jpeg_losslessly(content: bytes) -> bytes | None:
+    """Keep the exact pixels of a JPEG such as the app sends. Returns None for any other image."""
+    stripped_content = strip_jpeg_metadata(content)
+    if stripped_content is None:
+        return None
     with _open_image(stripped_content) as image:
+        if image.mode not in ("RGB", "L") or image.width * image.height > MAX_STORED_PIXEL_COUNT:
+            return None
         # Decoding at the smallest scale reads all the scan data at a fraction of the cost.
         image.draft("L", (1, 1))
         image.load()
     return stripped_content
+
+
+def reencode_image(content: bytes) -> bytes:
+    """Return the image upright, with at most MAX_STORED_PIXEL_COUNT pixels."""
+    with _open_image(content) as image:
+        return encode_jpeg(ImageOps.exif_transpose(_limit_pixel_count(image)))
 
 
 def resize_image(content: bytes, max_width: int, max_height: int) -> bytes:
@@ -73,6 +66,12 @@ def _open_image(content: bytes) -> Iterator[Image.Image]:
     """Open `content`. Pillow decodes lazily, so errors inside the block are translated too."""
     try:
         with Image.open(BytesIO(content), formats=_FORMATS) as image:
+            pixel_count = image.width * image.height
+            if pixel_count > MAX_IMAGE_PIXEL_COUNT:
+                raise InvalidDocumentError(
+                    InvalidDocumentReason.TOO_MANY_PIXELS,
+                    f"pixel_count={pixel_count} exceeds {MAX_IMAGE_PIXEL_COUNT}",
+                )
             yield image
     except Image.DecompressionBombError as error:
         raise InvalidDocumentError(InvalidDocumentReason.TOO_MANY_PIXELS, str(error)) from error
@@ -80,15 +79,6 @@ def _open_image(content: bytes) -> Iterator[Image.Image]:
         raise InvalidDocumentError(
             InvalidDocumentReason.CORRUPT, "the image is truncated or corrupt"
         ) from error
-
-
-def _requires_encoding(image: Image.Image) -> bool:
-    return (
-        image.format != "JPEG"
-        or image.mode not in ("RGB", "L")
-        or image.width * image.height > MAX_STORED_PIXEL_COUNT
-        or image.getexif().get(ExifTags.Base.Orientation) not in (None, _UPRIGHT_ORIENTATION)
-    )
 
 
 def _limit_pixel_count(image: Image.Image) -> Image.Image:

@@ -7,12 +7,7 @@ from typing import BinaryIO
 
 from pulih.claims.documents.converter import Conversion, run_converter
 from pulih.claims.documents.errors import InvalidDocumentError
-from pulih.claims.documents.images import (
-    MAX_STORED_PIXEL_COUNT,
-    count_pixels,
-    resize_image,
-    sanitize_image,
-)
+from pulih.claims.documents.images import resize_image, sanitize_jpeg_losslessly
 from pulih.errors import DomainError, ErrorCode, InvalidDocumentReason
 from pulih.limits import MAX_DOCUMENT_BYTES
 
@@ -44,10 +39,8 @@ def inspect_document(file: BinaryIO) -> InspectedDocument:
         raise InvalidDocumentError(InvalidDocumentReason.EMPTY, "the file is empty")
     if _IMAGE_SIGNATURE.match(content):
         mime, page_count = JPEG_MIME, 1
-        if count_pixels(content) > MAX_STORED_PIXEL_COUNT:
-            content = run_converter(Conversion.SANITIZE_IMAGE, content)
-        else:
-            content = sanitize_image(content)
+        lossless_content = sanitize_jpeg_losslessly(content)
+        content = lossless_content or run_converter(Conversion.REENCODE_IMAGE, content)
     elif _PDF_SIGNATURE.match(content):
         mime, page_count = PDF_MIME, int(run_converter(Conversion.COUNT_PDF_PAGES, content))
     else:

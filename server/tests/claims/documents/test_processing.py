@@ -5,7 +5,8 @@ from PIL import ExifTags, Image
 
 from pulih.claims.documents import converter
 from pulih.claims.documents.errors import InvalidDocumentError
-from pulih.claims.documents.images import MAX_STORED_PIXEL_COUNT
+from pulih.claims.documents.images import MAX_STORED_PIXEL_COUNT, reencode_image
+from pulih.claims.documents.jpeg import strip_jpeg_metadata
 from pulih.claims.documents.processing import inspect_document
 from pulih.limits import MAX_PDF_PAGE_COUNT
 from tests.support.documents import build_pdf, decode_image, encode_image
@@ -63,6 +64,29 @@ def test_exif_orientation_is_applied_to_pixels(size):
     assert stored_image.getpixel((stored_image.width - 1, 0)) < 10
 
 
+@pytest.mark.parametrize("byte_order", ["<", ">"])
+def test_rotated_jpeg_is_not_stripped_losslessly(byte_order):
+    exif = build_exif(8)
+    exif.endian = byte_order
+
+    assert strip_jpeg_metadata(encode_image(PHOTO, exif=exif)) is None
+
+
+@pytest.mark.parametrize(
+    "segments",
+    [b"\xff\xe1\x00\x02" * 1000, b"\xff\xc0\xff\xff" + bytes(0xFFFD)],
+    ids=["many-segments", "long-frame-header"],
+)
+def test_jpeg_with_excessive_headers_is_not_stripped_losslessly(segments):
+    assert strip_jpeg_metadata(PHOTO_JPEG[:2] + segments + PHOTO_JPEG[2:]) is None
+
+
+def test_jpeg_with_corrupt_exif_is_accepted():
+    document = inspect_content(encode_image(PHOTO, exif=b"Exif\0\0MM\0*\0"))
+
+    assert document.content == inspect_content(PHOTO_JPEG).content
+
+
 def test_large_image_is_downscaled():
     document = inspect_content(encode_image(Image.new("L", (8000, 4000))))
 
@@ -82,7 +106,7 @@ def test_large_image_is_downscaled():
 def test_color_mode_keeps_visible_brightness(mode, color, image_format, expected_level):
     content = encode_image(Image.new(mode, (8, 8), color), image_format)
 
-    stored_image = decode_image(inspect_content(content).content)
+    stored_image = decode_image(reencode_image(content))
 
     assert stored_image.convert("L").getpixel((0, 0)) == pytest.approx(expected_level, abs=2)
 
