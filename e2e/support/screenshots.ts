@@ -32,6 +32,7 @@ interface PhoneScenario {
 /** Saves `screenshots/<name>.png` and checks the page with axe. */
 export async function captureScreenshot(page: Page, name: string, { fullPage = false } = {}) {
   await page.waitForTimeout(TRANSITION_MS);
+  await expect(page.getByTestId('image-loading').locator('visible=true')).toHaveCount(0);
   await page.screenshot({
     path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`),
     fullPage,

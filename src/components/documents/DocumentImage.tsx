@@ -10,7 +10,7 @@ import { isPdf, type ViewableDocument } from './ViewableDocument';
 
 interface DocumentImageProps extends Pick<
   ImageProps,
-  'allowDownscaling' | 'alt' | 'contentFit' | 'contentPosition'
+  'allowDownscaling' | 'accessibilityLabel' | 'contentFit' | 'contentPosition'
 > {
   document: ViewableDocument;
   /** The page to show at full size. Without it, the thumbnail is shown. */
@@ -48,11 +48,14 @@ export function DocumentImage(props: DocumentImageProps): ReactNode {
   }
   return (
     <View style={styles.container}>
-      {status === 'loading' && <ActivityIndicator aria-hidden color={colors.brandTintStrong} />}
+      {status === 'loading' && (
+        <ActivityIndicator testID="image-loading" aria-hidden color={colors.brandTintStrong} />
+      )}
       <Image
-        alt=""
+        accessibilityLabel=""
         {...imageProps}
         source={source}
+        loading="eager"
         cachePolicy={isOnServer && document.isCacheable ? 'memory-disk' : 'memory'}
         onLoad={() => setStatus('loaded')}
         onError={handleError}

@@ -53,7 +53,7 @@ export function ViewerPage(props: ViewerPageProps): ReactNode {
         <DocumentImage
           document={document}
           pageNumber={pageNumber}
-          alt={kindName}
+          accessibilityLabel={kindName}
           contentFit="contain"
           allowDownscaling={false}
           renderError={(retry) => (

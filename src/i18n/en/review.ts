@@ -50,8 +50,8 @@ export const review = {
   },
   duplicates: {
     title: 'Possible duplicate',
-    same_receipt: 'Same receipt file as {{claim}}',
-    same_treatment: 'Same patient, date and amount as {{claim}}',
+    same_receipt: 'Same receipt file as\n{{claim}}',
+    same_treatment: 'Same patient, date and amount as\n{{claim}}',
     otherClaim: 'another claim',
   },
   changes: {

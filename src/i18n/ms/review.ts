@@ -52,8 +52,8 @@ export const review: typeof en = {
   },
   duplicates: {
     title: 'Mungkin pendua',
-    same_receipt: 'Fail resit sama dengan {{claim}}',
-    same_treatment: 'Pesakit, tarikh dan jumlah sama dengan {{claim}}',
+    same_receipt: 'Fail resit sama dengan\n{{claim}}',
+    same_treatment: 'Pesakit, tarikh dan jumlah sama dengan\n{{claim}}',
     otherClaim: 'tuntutan lain',
   },
   changes: {

@@ -17,7 +17,9 @@ async function openViewer() {
 }
 
 function getReceiptImageProps() {
-  return screen.UNSAFE_getAllByType(Image).find(({ props }) => props.alt === 'Receipt').props;
+  return screen
+    .UNSAFE_getAllByType(Image)
+    .find(({ props }) => props.accessibilityLabel === 'Receipt').props;
 }
 
 test('Next steps through the pages of a PDF', async () => {
