@@ -6,7 +6,7 @@ import type { SendProgress } from '~/outbox/SendQueue';
 
 import { FakeClaimGateway } from './FakeClaimGateway';
 import { createFakeServices } from '../support/createFakeServices';
-import { queueClaim } from '../support/drafts';
+import { buildClaimFields, buildDraftValues, queueClaim } from '../support/drafts';
 
 type Interceptor = (performCall: () => Promise<unknown>) => Promise<unknown>;
 
@@ -47,6 +47,21 @@ export class OutboxHarness {
   async queueClaim(claimId: string, claimedSen?: number) {
     await queueClaim(this.outbox, this.services, claimId, claimedSen);
     await jest.advanceTimersByTimeAsync(0);
+  }
+
+  /** Submits the draft with its current documents, and resolves after the first attempt. */
+  async submitAmount(claimId: string, claimedSen: number) {
+    const values = buildDraftValues(claimedSen);
+    await this.outbox.submitDraft(claimId, values, buildClaimFields(claimedSen));
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  dropNextResponse(method: 'submitClaim' | 'updateClaim') {
+    jest
+      .spyOn(this.server, method)
+      .mockImplementationOnce((...args: unknown[]) =>
+        Reflect.apply(FakeClaimGateway.prototype[method], this.server, args).then(rejectAsOffline),
+      );
   }
 
   private createOutbox(userId: string) {

@@ -1,11 +1,10 @@
 import { OutboxError } from '~/outbox/OutboxError';
 import type { ApiErrorCode } from '~/store/api';
 
-import { FakeClaimGateway } from './FakeClaimGateway';
+import type { FakeClaimGateway } from './FakeClaimGateway';
 import { OutboxHarness, rejectAsOffline } from './OutboxHarness';
-import { buildClaim } from '../../dev/cannedApi/fixtures';
 import { createDeferred } from '../support/createDeferred';
-import { buildClaimFields, buildDraftValues } from '../support/drafts';
+import { buildDraftValues } from '../support/drafts';
 
 const CLAIM_ID = 'claim-a';
 
@@ -20,27 +19,6 @@ beforeEach(() => {
 
 afterEach(() => harness.outbox.stop());
 
-function dropNextResponse(method: 'submitClaim' | 'updateClaim') {
-  jest
-    .spyOn(server, method)
-    .mockImplementationOnce((...args: unknown[]) =>
-      Reflect.apply(FakeClaimGateway.prototype[method], server, args).then(rejectAsOffline),
-    );
-}
-
-async function submitAmount(claimedSen: number) {
-  const values = buildDraftValues(claimedSen);
-  await harness.outbox.submitDraft(CLAIM_ID, values, buildClaimFields(claimedSen));
-  await jest.advanceTimersByTimeAsync(0);
-}
-
-async function startEditingReturnedClaim() {
-  const claim = buildClaim({ id: CLAIM_ID, status: 'returned', version: 3 });
-  server.claims.set(CLAIM_ID, claim);
-  await harness.outbox.startDraftFromClaim(claim);
-  return claim;
-}
-
 describe('a queued claim', () => {
   test('leaves nothing on the device once it is submitted', async () => {
     await harness.queueClaim(CLAIM_ID);
@@ -53,7 +31,10 @@ describe('a queued claim', () => {
   test('is submitted once when Submit is tapped twice', async () => {
     const createClaim = jest.spyOn(server, 'createClaim');
 
-    await Promise.all([submitAmount(15_000), submitAmount(15_000)]);
+    await Promise.all([
+      harness.submitAmount(CLAIM_ID, 15_000),
+      harness.submitAmount(CLAIM_ID, 15_000),
+    ]);
 
     expect(createClaim).toHaveBeenCalledTimes(1);
     expect(server.submissions).toHaveLength(1);
@@ -112,7 +93,7 @@ describe('a queued claim', () => {
 
 describe('after the response to a submit is lost', () => {
   beforeEach(async () => {
-    dropNextResponse('submitClaim');
+    harness.dropNextResponse('submitClaim');
     await harness.queueClaim(CLAIM_ID);
   });
 
@@ -218,7 +199,7 @@ describe('a document', () => {
     const uploadDocument = jest.spyOn(server, 'uploadDocument');
     await harness.queueClaim(CLAIM_ID, 120_000);
 
-    await submitAmount(12_000);
+    await harness.submitAmount(CLAIM_ID, 12_000);
 
     expect(server.findClaim(CLAIM_ID)).toMatchObject({ status: 'submitted', claimedSen: 12_000 });
     expect(uploadDocument).toHaveBeenCalledTimes(1);
@@ -246,95 +227,15 @@ describe('a document', () => {
   });
 });
 
-describe('a returned claim', () => {
-  test('is resubmitted with its new amount and its replaced receipt', async () => {
-    const claim = await startEditingReturnedClaim();
-    await harness.outbox.removeDocument(CLAIM_ID, claim.documents[0].id);
+test('deleting a draft offline deletes its copy on the server after a restart', async () => {
+  await harness.queueClaim(CLAIM_ID, 120_000);
+  harness.isOnline = false;
+  await harness.outbox.deleteDraft(CLAIM_ID);
+  await harness.restart();
+  harness.isOnline = true;
 
-    await harness.queueClaim(CLAIM_ID, 12_000);
+  await harness.outbox.flush();
 
-    expect(server.findClaim(CLAIM_ID)).toMatchObject({ status: 'submitted', claimedSen: 12_000 });
-    expect(server.getDocumentContents(CLAIM_ID)).toEqual([`JPEG of receipt ${CLAIM_ID}`]);
-  });
-
-  test('is resubmitted when the removal of a document answers 404', async () => {
-    const claim = await startEditingReturnedClaim();
-    await harness.outbox.removeDocument(CLAIM_ID, claim.documents[0].id);
-    jest.spyOn(server, 'deleteDocument').mockRejectedValue(new OutboxError({ code: 'not_found' }));
-
-    await harness.queueClaim(CLAIM_ID);
-
-    expect(server.submissions).toHaveLength(1);
-  });
-
-  test('is resubmitted after the response to its update is lost', async () => {
-    await startEditingReturnedClaim();
-    dropNextResponse('updateClaim');
-    await submitAmount(12_000);
-
-    await harness.outbox.flush();
-
-    expect(server.submissions).toEqual([{ claimId: CLAIM_ID, version: 4 }]);
-  });
-
-  test('keeps its edits when another device has already resubmitted it', async () => {
-    await startEditingReturnedClaim();
-    await server.submitClaim(CLAIM_ID, 3);
-
-    await submitAmount(12_000);
-
-    expect(harness.drafts).toMatchObject([
-      { refusal: { code: 'already_submitted' }, values: { amount: '120.00' } },
-    ]);
-  });
-
-  describe('that is returned again during the edit', () => {
-    beforeEach(async () => {
-      await startEditingReturnedClaim();
-      await server.submitClaim(CLAIM_ID, 3);
-      server.returnClaim(CLAIM_ID);
-    });
-
-    test.each([
-      ['changed', 12_000],
-      ['unchanged', 15_000],
-    ])('is refused as stale with %s fields', async (_name, claimedSen) => {
-      await submitAmount(claimedSen);
-
-      expect(server.findClaim(CLAIM_ID).status).toBe('returned');
-      expect(harness.drafts).toMatchObject([{ refusal: { code: 'stale_version' } }]);
-    });
-
-    test('adopts the new version at the next edit', async () => {
-      await submitAmount(12_000);
-
-      await submitAmount(11_000);
-
-      expect(server.findClaim(CLAIM_ID)).toMatchObject({ status: 'submitted', claimedSen: 11_000 });
-    });
-  });
-});
-
-describe('deleting a draft', () => {
-  test('offline deletes its copy on the server after a restart', async () => {
-    await harness.queueClaim(CLAIM_ID, 120_000);
-    harness.isOnline = false;
-    await harness.outbox.deleteDraft(CLAIM_ID);
-    await harness.restart();
-    harness.isOnline = true;
-
-    await harness.outbox.flush();
-
-    expect(server.claims.size).toBe(0);
-    expect(harness.services.keyValueStorage.items.size).toBe(0);
-  });
-
-  test('of a returned claim leaves the claim on the server', async () => {
-    await startEditingReturnedClaim();
-
-    await harness.outbox.deleteDraft(CLAIM_ID);
-    await jest.runAllTimersAsync();
-
-    expect(server.findClaim(CLAIM_ID).status).toBe('returned');
-  });
+  expect(server.claims.size).toBe(0);
+  expect(harness.services.keyValueStorage.items.size).toBe(0);
 });

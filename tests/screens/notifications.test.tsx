@@ -189,19 +189,6 @@ describe('push registration', () => {
   });
 });
 
-test('a notification setting changed offline reaches the server after a restart', async () => {
-  const { services } = await renderApp();
-  fireEvent.press(await screen.findByLabelText('Settings'));
-  await screen.findByText(cannedData.profile.email);
-  await setOnline(services, false);
-  fireEvent.press(screen.getByRole('switch', { name: 'Notifications' }));
-  await restartApp(services);
-
-  await setOnline(services, true);
-
-  await waitFor(() => expect(cannedData.profile.pushEnabled).toBe(false));
-});
-
 describe('a tapped push', () => {
   async function signInAfterExpiry() {
     fireEvent.changeText(await screen.findByLabelText('Email or staff number'), 'S10482');
@@ -302,16 +289,5 @@ describe('live updates', () => {
 
     await waitFor(() => expect(listRequests).not.toEqual([]));
     expect(claimRequests).toEqual([]);
-  });
-
-  test('close their socket in the background and reopen it in the foreground', async () => {
-    const { services } = await renderApp();
-    await screen.findByText('No claims yet');
-
-    await act(async () => services.appLifecycle.setState('background'));
-    expect(FakeWebSocket.instances).toMatchObject([{ isClosed: true }]);
-
-    await act(async () => services.appLifecycle.setState('active'));
-    expect(FakeWebSocket.instances).toMatchObject([{ isClosed: true }, { isClosed: false }]);
   });
 });

@@ -3,17 +3,18 @@ import { waitFor } from '@testing-library/react-native';
 import { api } from '~/store/api/api';
 import { LOCK_TIMEOUT_MS } from '~/store/session/startLockTimer';
 import { selectDrafts } from '~/store/slices/draftsSlice';
-import { MAX_OPENED_CLAIM_COUNT } from '~/store/slices/readCacheSlice';
 
-import { enableTimerControl, getStoredText, startRuntime, startSignedIn } from './startRuntime';
 import {
-  buildCentre,
+  enableTimerControl,
+  EXPIRED_TOKENS,
+  getStoredText,
+  startRuntime,
+  startSignedIn,
+} from './startRuntime';
+import {
   buildClaim,
   buildErrorResponse,
-  buildNotification,
-  buildPage,
   buildProfile,
-  buildReviewQueueItem,
   cannedData,
   FIXTURE_PASSWORD,
   mockApi,
@@ -21,10 +22,8 @@ import {
 } from '../support/cannedApi';
 import { createDeferred } from '../support/createDeferred';
 import { buildDraftValues, queueClaim } from '../support/drafts';
-import { storeSession } from '../support/storeSession';
 
 const CREDENTIALS = { username: 'S10482', password: FIXTURE_PASSWORD };
-const EXPIRED_TOKENS = { accessToken: 'expired', refreshToken: 'old-refresh-token', expiresAt: 0 };
 const OTHER_PROFILE = buildProfile({ id: 'user-ravi', name: 'Ravi a/l Muthu' });
 
 describe('sign-in', () => {
@@ -226,108 +225,4 @@ describe('the biometric lock', () => {
       expect(store.getState().session.status).toBe(expectedStatus);
     },
   );
-});
-
-describe('the read cache', () => {
-  async function startWithCachedData() {
-    cannedData.claims.unshift(buildClaim({ id: 'claim-a' }));
-    const app = await startSignedIn();
-    await app.fetchProfile();
-    await app.fetchClaim('claim-a');
-    await app.store.dispatch(api.endpoints.listAllocations.initiate({}));
-    await app.store.dispatch(api.endpoints.listClaimPages.initiate({}));
-    return app;
-  }
-
-  async function restartWithEditedCache(searchText: string, replacement: string) {
-    const { services } = await startWithCachedData();
-    const { items } = services.keyValueStorage;
-    jest
-      .spyOn(services.keyValueStorage, 'getItem')
-      .mockImplementation(async (key) => items.get(key)?.replace(searchText, replacement) ?? null);
-    return (await startRuntime(services)).store.getState().readCache;
-  }
-
-  test('serves an offline cold start with an expired access token', async () => {
-    const { services } = await startWithCachedData();
-    await storeSession(services, cannedData.profile, { tokens: EXPIRED_TOKENS });
-    network.isReachable = false;
-
-    const { fetchProfile, store } = await startRuntime(services);
-    await fetchProfile();
-
-    expect(store.getState().session.status).toBe('signedIn');
-    expect(store.getState().readCache).toMatchObject({
-      profile: { data: cannedData.profile, fetchedAt: expect.any(Number) },
-      allocations: { data: cannedData.allocations },
-      recentClaims: { data: [{ id: 'claim-a' }] },
-      openedClaims: [{ data: cannedData.claims[0] }],
-    });
-  });
-
-  test('holds a submitted claim by the time its draft is removed', async () => {
-    const { getOutbox, services, store } = await startWithCachedData();
-    mockApi('get', '/claims', buildErrorResponse(500, 'server_error'));
-
-    await queueClaim(getOutbox(), services, 'claim-b');
-    await getOutbox().flush();
-
-    expect(store.getState().readCache.recentClaims?.data).toContainEqual(
-      expect.objectContaining({ id: 'claim-b', status: 'submitted' }),
-    );
-  });
-
-  test('evicts the least recently opened claim', async () => {
-    const newerClaims = Array.from({ length: MAX_OPENED_CLAIM_COUNT }, () => buildClaim());
-    cannedData.claims = [...newerClaims];
-    const { fetchClaim, store } = await startWithCachedData();
-
-    await Promise.all(newerClaims.map(({ id }) => fetchClaim(id)));
-
-    const cachedIds = store.getState().readCache.openedClaims.map(({ data }) => data.id);
-    expect(new Set(cachedIds)).toEqual(new Set(newerClaims.map(({ id }) => id)));
-  });
-
-  test('stores no review data and no coordinates', async () => {
-    const { fetchClaim, services, store } = await startWithCachedData();
-    cannedData.claims = [buildClaim({ id: 'reviewed-claim', memberId: 'member-ravi' })];
-    cannedData.notifications = [
-      buildNotification({ audience: 'reviewer', claimId: 'reviewed-claim' }),
-    ];
-    mockApi('get', '/review-queue', buildPage([buildReviewQueueItem({ id: 'reviewed-claim' })]));
-    mockApi('get', '/centres', buildPage([buildCentre()]));
-
-    await Promise.all([
-      fetchClaim('reviewed-claim'),
-      store.dispatch(api.endpoints.getReviewClaim.initiate({ claimId: 'reviewed-claim' })),
-      store.dispatch(api.endpoints.listReviewQueuePages.initiate({})),
-      store.dispatch(api.endpoints.listNotificationPages.initiate()),
-      store.dispatch(api.endpoints.listCentrePages.initiate({ lat: 3.158, lng: 101.712 })),
-    ]);
-    await startRuntime(services);
-
-    expect(getStoredText(services)).toContain('claim-a');
-    expect(getStoredText(services)).not.toMatch(/reviewed-claim|101\.7/);
-  });
-
-  test('is discarded when it belongs to another user', async () => {
-    const { services } = await startWithCachedData();
-    await storeSession(services, OTHER_PROFILE);
-
-    const { store } = await startRuntime(services);
-
-    expect(store.getState().readCache).toMatchObject({ profile: null, openedClaims: [] });
-  });
-
-  test('is discarded when it has another version', async () => {
-    const readCache = await restartWithEditedCache('{\\"version\\":1,', '{\\"version\\":99,');
-
-    expect(readCache).toMatchObject({ profile: null, allocations: null });
-  });
-
-  test('loses only the part that fails its schema', async () => {
-    const readCache = await restartWithEditedCache('limitSen', 'renamedField');
-
-    expect(readCache).toMatchObject({ profile: { data: cannedData.profile }, allocations: null });
-  });
 });

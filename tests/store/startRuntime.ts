@@ -6,6 +6,12 @@ import { cannedData } from '../support/cannedApi';
 import { createFakeServices, type FakeServices } from '../support/createFakeServices';
 import { storeSession } from '../support/storeSession';
 
+export const EXPIRED_TOKENS = {
+  accessToken: 'expired',
+  refreshToken: 'old-refresh-token',
+  expiresAt: 0,
+};
+
 let runningRuntime: AppRuntime | undefined;
 
 afterEach(() => {

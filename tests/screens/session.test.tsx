@@ -1,0 +1,66 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { LOCK_TIMEOUT_MS } from '~/store/session/startLockTimer';
+
+import { buildErrorResponse, cannedData, mockApi } from '../support/cannedApi';
+import { openNewClaim, pressControl, typeText } from '../support/claimScreens';
+import { createDeferred } from '../support/createDeferred';
+import { FakeWebSocket } from '../support/FakeWebSocket';
+import { renderApp, restartApp, setOnline } from '../support/renderApp';
+
+test('a notification setting changed offline reaches the server after a restart', async () => {
+  const { services } = await renderApp();
+  await pressControl('Settings');
+  await screen.findByText(cannedData.profile.email);
+  await setOnline(services, false);
+  fireEvent.press(screen.getByRole('switch', { name: 'Notifications' }));
+  await restartApp(services);
+
+  await setOnline(services, true);
+
+  await waitFor(() => expect(cannedData.profile.pushEnabled).toBe(false));
+});
+
+test('the socket closes in the background and reopens in the foreground', async () => {
+  const { services } = await renderApp();
+  await screen.findByText('No claims yet');
+
+  await act(async () => services.appLifecycle.setState('background'));
+  expect(FakeWebSocket.instances).toMatchObject([{ isClosed: true }]);
+
+  await act(async () => services.appLifecycle.setState('active'));
+  expect(FakeWebSocket.instances).toMatchObject([{ isClosed: true }, { isClosed: false }]);
+});
+
+test('a session that expires during typing keeps the form as a draft', async () => {
+  const { services } = await openNewClaim();
+  typeText('Provider name', 'Klinik Ri');
+  mockApi('get', '/me', buildErrorResponse(401, 'invalid_token'));
+  mockApi('post', '/auth/refresh', buildErrorResponse(401, 'invalid_token'));
+
+  await setOnline(services, false);
+  await setOnline(services, true);
+  await screen.findByText(/session has expired/);
+
+  screen.unmount();
+  mockApi('get', '/me', cannedData.profile);
+  await renderApp({ services });
+  expect(await screen.findByText('Klinik Ri')).toBeOnTheScreen();
+});
+
+test('a form that is open when the app locks keeps its text after the unlock', async () => {
+  const { services } = await openNewClaim({ isBiometricUnlockEnabled: true });
+  typeText('Provider name', 'Klinik Ri');
+  const authentication = createDeferred<boolean>();
+  services.biometrics.authenticate.mockClear().mockReturnValue(authentication.promise);
+  const backgroundedAt = Date.now() - LOCK_TIMEOUT_MS;
+  const getNow = jest.spyOn(Date, 'now').mockReturnValue(backgroundedAt);
+  services.appLifecycle.setState('background');
+  getNow.mockRestore();
+  await act(async () => services.appLifecycle.setState('active'));
+  await waitFor(() => expect(services.biometrics.authenticate).toHaveBeenCalled());
+
+  await act(async () => authentication.resolve(true));
+
+  expect(screen.getByLabelText('Provider name')).toHaveDisplayValue('Klinik Ri');
+});
