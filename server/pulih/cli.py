@@ -1,22 +1,17 @@
 """The `pulih` command."""
 
-import logging
 from typing import Annotated
 
 import typer
 
-from pulih.command_support import create_cli
+from pulih.command_support import create_cli, prepare_service
 from pulih.http_server import run_http_server
 from pulih.imports.commands import import_file
-from pulih.logs import configure_logging
 from pulih.maintenance.commands import check_integrity
-from pulih.migrator import check_database, list_revisions, upgrade_database
+from pulih.migrator import list_revisions, upgrade_database
 from pulih.settings import load_settings
 from pulih.staff.commands import create_administrator, remove_administrator, set_password
-from pulih.storage import prepare_document_directory
 from pulih.worker import run_production_worker
-
-logger = logging.getLogger(__name__)
 
 
 def migrate_database() -> None:
@@ -31,12 +26,7 @@ def run_server(
     workers: Annotated[int, typer.Option(min=1, help="Number of API processes.")] = 1,
 ) -> None:
     """Run the API and the back office."""
-    settings = load_settings()
-    check_database(settings.database_url)
-    prepare_document_directory(settings.document_directory)
-    configure_logging()
-    for channel in settings.unconfigured_channels:
-        logger.warning("channel=%s is not configured and delivers nothing", channel)
+    prepare_service()
     run_http_server("pulih.app:create_production_app", host, port, workers)
 
 

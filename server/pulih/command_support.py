@@ -1,6 +1,7 @@
 """What every command-line command shares."""
 
 import asyncio
+import logging
 from collections.abc import Awaitable, Callable, Iterator
 from contextlib import contextmanager
 from typing import TypeVar
@@ -11,8 +12,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.database import open_session_factory
 from pulih.errors import ConfigurationError, DomainError
+from pulih.logs import configure_logging
 from pulih.migrator import check_database
-from pulih.settings import Settings
+from pulih.settings import Settings, load_settings
+from pulih.storage import prepare_document_directory
+
+logger = logging.getLogger(__name__)
 
 ResultT = TypeVar("ResultT")
 
@@ -25,6 +30,17 @@ def create_cli(help_text: str, commands: dict[str, Callable[..., None]]) -> type
     for name, command in commands.items():
         cli.command(name)(_report_errors()(command))
     return cli
+
+
+def prepare_service() -> Settings:
+    """Check what the API and the worker depend on, then start logging."""
+    settings = load_settings()
+    check_database(settings.database_url)
+    prepare_document_directory(settings.document_directory)
+    configure_logging()
+    for channel in settings.unconfigured_channels:
+        logger.warning("channel=%s is not configured and delivers nothing", channel)
+    return settings
 
 
 def run_with_session(
