@@ -33,7 +33,7 @@ class NumberedPage(Generic[ItemT]):
 
     @property
     def first_row_number(self) -> int:
-        return (self.page_number - 1) * PAGE_SIZE + 1
+        return get_page_offset(self.page_number) + 1
 
     @property
     def last_row_number(self) -> int:
@@ -42,6 +42,26 @@ class NumberedPage(Generic[ItemT]):
     @property
     def has_next_page(self) -> bool:
         return self.last_row_number < self.total_count
+
+
+@dataclass(frozen=True)
+class UncountedPage(Generic[ItemT]):
+    """A page of a list that is too long to count. `rows` is selected with `LIMIT PAGE_SIZE + 1`."""
+
+    rows: Sequence[ItemT]
+    page_number: int
+
+    @property
+    def items(self) -> Sequence[ItemT]:
+        return self.rows[:PAGE_SIZE]
+
+    @property
+    def has_next_page(self) -> bool:
+        return len(self.rows) > PAGE_SIZE
+
+
+def get_page_offset(page_number: int) -> int:
+    return (page_number - 1) * PAGE_SIZE
 
 
 @overload
@@ -66,5 +86,5 @@ async def load_page(
     total_count = (await session.exec(count_statement)).one()
     last_page_number = max(total_count - 1, 0) // PAGE_SIZE + 1
     page_number = min(page_number, last_page_number)
-    rows = await session.exec(statement.offset((page_number - 1) * PAGE_SIZE).limit(PAGE_SIZE))
+    rows = await session.exec(statement.offset(get_page_offset(page_number)).limit(PAGE_SIZE))
     return NumberedPage(rows.all(), page_number, total_count)

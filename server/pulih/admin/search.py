@@ -10,8 +10,10 @@ from pulih.members.models import Member, User
 def match_every_word(query: str, *columns: Mapped[str] | Mapped[str | None]) -> ColumnElement[bool]:
     """Match rows that contain each word of `query` in any of `columns`, in any letter case."""
     text = func.concat_ws(" ", *columns, type_=Text)
+    # The C collation folds only ASCII letters, and does so several times faster.
+    collated_text = text.collate("C") if query.isascii() else text
     words = dict.fromkeys(query.split())
-    return and_(true(), *(text.icontains(word, autoescape=True) for word in words))
+    return and_(true(), *(collated_text.icontains(word, autoescape=True) for word in words))
 
 
 def match_staff(query: str) -> ColumnElement[bool]:

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Response
 
 from pulih.admin.claims import queries
 from pulih.admin.pages import AdminPage
-from pulih.admin.paging import PAGE_SIZE, PageNumber, SearchQuery
+from pulih.admin.paging import PAGE_SIZE, PageNumber, SearchQuery, UncountedPage, get_page_offset
 from pulih.dependencies import DatabaseSession
 from pulih.enums import ClaimStatus
 from pulih.staff.records import get_staff
@@ -25,15 +25,12 @@ async def show_claim_list(
 ) -> Response:
     staff = await get_staff(session, user_id) if user_id else None
     filters = queries.ClaimFilters(query, status, staff.member.id if staff else None, is_blocked)
-    # Counting every claim is slow, so one extra row reveals whether there is a next page.
     claims = await queries.list_claim_summaries(
-        session, filters, offset=(page_number - 1) * PAGE_SIZE, limit=PAGE_SIZE + 1
+        session, filters, offset=get_page_offset(page_number), limit=PAGE_SIZE + 1
     )
     return page.render(
         "admin/claims/templates/list.html",
-        claims=claims[:PAGE_SIZE],
-        has_next_page=len(claims) > PAGE_SIZE,
-        page_number=page_number,
+        rows=UncountedPage(claims, page_number),
         filters=filters,
         staff=staff,
     )

@@ -13,6 +13,7 @@ from pulih.enums import ClaimStatus
 
 MONTH_COUNT = 12
 AXIS_INTERVAL_COUNT = 4
+AXIS_INTERVAL_BASES = (10, 15, 20, 25, 30, 40, 50, 75)
 
 
 @dataclass(frozen=True)
@@ -40,7 +41,7 @@ async def load_spending_chart(session: AsyncSession, today: date) -> SpendingCha
 
 def compute_axis_ticks(max_value_sen: int) -> list[int]:
     """Return evenly spaced round amounts from 0 to at least `max_value_sen`."""
-    round_intervals = (base * 10**exponent for exponent in count(2) for base in (10, 20, 25, 50))
+    round_intervals = (base * 10**exponent for exponent in count(2) for base in AXIS_INTERVAL_BASES)
     interval = next(size for size in round_intervals if size * AXIS_INTERVAL_COUNT >= max_value_sen)
     return [index * interval for index in range(AXIS_INTERVAL_COUNT + 1)]
 

@@ -43,11 +43,13 @@
 {{ forms.text_field(name, label, form.get_value(name), form.describe_error(name, locale), autocomplete="off", **kwargs) }}
 {% endmacro %}
 
+{# rows is a NumberedPage or an UncountedPage. #}
 {% macro paging(rows) %}
 {{ tables.pagination(
   build_url(page=rows.page_number - 1) if rows.page_number > 1 else none,
   build_url(page=rows.page_number + 1) if rows.has_next_page else none,
-  t("admin.row_range", first=rows.first_row_number, last=rows.last_row_number, total=rows.total_count),
+  t("admin.row_range", first=rows.first_row_number, last=rows.last_row_number, total=rows.total_count)
+  if rows.total_count is defined else t("admin.page_number", number=rows.page_number),
 ) }}
 {% endmacro %}
 

@@ -1,6 +1,10 @@
 // A download leaves the page in place, so a submitted form is released after this interval.
 const RESUBMIT_INTERVAL_MS = 10_000;
 
+function releaseSubmittedForms() {
+  for (const form of document.forms) form.removeAttribute('aria-busy');
+}
+
 function preventDuplicateSubmit(event) {
   if (event.submitter?.formMethod === 'dialog') return;
   const form = event.target;
@@ -9,7 +13,7 @@ function preventDuplicateSubmit(event) {
     return;
   }
   form.setAttribute('aria-busy', 'true');
-  setTimeout(() => form.removeAttribute('aria-busy'), RESUBMIT_INTERVAL_MS);
+  setTimeout(releaseSubmittedForms, RESUBMIT_INTERVAL_MS);
 }
 
 async function copyInputValue(button) {
@@ -22,6 +26,8 @@ async function copyInputValue(button) {
 }
 
 document.addEventListener('submit', preventDuplicateSubmit);
+// The back button can restore a page together with its submitted form.
+window.addEventListener('pageshow', releaseSubmittedForms);
 
 for (const button of document.querySelectorAll('[data-dialog-id]')) {
   const dialog = document.getElementById(button.dataset.dialogId);
@@ -32,10 +38,14 @@ for (const button of document.querySelectorAll('[data-copy-input-id]')) {
   button.addEventListener('click', () => copyInputValue(button));
 }
 
-// On narrow screens the navigation is a horizontal strip; centre the current section in it.
-const currentSection = document.querySelector('.sidebar-sections [aria-current]');
-if (currentSection) {
-  const navigation = currentSection.parentElement;
-  navigation.scrollLeft =
-    currentSection.offsetLeft - (navigation.clientWidth - currentSection.clientWidth) / 2;
+// On a phone, a table has no heading row and each cell displays its own label.
+for (const cell of document.querySelectorAll('.table td')) {
+  const heading = cell.closest('table').tHead.rows[0].cells[cell.cellIndex];
+  cell.dataset.label = heading.textContent.trim();
+}
+
+// On narrow screens a navigation is a horizontal strip; centre its current item.
+for (const item of document.querySelectorAll('nav > [aria-current]')) {
+  const navigation = item.parentElement;
+  navigation.scrollLeft = item.offsetLeft - (navigation.clientWidth - item.clientWidth) / 2;
 }

@@ -3,6 +3,7 @@ from uuid import UUID
 
 import pytest
 
+from pulih.admin.paging import PAGE_SIZE
 from pulih.audit.models import AuditAction
 from pulih.audit.service import record_change
 from pulih.enums import Locale
@@ -49,6 +50,20 @@ async def test_log_is_filtered(admin_client, audit_entries, params):
     response = await admin_client.get("/admin/audit", **params)
 
     assert get_texts(response, "td strong") == ["Staff details changed"]
+
+
+@pytest.mark.parametrize(("page_number", "expected_links"), [(1, ["Next"]), (2, ["Previous"])])
+async def test_log_is_paged(admin_client, session, now, page_number, expected_links):
+    for _ in range(2 * PAGE_SIZE):
+        record_change(
+            session, actor_user_id=None, action=AuditAction.PASSWORD_SET, subject="Lim", now=now
+        )
+    await session.commit()
+
+    response = await admin_client.get("/admin/audit", page=page_number)
+
+    assert len(get_table_rows(response)) == PAGE_SIZE
+    assert get_texts(response, ".pagination a") == expected_links
 
 
 def test_every_action_has_a_label():

@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 
+from pulih.admin.claims import queries
 from tests.support.admin import get_table_rows, get_texts
 from tests.support.claims import DEFAULT_COMMENT
 
@@ -61,3 +62,15 @@ async def test_list_is_filtered(
     response = await admin_client.get("/admin/claims", **params)
 
     assert get_texts(response, ".row-link") == expected_references
+
+
+async def test_search_that_exceeds_member_limit_is_filtered(
+    admin_client, accounts, claims, monkeypatch
+):
+    monkeypatch.setattr(queries, "MAX_LISTED_MEMBERS", 0)
+    for name in ("Siti Aminah", "Lim", "Siti Hajar"):
+        await claims.create_claim(await accounts.create_member(name=name), "submitted")
+
+    response = await admin_client.get("/admin/claims", q="siti")
+
+    assert get_texts(response, ".row-link") == ["MC-2026-000003", "MC-2026-000001"]

@@ -10,10 +10,10 @@
 {% endmacro %}
 
 {% macro year_stats(totals, year) %}
-{% set spent_percent = 100 * totals.spent_sen // (totals.limit_sen or 1) %}
+{% set spent_share = totals.spent_sen / (totals.limit_sen or 1) %}
 <dl class="stats">
   {{ ui.stat(t("allocations.totals.limit", year=year), totals.limit_sen | amount, caption=t("allocations.staff_count", count=totals.allocation_count)) }}
-  {{ ui.stat(t("allocations.spent"), totals.spent_sen | amount, "brand", t("allocations.totals.spent_caption", percent=spent_percent)) }}
+  {{ ui.stat(t("allocations.spent"), totals.spent_sen | amount, "brand", t("allocations.totals.spent_caption", share=spent_share)) }}
   {{ ui.stat(t("allocations.pending"), totals.pending_sen | amount, "warning", t("allocations.totals.pending_caption")) }}
 </dl>
 {% endmacro %}

@@ -1,13 +1,13 @@
 {% extends "admin/templates/frame.html" %}
 {% from "admin/claims/templates/macros.html" import STATUS_STYLES, paid_chip, status_chip %}
-{% set is_filtered = filters.query or filters.status or filters.is_blocked or page_number > 1 %}
+{% set is_filtered = filters.query or filters.status or filters.is_blocked or rows.page_number > 1 %}
 
 {% block title %}{{ t("admin.claims.member_title", name=staff.user.name) if staff else t("admin.sections.claims") }}{% endblock %}
 {% block breadcrumbs %}{% if staff %}{{ breadcrumb_links("claims") }}{% endif %}{% endblock %}
 {% block subtitle %}{{ t("admin.claims.privacy") }}{% endblock %}
 
 {% block content %}
-{% if claims or is_filtered %}
+{% if rows.items or is_filtered %}
 <div class="toolbar">
   {{ forms.search_form(t("admin.claims.search"), filters.query, status=filters.status, blocked=filters.is_blocked or none) }}
   <nav class="pills" aria-label="{{ t('admin.filters') }}">
@@ -19,14 +19,14 @@
 </div>
 {% endif %}
 
-{% if filters.is_blocked and claims %}
+{% if filters.is_blocked and rows.items %}
 {{ ui.notice("warning", t("admin.claims.blocked_text"), t("admin.claims.blocked_title"), t("admin.claims.open_reviewers"), "/admin/staff?group=reviewers") }}
 {% endif %}
 
-{% if claims %}
+{% if rows.items %}
 {% set amount_headings = [t("admin.claims.claimed"), t("admin.claims.approved")] %}
 {% call tables.table(t("admin.sections.claims"), [t("admin.claims.reference"), t("admin.roles.member"), t("admin.claims.status")] + amount_headings, amount_headings) %}
-{% for claim in claims %}
+{% for claim in rows.items %}
 <tr>
   <td class="nowrap"><a class="row-link" href="/admin/claims/{{ claim.id }}">{{ claim.reference_no }}</a><small>{{ claim.submitted_at | date }}</small></td>
   <td class="wide">{{ claim.member_name }}<small>{{ claim.member_no }}</small></td>
@@ -36,11 +36,7 @@
 </tr>
 {% endfor %}
 {% endcall %}
-{{ tables.pagination(
-  build_url(page=page_number - 1) if page_number > 1 else none,
-  build_url(page=page_number + 1) if has_next_page else none,
-  t("admin.claims.page_number", number=page_number),
-) }}
+{{ paging(rows) }}
 {% elif is_filtered %}
 {{ no_matches() }}
 {% else %}

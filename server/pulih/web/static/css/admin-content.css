@@ -60,6 +60,23 @@
   color: var(--brand);
 }
 
+.table:has(.row-link) tr > :last-child {
+  padding-right: 32px;
+}
+
+/* The chevron that marks a row as a link. */
+.table .row-link::before {
+  content: '';
+  position: absolute;
+  top: calc(50% - 4px);
+  right: 6px;
+  width: 8px;
+  height: 8px;
+  border: solid var(--brand);
+  border-width: 2px 2px 0 0;
+  rotate: 45deg;
+}
+
 .table tr:has(.row-link:hover) {
   background: var(--background);
 }
@@ -123,7 +140,7 @@
   display: grid;
   grid-template-columns: minmax(0, 2fr) minmax(19rem, 1fr);
   align-items: start;
-  gap: 16px 24px;
+  gap: 16px;
 }
 
 .form {
@@ -204,8 +221,78 @@ form[aria-busy] button[type='submit'] {
 }
 
 @media (max-width: 40rem) {
+  /* Each row becomes a list of labelled values. admin.js sets data-label from the headings. */
   .table {
-    padding-inline: 8px;
+    padding: 0 16px;
+  }
+
+  .table thead,
+  .table td:empty {
+    display: none;
+  }
+
+  .table :is(table, tbody, tr) {
+    display: block;
+  }
+
+  .table tbody tr {
+    padding-block: 12px;
+  }
+
+  .table tbody tr:first-child {
+    border-top: 0;
+  }
+
+  .table tbody td {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: baseline;
+    justify-content: space-between;
+    gap: 0 12px;
+    padding: 3px 0;
+  }
+
+  .table td + td::before {
+    content: attr(data-label);
+    color: var(--text-muted);
+    font-size: 0.875rem;
+  }
+
+  .table td + td > small {
+    width: 100%;
+    text-align: right;
+  }
+
+  .table tbody td:first-child {
+    display: block;
+    padding: 0 20px 6px 0;
+    white-space: normal;
+  }
+
+  .table:has(.row-link) tr > :last-child {
+    padding-right: 0;
+  }
+
+  .table .row-link::before {
+    top: 20px;
+    right: 2px;
+  }
+
+  .toolbar .pills {
+    flex: 1 0 100%;
+    flex-wrap: nowrap;
+    margin: -4px -16px;
+    padding: 4px 16px;
+    overflow-x: auto;
+    white-space: nowrap;
+  }
+
+  .page-header .actions {
+    width: 100%;
+  }
+
+  .page-header .actions > .button {
+    flex-grow: 1;
   }
 
   .dialog {

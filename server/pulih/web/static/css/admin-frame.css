@@ -2,6 +2,7 @@
   display: grid;
   grid-template-columns: 16rem minmax(0, 1fr);
   min-height: 100vh;
+  background: linear-gradient(to right, var(--brand-dark) 16rem, transparent 0);
   font-size: 0.9375rem;
 }
 
@@ -127,6 +128,7 @@
 @media (max-width: 64rem) {
   .frame {
     display: block;
+    background: none;
   }
 
   .sidebar {
