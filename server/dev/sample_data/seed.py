@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import uuid4
 
-from sqlmodel import select
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.sample_centres import add_sample_centres
@@ -29,9 +29,15 @@ from pulih.claims.schemas import ClaimActionRequest, CreateClaimRequest, UpdateC
 from pulih.clock import get_malaysia_date
 from pulih.members.models import User
 from pulih.members.service import list_active_dependants
+from pulih.notifications.models import Notification
+from pulih.payments.creation import create_batch
+from pulih.payments.inputs import PaymentInput
+from pulih.payments.service import mark_batch_paid
 from pulih.storage import DocumentStorage
 
 _DRAW_BY_FORMAT = {"photo": draw_receipt_photo, "pdf": draw_invoice_pdf}
+_PAYMENT_AGE = timedelta(days=20)
+_MAX_UNREAD_AGE = timedelta(days=3)
 
 
 async def seed_database(session: AsyncSession, storage: DocumentStorage, now: datetime) -> None:
@@ -41,6 +47,8 @@ async def seed_database(session: AsyncSession, storage: DocumentStorage, now: da
     scenario = load_scenario()
     users = await _create_users(session, scenario, now)
     await _ClaimSeeder(session, storage, users, now).create_claims(scenario)
+    await _pay_older_claims(session, users["admin"], now)
+    await _mark_older_notifications_read(session, now)
     add_sample_centres(session)
     await session.commit()
 
@@ -54,6 +62,21 @@ async def _create_users(
         account.email.partition("@")[0]: await create_account(session, account, password_hash, now)
         for account in (*logins.accounts, *scenario.colleagues)
     }
+
+
+async def _pay_older_claims(session: AsyncSession, administrator: User, now: datetime) -> None:
+    paid_at = now - _PAYMENT_AGE
+    paid_on = get_malaysia_date(paid_at)
+    batch = await create_batch(session, paid_on, administrator.id, paid_at)
+    values = {"paid_on": paid_on.isoformat(), "payment_reference": f"GAJI-{paid_on:%Y-%m}"}
+    payment = PaymentInput.parse_values(values, today=paid_on)
+    await mark_batch_paid(session, batch.id, payment, administrator.id, paid_at)
+
+
+async def _mark_older_notifications_read(session: AsyncSession, now: datetime) -> None:
+    await session.exec(
+        update(Notification).where(col(Notification.at) < now - _MAX_UNREAD_AGE).values(read=True)
+    )
 
 
 @dataclass(frozen=True)
