@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 
 from email_validator import EmailNotValidError, validate_email
 
@@ -19,6 +20,9 @@ _INVISIBLE_CHARACTERS = re.compile(
 )
 # No "@": sign-in accepts a staff number or an email address in one field.
 _MEMBER_NO_PATTERN = re.compile(r"[A-Za-z0-9][A-Za-z0-9 ./_()-]*")
+# The dot-atom of RFC 5322.
+_ATOM = r"[a-z0-9!#$%&'*+/=?^_`{|}~-]+"
+_EMAIL_LOCAL_PART_PATTERN = re.compile(rf"{_ATOM}(\.{_ATOM})*")
 _EXPONENT_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 
 
@@ -65,9 +69,16 @@ def parse_member_no(text: str) -> str:
 
 def parse_email(text: str) -> str:
     """Return the address in lower case."""
-    address = parse_token(text, MAX_EMAIL_LENGTH)
+    local_part, _, domain = parse_token(text, MAX_EMAIL_LENGTH).lower().rpartition("@")
+    if not _EMAIL_LOCAL_PART_PATTERN.fullmatch(local_part):
+        raise FieldError("validation.invalid_email")
+    return f"{local_part}@{_parse_email_domain(domain)}"
+
+
+# The domain's IDNA checks are most of the cost of a staff row, and a file has few domains.
+@lru_cache(maxsize=256)
+def _parse_email_domain(domain: str) -> str:
     try:
-        validated = validate_email(address, check_deliverability=False, allow_smtputf8=False)
+        return validate_email(f"user@{domain}", check_deliverability=False).domain
     except EmailNotValidError as error:
         raise FieldError("validation.invalid_email") from error
-    return validated.normalized.lower()

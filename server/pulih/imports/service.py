@@ -73,16 +73,18 @@ async def apply_import(
     importer = _create_importer(request.kind, request.actor_user_id, request.now)
     # Row locks cover stored records. This lock stops two imports from adding the same new one.
     await session.exec(select(func.pg_advisory_xact_lock(func.hashtext(__name__))))
-    plan = await plan_import(session, importer, request.content, request.on_progress, lock=True)
-    if expected_report is not None and plan.report.model_dump() != expected_report.model_dump():
-        return ImportResult(ImportOutcome.CONCURRENT_CHANGE, plan.report)
-    if plan.report.counts.invalid_count and not skip_invalid:
-        return ImportResult(ImportOutcome.HAS_INVALID_ROWS, plan.report)
     try:
         async with session.begin_nested():
+            plan = await plan_import(
+                session, importer, request.content, request.on_progress, lock=True
+            )
+            if expected_report and plan.report.model_dump() != expected_report.model_dump():
+                return ImportResult(ImportOutcome.CONCURRENT_CHANGE, plan.report)
+            if plan.report.counts.invalid_count and not skip_invalid:
+                return ImportResult(ImportOutcome.HAS_INVALID_ROWS, plan.report)
             await _write_plan(session, importer, plan, request)
     except DBAPIError as error:
-        # A back office form can still add one of the file's new records first.
+        # A back office form can add one of the new records first, or lock in another order.
         if isinstance(error.orig, UniqueViolation | DeadlockDetected):
             report = await preview_import(session, request)
             return ImportResult(ImportOutcome.CONCURRENT_CHANGE, report)
