@@ -1,4 +1,4 @@
-import { configureStore, type Reducer } from '@reduxjs/toolkit';
+import { combineReducers, configureStore, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer, type PersistState } from 'redux-persist';
 import type { ZodType } from 'zod';
 
@@ -50,16 +50,17 @@ function persistSlice<State>(
 
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- `AppStore` is inferred from the result.
 export function createStore(storage: KeyValueStorage, apiDependencies: ApiDependencies) {
+  const reducer = combineReducers({
+    [api.reducerPath]: api.reducer,
+    connectivity: connectivitySlice.reducer,
+    drafts: draftsSlice.reducer,
+    preferences: persistSlice(preferencesSlice, preferencesSchema, PREFERENCES_VERSION, storage),
+    push: pushSlice.reducer,
+    readCache: persistSlice(readCacheSlice, readCacheSchema, READ_CACHE_VERSION, storage),
+    session: sessionSlice.reducer,
+  });
   return configureStore({
-    reducer: {
-      [api.reducerPath]: api.reducer,
-      connectivity: connectivitySlice.reducer,
-      drafts: draftsSlice.reducer,
-      preferences: persistSlice(preferencesSlice, preferencesSchema, PREFERENCES_VERSION, storage),
-      push: pushSlice.reducer,
-      readCache: persistSlice(readCacheSlice, readCacheSchema, READ_CACHE_VERSION, storage),
-      session: sessionSlice.reducer,
-    },
+    reducer,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: apiDependencies },
