@@ -11,6 +11,7 @@ from anyio.from_thread import start_blocking_portal
 
 from pulih.auth.account_mail import deliver_pending_mail
 from pulih.clock import Clock, SystemClock
+from pulih.command_support import prepare_service
 from pulih.database import (
     SessionFactory,
     create_pooled_engine,
@@ -19,14 +20,12 @@ from pulih.database import (
 )
 from pulih.heartbeat.service import HEARTBEAT_INTERVAL, record_worker_heartbeat
 from pulih.imports.uploads import delete_expired_uploads
-from pulih.logs import configure_logging
 from pulih.mail.sender import MailSender, create_mail_sender
 from pulih.maintenance.cleanup import run_cleanup
-from pulih.migrator import check_database
 from pulih.notifications.push.delivery import deliver_pending_pushes
 from pulih.notifications.push.providers import open_push_senders
 from pulih.notifications.push.sender import PushSenders
-from pulih.settings import Settings, load_settings
+from pulih.settings import Settings
 from pulih.storage import DirectoryDocumentStorage, DocumentStorage
 from pulih.task_queue import TaskName
 from pulih.tasks import PeriodicTask, run_celery_worker
@@ -40,10 +39,7 @@ logger = logging.getLogger(__name__)
 
 def run_production_worker() -> None:
     """Deliver pushes and mail, and run the scheduled tasks."""
-    settings = load_settings()
-    configure_logging()
-    for channel in settings.unconfigured_channels:
-        logger.warning("channel=%s is not configured and delivers nothing", channel)
+    settings = prepare_service()
     clock = SystemClock()
     run_worker(
         settings,
@@ -62,8 +58,6 @@ def run_worker(
     push_senders: AbstractAsyncContextManager[PushSenders],
     mail_sender: MailSender | None,
 ) -> None:
-    check_database(settings.database_url)
-
     async def deliver_mail(session_factory: SessionFactory) -> None:
         if mail_sender is not None:
             await deliver_pending_mail(session_factory, mail_sender, settings, clock)
