@@ -1,4 +1,4 @@
-"""The claim list and the claim detail. Statements are built once, since that dominates a read."""
+"""The claim list and the claim detail. Building a statement is slow, so each is built once."""
 
 from datetime import date
 from uuid import UUID
@@ -70,6 +70,7 @@ async def list_claims(
             tuple_(*_LIST_ORDER) < (key.treatment_date, key.created_at, key.id)
         )
     rows = await session.exec(statement, params={"member_id": member_id, "row_count": limit + 1})
+    # vars() holds every column of a loaded row, and is cheaper than model_dump().
     summaries = [
         ClaimSummaryResponse(**vars(claim), patient_name=patient_name, paid_on=paid_on)
         for claim, patient_name, paid_on in rows

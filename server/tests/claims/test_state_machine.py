@@ -25,10 +25,7 @@ from tests.support.claims import ClaimFactory
 
 LAST_DAY_OF_YEAR = datetime(2026, 12, 31, 4, 0, tzinfo=UTC)
 FINAL_STATUSES = ("approved", "rejected", "cancelled")
-
-AMOUNTS_SEN = st.sampled_from([15_000, 1, 40_000, 60_000, 100_000])
-APPROVED_AMOUNTS_SEN = st.none() | AMOUNTS_SEN
-TREATMENT_AGES = st.sampled_from([0, 1, 2, 90]).map(lambda days: timedelta(days=days))
+ACTION_WEIGHTS = {"verify": 10, "approve": 10, "return": 3}
 
 
 class ClaimStateMachine(RuleBasedStateMachine):
@@ -61,8 +58,14 @@ class ClaimStateMachine(RuleBasedStateMachine):
     def get_owner(self, claim):
         return next(user for user in self.users if user.member.id == claim.member_id)
 
-    def list_open_claims(self):
-        return [claim for claim in self.claims.values() if claim.status not in FINAL_STATUSES]
+    def choose_claim(self):
+        return self.random.choice(list(self.claims.values()))
+
+    def choose_fields(self):
+        return {
+            "claimed_sen": self.random.choice([1, 15_000, 40_000, 60_000, 100_000]),
+            "treatment_date": self.get_today() - timedelta(days=self.random.choice([0, 1, 90])),
+        }
 
     def send_action(self, actor, claim, action, approved_sen):
         self.sent_actions.append((actor, claim, action, approved_sen))
@@ -71,48 +74,50 @@ class ClaimStateMachine(RuleBasedStateMachine):
                 self.factory.apply_action(actor, claim, action, approvedSen=approved_sen)
             )
 
-    @initialize(claimed_sen=AMOUNTS_SEN)
-    def create_first_draft(self, claimed_sen):
-        self.create_draft(0, claimed_sen, timedelta())
-
-    @rule(owner_index=st.integers(0, 1), claimed_sen=AMOUNTS_SEN, age=TREATMENT_AGES)
-    def create_draft(self, owner_index, claimed_sen, age):
-        fields = {"claimed_sen": claimed_sen, "treatment_date": self.get_today() - age}
-        claim = self.run_coroutine(self.factory.create_claim(self.users[owner_index], **fields))
-        self.claims[claim.id] = claim
-
-    @precondition(list_open_claims)
-    @rule(random=st.randoms(use_true_random=True), approved_sen=APPROVED_AMOUNTS_SEN)
-    def follow_workflow(self, random, approved_sen):
-        """Uniformly random actions would rarely reach an approval."""
-        claim_id = random.choice(self.list_open_claims()).id
-        for _ in range(random.randint(1, 4)):
+    def advance_claim(self, claim_id):
+        """Send actions that fit the status, since arbitrary ones rarely reach an approval."""
+        for _ in range(self.random.randint(1, 8)):
             claim = self.claims[claim_id]
             transitions = [item for item in TRANSITIONS if item.from_status == claim.status]
             if not transitions:
-                break
-            weights = [1 if item.action in ("cancel", "reject") else 4 for item in transitions]
-            [transition] = random.choices(transitions, weights)
+                return
+            weights = [ACTION_WEIGHTS.get(item.action, 1) for item in transitions]
+            [transition] = self.random.choices(transitions, weights)
             is_owner_action = transition.role == "member"
-            actor = self.get_owner(claim) if is_owner_action else random.choice(self.users)
+            actor = self.get_owner(claim) if is_owner_action else self.random.choice(self.users)
+            approved_sen = claim.claimed_sen * self.random.choice([50, 100, 101]) // 100
             self.send_action(actor, claim, transition.action, approved_sen)
 
-    @rule(random=st.randoms(), action=st.sampled_from(ClaimAction))
-    def send_arbitrary_action(self, random, action):
-        claim = random.choice(list(self.claims.values()))
-        self.send_action(random.choice(self.users), claim, action, None)
+    @initialize(random=st.randoms(use_true_random=True))
+    def create_first_claim(self, random):
+        # A seeded generator varies more across few examples than Hypothesis's minimal draws.
+        self.random = random
+        self.create_claim()
 
-    @precondition(lambda self: self.sent_actions)
-    @rule(random=st.randoms())
-    def repeat_earlier_action(self, random):
-        self.send_action(*random.choice(self.sent_actions))
+    @rule()
+    def create_claim(self):
+        owner = self.random.choice(self.users)
+        claim = self.run_coroutine(self.factory.create_claim(owner, **self.choose_fields()))
+        self.claims[claim.id] = claim
+        self.advance_claim(claim.id)
 
-    @rule(random=st.randoms(), claimed_sen=AMOUNTS_SEN, age=TREATMENT_AGES)
-    def edit_claim(self, random, claimed_sen, age):
-        claim = random.choice(list(self.claims.values()))
-        fields = {"claimed_sen": claimed_sen, "treatment_date": self.get_today() - age}
+    @rule()
+    def edit_claim(self):
+        claim = self.choose_claim()
+        owner = self.get_owner(claim)
         with suppress(DomainError):
-            self.run_coroutine(self.factory.edit_claim(self.get_owner(claim), claim, **fields))
+            self.claims[claim.id] = self.run_coroutine(
+                self.factory.edit_claim(owner, claim, **self.choose_fields())
+            )
+        self.advance_claim(claim.id)
+
+    @rule(action=st.sampled_from(ClaimAction))
+    def send_arbitrary_action(self, action):
+        self.send_action(self.random.choice(self.users), self.choose_claim(), action, None)
+
+    @rule()
+    def repeat_earlier_action(self):
+        self.send_action(*self.random.choice(self.sent_actions))
 
     @precondition(lambda self: self.get_today().year == LAST_DAY_OF_YEAR.year)
     @rule()
@@ -144,7 +149,7 @@ async def test_invariants_hold_after_any_request_sequence(app_context, engine, c
         lambda: ClaimStateMachine(loop, app_context, empty_database),
         settings=settings(
             max_examples=10,
-            stateful_step_count=30,
+            stateful_step_count=15,
             derandomize=True,
             deadline=None,
             # Every step waits for PostgreSQL, so shrinking a failure would take minutes.

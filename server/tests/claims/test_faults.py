@@ -1,4 +1,4 @@
-"""Faults and limits that only a real `pulih serve` process can show."""
+"""A killed API process, a dropped database connection and oversized input."""
 
 import asyncio
 import struct
@@ -21,8 +21,13 @@ from tests.support.documents import build_pdf, encode_image
 from tests.support.live_server import find_free_port
 from tests.support.locks import count_blocked_connections
 from tests.support.polling import wait_until
+from tests.support.responses import get_error
 
 MEMORY_LIMIT_BYTES = 400 * 1024 * 1024
+TERMINATE_BLOCKED_CONNECTIONS = text("""
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'
+""")
 
 
 @pytest.fixture
@@ -108,6 +113,23 @@ async def test_kill_during_submits_keeps_only_acknowledged_claims(
     for claim in interrupted_claims:
         assert (await api.apply_action(member, claim, "submit")).json()["status"] == "submitted"
     await assert_claim_invariants(session_factory)
+
+
+async def test_connection_dropped_during_submit_applies_nothing(
+    api, claims, engine, session_factory, member
+):
+    claim = await claims.create_claim(member)
+
+    async with engine.begin() as connection:
+        await connection.execute(text("LOCK TABLE notifications"))
+        submit = asyncio.create_task(api.apply_action(member, claim, "submit"))
+        await wait_until(lambda: count_blocked_connections(engine))
+        await connection.execute(TERMINATE_BLOCKED_CONNECTIONS)
+        response = await submit
+
+    assert get_error(response) == (503, "service_unavailable")
+    [stored_claim] = await assert_claim_invariants(session_factory)
+    assert stored_claim.status == "draft"
 
 
 @pytest.mark.skipif(sys.platform != "linux", reason="only Linux can limit another process")
