@@ -42,7 +42,7 @@ _DATE_PATTERNS = [
 
 def parse_birth_date(text: str, today: date) -> date:
     """Parse a past date. A two-digit year is the latest one that is not after this year."""
-    birth_date = _parse_date(text, max_abbreviated_year=today.year)
+    birth_date = parse_date(text, max_abbreviated_year=today.year)
     if birth_date > today:
         raise FieldError("validation.birth_date_in_future")
     if birth_date.year < MIN_BIRTH_YEAR:
@@ -52,7 +52,7 @@ def parse_birth_date(text: str, today: date) -> date:
 
 def parse_coverage_end_date(text: str, today: date) -> date:
     """Parse a past or future date. A two-digit year is the one nearest to this year."""
-    return _parse_date(text, max_abbreviated_year=today.year + 50)
+    return parse_date(text, max_abbreviated_year=today.year + 50)
 
 
 def check_coverage_end_date(coverage_end_date: date | None, birth_date: date) -> None:
@@ -60,7 +60,8 @@ def check_coverage_end_date(coverage_end_date: date | None, birth_date: date) ->
         raise FieldError("validation.coverage_ends_before_birth")
 
 
-def _parse_date(text: str, max_abbreviated_year: int) -> date:
+def parse_date(text: str, max_abbreviated_year: int) -> date:
+    """A two-digit year is the latest one that is not after `max_abbreviated_year`."""
     value = parse_token(text).lower()
     if value.isdigit():
         raise FieldError("validation.date_is_number")
