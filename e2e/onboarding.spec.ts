@@ -11,7 +11,7 @@ const STAFF_LINES = [
   '00123;Aminah binti Yusof;aminah@contoh.example;Sokongan;Ahli',
   '00124;Faiz bin Omar;faiz.contoh.example;Sokongan;Pengesah',
 ];
-const INVITATION_PATTERN = /Mail to aminah@contoh\.example.*?(http:\S+)/s;
+const INVITATION_PATTERN = /Mail to aminah@contoh\.example.*?(http:\S+)/gs;
 const PASSWORD = 'durian teh tarik pagi';
 
 // Overriding the worker fixture gives this file a database that no other test has written to.
@@ -65,7 +65,8 @@ test('an imported and invited member sees the imported balance', async ({
   const phone = await openApp();
 
   await test.step('set the password', async () => {
-    await phone.goto(INVITATION_PATTERN.exec(server.output)![1]);
+    const [[, invitationUrl]] = server.output.matchAll(INVITATION_PATTERN);
+    await phone.goto(invitationUrl);
     await phone.getByLabel('New password').fill(PASSWORD);
     await phone.getByLabel('Repeat the password').fill(PASSWORD);
     await phone.getByRole('button', { name: 'Save password' }).click();

@@ -15,7 +15,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from pulih.audit.models import AuditAction, AuditEntry
 from pulih.audit.service import record_change
 from pulih.clock import get_malaysia_date
-from pulih.imports.bulk import insert_rows
+from pulih.imports.bulk import discard_query_plans, insert_rows
 from pulih.imports.columns import Column
 from pulih.imports.importers.allocations import AllocationImporter
 from pulih.imports.importers.base import Change, Importer, RecordT
@@ -118,6 +118,7 @@ async def _write_plan(
     if not plan.changes:
         return
     for changes in track_batches(plan.changes, ImportStage.SAVING, request.on_progress):
+        await discard_query_plans(session)
         await importer.write_changes(session, changes)
         audit_rows = [_build_audit_row(change, importer, request) for change in changes]
         await insert_rows(session, AuditEntry, audit_rows)
