@@ -9,6 +9,8 @@ from pulih.limits import MAX_WEBSOCKET_MESSAGE_BYTES
 from pulih.logs import LOGGING_CONFIG
 
 SHUTDOWN_TIMEOUT_SECONDS = 20
+# With its default of 5 seconds, uvicorn kills a process that is still importing on a busy host.
+WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
 
 
 def run_http_server(
@@ -27,4 +29,5 @@ def run_http_server(
         server_header=False,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SECONDS,
     )

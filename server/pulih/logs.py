@@ -61,6 +61,10 @@ def _format_traceback(error: BaseException, visited_ids: set[int]) -> list[str]:
 
 def _describe_exception(error: BaseException) -> str:
     type_name = f"{type(error).__module__}.{type(error).__qualname__}".removeprefix("builtins.")
+    if isinstance(error, psycopg.OperationalError) and error.sqlstate is None:
+        # libpq's reason for a failed connection quotes no data.
+        reason = str(error).partition("\n")[0]
+        return f"{type_name}: {reason}"
     if isinstance(error, psycopg.Error):
         return f"{type_name}: sqlstate={error.sqlstate} constraint={error.diag.constraint_name}"
     if isinstance(error, OSError):

@@ -4,12 +4,14 @@ import logging
 from io import StringIO
 
 import httpx
+import psycopg
 import pytest
 from websockets.asyncio.client import connect
 
 from pulih.logs import RedactingFormatter
 from pulih.members.models import User
 from tests.support.accounts import PASSWORD, sign_in
+from tests.support.live_server import find_free_port
 from tests.support.polling import wait_until
 
 NAME = "Zulaikha binti Planted"
@@ -126,4 +128,14 @@ def test_exception_in_library_message_is_omitted(server_log):
     logging.getLogger("celery.app.trace").error("Task raised: %r", error, exc_info=error)
 
     assert "ValueError" in server_log.getvalue()
+    assert not find_planted_values(server_log)
+
+
+def test_connection_failure_keeps_its_reason(server_log):
+    with pytest.raises(psycopg.OperationalError) as error_info:
+        psycopg.connect(host="127.0.0.1", port=find_free_port(), password=PASSWORD)
+
+    logging.getLogger("pulih.test").error("The database is unavailable", exc_info=error_info.value)
+
+    assert "connection failed" in server_log.getvalue()
     assert not find_planted_values(server_log)
