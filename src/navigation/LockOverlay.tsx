@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -7,6 +8,7 @@ import { colors } from '~/theme';
 
 /** Covers the signed-in screens and any open sheet without unmounting them, so forms survive. */
 export function LockOverlay(): ReactNode {
+  const { t } = useTranslation();
   useEffect(() => Keyboard.dismiss(), []);
 
   // iOS refuses to present a second modal while a sheet is open.
@@ -20,6 +22,7 @@ export function LockOverlay(): ReactNode {
   return (
     <View style={styles.cover}>
       <Modal
+        aria-label={t('auth.unlock.title')}
         statusBarTranslucent
         navigationBarTranslucent
         onRequestClose={() => BackHandler.exitApp()}

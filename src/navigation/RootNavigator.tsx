@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '~/hooks/useSession';
 import { PasswordResetScreen } from '~/screens/auth/PasswordResetScreen';
@@ -43,52 +44,59 @@ function renderKeyedByClaim({ route, children }: ClaimLayoutProps): ReactElement
 
 export function RootNavigator(): ReactNode {
   const { status } = useSession();
+  const isLocked = status === 'locked';
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {status === 'signedOut' ? (
-          <Stack.Group>
-            <Stack.Screen name="SignIn" component={SignInScreen} options={{ animation: 'fade' }} />
-            <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
-          </Stack.Group>
-        ) : (
-          <Stack.Group>
-            <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
-            <Stack.Screen name="ClaimForm" component={ClaimFormScreen} />
-            <Stack.Screen
-              name="Camera"
-              component={CameraScreen}
-              options={{ animation: 'slide_from_bottom' }}
-            />
-            <Stack.Screen
-              name="ClaimConfirmation"
-              component={ClaimConfirmationScreen}
-              options={{ animation: 'fade' }}
-            />
-            <Stack.Screen
-              name="ClaimDetail"
-              component={ClaimDetailScreen}
-              layout={renderKeyedByClaim}
-            />
-            <Stack.Screen
-              name="DocumentViewer"
-              component={DocumentViewerScreen}
-              options={{ animation: 'fade', gestureEnabled: false }}
-            />
-            <Stack.Screen
-              name="ReviewDetail"
-              component={ReviewDetailScreen}
-              layout={renderKeyedByClaim}
-            />
-            <Stack.Screen name="Notifications" component={NotificationsScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-            <Stack.Screen name="Privacy" component={PrivacyScreen} />
-          </Stack.Group>
-        )}
-      </Stack.Navigator>
-      {status === 'locked' && <LockOverlay />}
+      <View aria-hidden={isLocked} collapsable={false} style={StyleSheet.absoluteFill}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {status === 'signedOut' ? (
+            <Stack.Group>
+              <Stack.Screen
+                name="SignIn"
+                component={SignInScreen}
+                options={{ animation: 'fade' }}
+              />
+              <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+            </Stack.Group>
+          ) : (
+            <Stack.Group>
+              <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
+              <Stack.Screen name="ClaimForm" component={ClaimFormScreen} />
+              <Stack.Screen
+                name="Camera"
+                component={CameraScreen}
+                options={{ animation: 'slide_from_bottom' }}
+              />
+              <Stack.Screen
+                name="ClaimConfirmation"
+                component={ClaimConfirmationScreen}
+                options={{ animation: 'fade' }}
+              />
+              <Stack.Screen
+                name="ClaimDetail"
+                component={ClaimDetailScreen}
+                layout={renderKeyedByClaim}
+              />
+              <Stack.Screen
+                name="DocumentViewer"
+                component={DocumentViewerScreen}
+                options={{ animation: 'fade', gestureEnabled: false }}
+              />
+              <Stack.Screen
+                name="ReviewDetail"
+                component={ReviewDetailScreen}
+                layout={renderKeyedByClaim}
+              />
+              <Stack.Screen name="Notifications" component={NotificationsScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+              <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            </Stack.Group>
+          )}
+        </Stack.Navigator>
+      </View>
+      {isLocked && <LockOverlay />}
     </NavigationContainer>
   );
 }

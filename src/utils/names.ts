@@ -9,8 +9,8 @@ function splitWords(name: string): string[] {
 export function getInitials(name: string): string {
   return splitWords(name)
     .filter((word) => !CONNECTOR_PATTERN.test(word))
+    .flatMap((word) => word.match(/\p{L}/u) ?? [])
     .slice(0, 2)
-    .map((word) => Array.from(word)[0])
     .join('')
     .toUpperCase();
 }

@@ -6,6 +6,7 @@ describe.each([
   ['Joseph anak Luang', 'JL', 'Joseph'],
   ['Mat @ Ahmad bin Salleh', 'MA', 'Mat'],
   ['Tan Wei Ling', 'TW', 'Tan Wei Ling'],
+  ["Nurul 'Izzah binti Omar", 'NI', "Nurul 'Izzah"],
   ['Lim Wei Bin', 'LW', 'Lim Wei Bin'],
   [' sofea ', 'S', 'sofea'],
 ])('%p', (name, expectedInitials, expectedShortName) => {
