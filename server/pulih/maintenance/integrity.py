@@ -64,7 +64,7 @@ async def _find_document_mismatches(
         for document_id, storage_key, byte_count, sha256 in rows:
             defect = await checker.find_defect(storage_key, byte_count, sha256)
             # A member can delete a draft's document while the check runs.
-            if defect and await session.get(ClaimDocument, document_id):
+            if defect and await session.get(ClaimDocument, document_id) is not None:
                 yield f"document_id={document_id} storage_key={storage_key}: {defect}"
 
 
