@@ -2,7 +2,13 @@ import type { KeyValueStorage } from '~/services/KeyValueStorage';
 import { createMutex } from '~/utils/createMutex';
 import { parseJson } from '~/utils/parseJson';
 
-import { createEmptyDraft, type DraftRecord, draftRecordSchema, isDraft } from './draft';
+import {
+  createEmptyDraft,
+  type DraftRecord,
+  draftRecordSchema,
+  isDraft,
+  recoverableRecordSchema,
+} from './draft';
 import type { DraftFiles } from './DraftFiles';
 import { OutboxError } from './OutboxError';
 
@@ -95,6 +101,7 @@ export class DraftStorage {
       unreadableText: text,
       record: {
         ...createEmptyDraft(claimId),
+        ...parseJson(text, recoverableRecordSchema),
         documents: await this.files.recoverDocuments(claimId),
         refusal: { code: 'unreadable_draft' },
         mayExistOnServer: true,

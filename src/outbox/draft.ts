@@ -88,6 +88,9 @@ const tombstoneSchema = z.object({ ...recordShape, state: z.literal('deleting') 
 
 export const draftRecordSchema = z.discriminatedUnion('state', [draftSchema, tombstoneSchema]);
 
+/** The part of an unreadable record that can be recovered on its own. */
+export const recoverableRecordSchema = draftSchema.pick({ values: true });
+
 /** The form's raw values, which may be incomplete or invalid. */
 export type DraftValues = z.infer<typeof draftValuesSchema>;
 export type ClaimFields = z.infer<typeof claimFieldsSchema>;

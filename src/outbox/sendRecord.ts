@@ -4,6 +4,7 @@ import type { ClaimGateway } from './ClaimGateway';
 import {
   areFieldsEqual,
   type ClaimFields,
+  createDraftFromClaim,
   type DeviceDocument,
   type Draft,
   type DraftRecord,
@@ -59,7 +60,15 @@ export async function sendRecord(record: DraftRecord, context: SendContext): Pro
     if (!isRefusal(error)) throw error;
     const { code, reason } = error.apiError;
     const refusal = { code, reason, documentId: error.documentId };
-    await storeChanges(record.id, { state: 'editing', fields: null, refusal }, context);
+    const serverChanges =
+      code === 'stale_version'
+        ? rebaseDraft(record, await context.gateway.getClaim(record.id))
+        : {};
+    await storeChanges(
+      record.id,
+      { ...serverChanges, state: 'editing', fields: null, refusal },
+      context,
+    );
   }
 }
 
@@ -92,6 +101,11 @@ async function submitDraft(draft: Draft, context: SendContext): Promise<Claim> {
     if (hasSameContent(storedClaim, draft, fields)) return storedClaim;
     throw new OutboxError({ code: 'already_submitted' });
   }
+  // The claim was submitted and returned, and this draft predates that or was unreadable.
+  if (storedClaim.referenceNo !== draft.referenceNo) {
+    throw new OutboxError({ code: 'stale_version' });
+  }
+  const newDocuments = await listNewDocuments(storedClaim, draft, context.files);
 
   const claim = await updateFields(
     storedClaim,
@@ -100,7 +114,8 @@ async function submitDraft(draft: Draft, context: SendContext): Promise<Claim> {
     gateway,
   );
   await storeChanges(id, { baseVersion: claim.version }, context);
-  await syncDocuments(claim, draft, context);
+  await deleteRemovedDocuments(claim, draft, gateway);
+  for (const document of newDocuments) await uploadDocument(id, document, context);
   await storeChanges(id, { state: 'submitting' }, context);
   return gateway.submitClaim(id, claim.version);
 }
@@ -117,6 +132,16 @@ function hasSameContent(claim: Claim, draft: Draft, fields: ClaimFields): boolea
   );
 }
 
+/** A submit deletes every document that the draft lacks, so the member must see them all first. */
+function rebaseDraft(draft: Draft, claim: Claim): Partial<Draft> {
+  const { documents, referenceNo, submittedAt } = createDraftFromClaim(claim);
+  const addedDocuments = documents.filter(({ id }) => !hasDocument(draft, id));
+  const retainedDocuments = draft.documents.filter(
+    ({ id, source }) => source === 'device' || hasDocument(claim, id),
+  );
+  return { documents: [...addedDocuments, ...retainedDocuments], referenceNo, submittedAt };
+}
+
 async function updateFields(
   storedClaim: Claim,
   baseVersion: number,
@@ -131,16 +156,30 @@ async function updateFields(
   return claim;
 }
 
-async function syncDocuments(claim: Claim, draft: Draft, context: SendContext): Promise<void> {
-  for (const { id } of claim.documents) {
-    if (!hasDocument(draft, id)) await context.gateway.deleteDocument(id).catch(ignoreNotFound);
-  }
+/** Rejects when a document is neither on the server nor on the device. */
+async function listNewDocuments(
+  claim: Claim,
+  draft: Draft,
+  files: DraftFiles,
+): Promise<DeviceDocument[]> {
+  const newDocuments: DeviceDocument[] = [];
   for (const document of draft.documents) {
     if (hasDocument(claim, document.id)) continue;
-    if (document.source === 'server' || !(await context.files.hasDocument(document))) {
+    if (document.source === 'server' || !(await files.hasDocument(document))) {
       throw new OutboxError({ code: 'missing_file' }, document.id);
     }
-    await uploadDocument(claim.id, document, context);
+    newDocuments.push(document);
+  }
+  return newDocuments;
+}
+
+async function deleteRemovedDocuments(
+  claim: Claim,
+  draft: Draft,
+  gateway: ClaimGateway,
+): Promise<void> {
+  for (const { id } of claim.documents) {
+    if (!hasDocument(draft, id)) await gateway.deleteDocument(id).catch(ignoreNotFound);
   }
 }
 

@@ -1,16 +1,25 @@
 import type { ClaimGateway } from '~/outbox/ClaimGateway';
-import { areFieldsEqual, type ClaimFields, type DeviceDocument } from '~/outbox/draft';
+import {
+  areFieldsEqual,
+  type ClaimFields,
+  type DeviceDocument,
+  MAX_DOCUMENT_COUNT,
+} from '~/outbox/draft';
 import { OutboxError } from '~/outbox/OutboxError';
 import type { ApiErrorCode, Claim } from '~/store/api';
 
-import { buildClaim, buildClaimDocument } from '../../dev/cannedApi/fixtures';
+import { buildClaim, buildClaimDocument, FIXTURE_REFERENCE_NO } from '../../dev/cannedApi/fixtures';
 import type { FakeFileStorage } from '../support/services/FakeFileStorage';
 
 function refuseIf(condition: boolean, code: ApiErrorCode) {
   if (condition) throw new OutboxError({ code });
 }
 
-/** Models the rules that the outbox relies on: client ids, versions, replay and the balance. */
+function requireEditable({ allowedActions }: Claim) {
+  refuseIf(!allowedActions.includes('submit'), 'invalid_transition');
+}
+
+/** Applies the checks of `server/pulih/claims` that the outbox relies on, in the same order. */
 export class FakeClaimGateway implements ClaimGateway {
   availableSen = 100_000;
   readonly claims = new Map<string, Claim>();
@@ -35,6 +44,7 @@ export class FakeClaimGateway implements ClaimGateway {
     const claim = this.findClaim(claimId);
     if (areFieldsEqual(claim, fields)) return claim;
     refuseIf(claim.version !== version, 'stale_version');
+    requireEditable(claim);
     return this.changeClaim(claimId, fields);
   }
 
@@ -44,21 +54,30 @@ export class FakeClaimGateway implements ClaimGateway {
       return claim;
     }
     refuseIf(claim.version !== version, 'stale_version');
+    requireEditable(claim);
+    refuseIf(!claim.documents.some(({ kind }) => kind === 'receipt'), 'receipt_required');
     refuseIf(claim.claimedSen > this.availableSen, 'over_balance');
     this.availableSen -= claim.claimedSen;
     this.submissions.push({ claimId, version });
-    return this.changeClaim(claimId, { status: 'submitted', allowedActions: ['cancel'] });
+    return this.changeClaim(claimId, {
+      status: 'submitted',
+      allowedActions: ['cancel'],
+      referenceNo: FIXTURE_REFERENCE_NO,
+    });
   }
 
   async deleteClaim(claimId: string, version: number) {
-    refuseIf(this.findClaim(claimId).version !== version, 'stale_version');
+    const claim = this.findClaim(claimId);
+    refuseIf(claim.version !== version, 'stale_version');
+    refuseIf(claim.status !== 'draft', 'invalid_transition');
     this.claims.delete(claimId);
   }
 
   async uploadDocument(claimId: string, { id, kind, path }: DeviceDocument) {
     const claim = this.findClaim(claimId);
     if (claim.documents.some((document) => document.id === id)) return;
-    refuseIf(!claim.allowedActions.includes('submit'), 'invalid_transition');
+    requireEditable(claim);
+    refuseIf(claim.documents.length >= MAX_DOCUMENT_COUNT, 'too_many_documents');
     this.contentByDocumentId.set(id, this.fileStorage.readFile(path));
     const documents = [...claim.documents, buildClaimDocument({ id, claimId, kind })];
     this.claims.set(claimId, { ...claim, documents });
@@ -68,6 +87,7 @@ export class FakeClaimGateway implements ClaimGateway {
     for (const claim of this.claims.values()) {
       const documents = claim.documents.filter(({ id }) => id !== documentId);
       if (documents.length === claim.documents.length) continue;
+      requireEditable(claim);
       this.claims.set(claim.id, { ...claim, documents });
       return;
     }

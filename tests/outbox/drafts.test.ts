@@ -164,6 +164,16 @@ describe.each([
   });
 });
 
+test('a record that fails its schema keeps the typed values that are readable', async () => {
+  const values = buildDraftValues();
+  const text = JSON.stringify({ schemaVersion: 2, id: CLAIM_ID, values });
+  harness.services.keyValueStorage.items.set(RECORD_KEY, text);
+
+  await harness.restart();
+
+  expect(harness.drafts).toMatchObject([{ values, refusal: { code: 'unreadable_draft' } }]);
+});
+
 describe('a record whose read fails', () => {
   let getItem: jest.SpyInstance;
 

@@ -2,7 +2,7 @@ import { OutboxError } from '~/outbox/OutboxError';
 
 import type { FakeClaimGateway } from './FakeClaimGateway';
 import { OutboxHarness } from './OutboxHarness';
-import { buildClaim } from '../../dev/cannedApi/fixtures';
+import { buildClaim, buildClaimDocument } from '../../dev/cannedApi/fixtures';
 
 const CLAIM_ID = 'claim-a';
 
@@ -73,6 +73,56 @@ describe('a returned claim', () => {
     await jest.runAllTimersAsync();
 
     expect(server.findClaim(CLAIM_ID).status).toBe('returned');
+  });
+
+  test('keeps its receipt on the server when the replacement is missing', async () => {
+    const claim = await startEditingReturnedClaim();
+    await harness.outbox.removeDocument(CLAIM_ID, claim.documents[0].id);
+    jest.spyOn(harness.services.fileStorage, 'hasFile').mockResolvedValue(false);
+
+    await harness.queueClaim(CLAIM_ID);
+
+    expect(server.findClaim(CLAIM_ID).documents).toEqual(claim.documents);
+  });
+
+  test('whose draft is unreadable regains its documents instead of deleting them', async () => {
+    const { documents, referenceNo } = await startEditingReturnedClaim();
+    harness.services.keyValueStorage.items.set(`draft:user-1:${CLAIM_ID}`, '{"schemaVer');
+    await harness.restart();
+
+    await harness.queueClaim(CLAIM_ID);
+
+    expect(server.findClaim(CLAIM_ID)).toMatchObject({ status: 'returned', documents });
+    expect(harness.drafts).toMatchObject([
+      { referenceNo, documents: [{ id: documents[0].id }, { source: 'device' }] },
+    ]);
+  });
+
+  describe('whose documents another device changes during the edit', () => {
+    const newReceipt = buildClaimDocument({ id: 'new-receipt', claimId: CLAIM_ID });
+
+    beforeEach(async () => {
+      await startEditingReturnedClaim();
+      server.changeClaim(CLAIM_ID, { notes: 'Second phone', documents: [newReceipt] });
+      await harness.submitAmount(CLAIM_ID, 12_000);
+    });
+
+    test('shows the current documents beside the typed values', () => {
+      expect(harness.drafts).toMatchObject([
+        {
+          refusal: { code: 'stale_version' },
+          values: { amount: '120.00' },
+          documents: [{ id: newReceipt.id }],
+        },
+      ]);
+    });
+
+    test('keeps those documents at the next Submit', async () => {
+      await harness.submitAmount(CLAIM_ID, 12_000);
+
+      const expectedClaim = { status: 'submitted', documents: [newReceipt] };
+      expect(server.findClaim(CLAIM_ID)).toMatchObject(expectedClaim);
+    });
   });
 
   describe('that is returned again during the edit', () => {

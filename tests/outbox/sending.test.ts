@@ -29,6 +29,8 @@ describe('a queued claim', () => {
   });
 
   test('is submitted once when Submit is tapped twice', async () => {
+    const photoUri = harness.services.fileStorage.createTemporaryFile('photo');
+    await harness.outbox.attachImage(CLAIM_ID, 'receipt', photoUri);
     const createClaim = jest.spyOn(server, 'createClaim');
 
     await Promise.all([
@@ -150,8 +152,10 @@ describe('retries', () => {
   });
 
   test('of one claim do not block another', async () => {
-    jest.spyOn(server, 'uploadDocument').mockImplementation(async (claimId) => {
+    const uploadDocument = server.uploadDocument.bind(server);
+    jest.spyOn(server, 'uploadDocument').mockImplementation(async (claimId, document) => {
       if (claimId === 'failing') throw new OutboxError({ code: 'server_error' });
+      await uploadDocument(claimId, document);
     });
     await harness.queueClaim('failing');
 
