@@ -47,10 +47,6 @@ class Claim(SQLModel, table=True):
             postgresql_include=["approved_sen"],
             postgresql_where=text("status = 'approved'"),
         ),
-        # A new payment batch finds its claims on this index alone.
-        Index(
-            "ix_claims_approved", "id", "updated_at", postgresql_where=text("status = 'approved'")
-        ),
     )
 
     id: UUID = Field(primary_key=True)

@@ -3,13 +3,14 @@
 from datetime import date, datetime, time
 from uuid import UUID
 
-from sqlalchemy import Insert, insert, literal_column
+from sqlalchemy import Insert, Subquery, insert
 from sqlmodel import col, distinct, exists, func, literal, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.audit.models import AuditAction
 from pulih.claims.models import Claim
 from pulih.clock import MALAYSIA_TIME_ZONE
+from pulih.enums import ClaimStatus
 from pulih.fields.errors import FieldError
 from pulih.fields.inputs import InvalidInputError
 from pulih.members.models import Member, User
@@ -52,44 +53,46 @@ async def create_batch(
 
 
 def _build_items_insert(batch: PaymentBatch) -> Insert:
-    unbatched_claim_ids = (
-        select(Claim.id)
-        .where(
-            # A bound parameter would keep a prepared statement from using the partial index.
-            col(Claim.status) == literal_column("'approved'"),
-            Claim.updated_at <= datetime.combine(batch.cutoff_date, time.max, MALAYSIA_TIME_ZONE),
-            ~exists().where(col(PaymentItem.claim_id) == Claim.id, col(PaymentItem.is_live)),
-        )
-        .order_by(col(Claim.updated_at))
-        .limit(MAX_BATCH_CLAIM_COUNT)
-    )
-    previous_export_batch_no = (
-        select(func.max(PaymentBatch.batch_no))
+    claims = _select_unbatched_claims(batch.cutoff_date)
+    previous_exports = (
+        select(PaymentItem.claim_id, func.max(PaymentBatch.batch_no).label("batch_no"))
         .join_from(PaymentItem, PaymentBatch)
-        .where(
-            PaymentItem.claim_id == Claim.id,
-            ~col(PaymentItem.is_live),
-            col(PaymentBatch.exported_at).is_not(None),
-        )
-        .scalar_subquery()
+        .where(~col(PaymentItem.is_live), col(PaymentBatch.exported_at).is_not(None))
+        .group_by(col(PaymentItem.claim_id))
+        .subquery()
     )
     items = (
         select(literal(batch.id).label("batch_id"))
         .add_columns(
-            col(Claim.id).label("claim_id"),
-            col(Claim.reference_no),
-            col(Claim.updated_at).label("approved_at"),
-            col(Claim.approved_sen),
+            claims.c.id.label("claim_id"),
+            claims.c.reference_no,
+            claims.c.updated_at.label("approved_at"),
+            claims.c.approved_sen,
             col(Member.member_no),
             col(User.name).label("member_name"),
             (~col(User.is_active)).label("is_leaver"),
-            previous_export_batch_no.label("previous_export_batch_no"),
+            previous_exports.c.batch_no.label("previous_export_batch_no"),
         )
-        .join_from(Claim, Member)
+        .join_from(claims, Member)
         .join_from(Member, User)
-        .where(col(Claim.id).in_(unbatched_claim_ids))
+        .outerjoin(previous_exports, previous_exports.c.claim_id == claims.c.id)
     )
     return insert(PaymentItem).from_select(items.selected_columns.keys(), items)
+
+
+def _select_unbatched_claims(cutoff_date: date) -> Subquery:
+    return (
+        select(Claim)
+        .where(
+            Claim.status == ClaimStatus.APPROVED,
+            # An approved claim never changes, so `updated_at` is the time of its approval.
+            Claim.updated_at <= datetime.combine(cutoff_date, time.max, MALAYSIA_TIME_ZONE),
+            ~exists().where(col(PaymentItem.claim_id) == Claim.id, col(PaymentItem.is_live)),
+        )
+        .order_by(col(Claim.updated_at))
+        .limit(MAX_BATCH_CLAIM_COUNT)
+        .subquery()
+    )
 
 
 async def _store_totals(session: AsyncSession, batch: PaymentBatch) -> None:

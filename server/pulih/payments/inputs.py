@@ -6,22 +6,20 @@ from typing import Annotated
 
 from pydantic import PlainValidator, ValidationInfo
 
+from pulih.fields.dates import parse_date
 from pulih.fields.errors import FieldError
 from pulih.fields.inputs import InputModel, allow_blank
-from pulih.fields.text import parse_text, parse_token
-from pulih.limits import MAX_COMMENT_LENGTH
+from pulih.fields.text import parse_text
+from pulih.limits import MAX_COMMENT_LENGTH, MAX_YEAR
 
 MAX_PAYMENT_REFERENCE_LENGTH = 100
 
 
 def _parse_past_date(text: str, info: ValidationInfo[dict[str, date]]) -> date:
-    """Parse the value of a date input, which must not be after `today` in the context."""
-    token = parse_token(text)
-    try:
-        value = date.fromisoformat(token)
-    except ValueError as error:
-        raise FieldError("payments.errors.invalid_date") from error
-    if value > info.context["today"]:
+    today = info.context["today"]
+    # A two-digit year is in this century, so next year's is refused instead of read as 19xx.
+    value = parse_date(text, max_abbreviated_year=MAX_YEAR)
+    if value > today:
         raise FieldError("payments.errors.date_in_future")
     return value
 

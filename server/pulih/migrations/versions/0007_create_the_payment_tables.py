@@ -78,10 +78,3 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("is_live"),
     )
-    op.create_index(
-        "ix_claims_approved",
-        "claims",
-        ["id", "updated_at"],
-        unique=False,
-        postgresql_where=sa.text("status = 'approved'"),
-    )

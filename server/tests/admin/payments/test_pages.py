@@ -6,7 +6,7 @@ from pulih.task_queue import TaskName
 from tests.support.admin import get_field_errors, get_table_rows, get_texts, parse_page
 from tests.support.payments import PaymentFactory
 
-PAYMENT = {"paid_on": "2026-06-15", "payment_reference": "EFT-1"}
+PAYMENT = {"paid_on": "15/06/2026", "payment_reference": "EFT-1"}
 
 
 @pytest.fixture
@@ -32,7 +32,7 @@ async def test_list_shows_the_amount_waiting_for_a_batch(admin_client, claim):
 
 
 async def test_created_batch_opens_with_its_members(admin_client, claim):
-    response = await admin_client.post("/admin/payments", {"cutoff_date": "2026-06-15"})
+    response = await admin_client.post("/admin/payments", {"cutoff_date": "15/06/2026"})
 
     assert get_table_rows(response) == [["<b>Aina</b> 00123", "1", "RM120.00"]]
 
@@ -41,8 +41,8 @@ async def test_created_batch_opens_with_its_members(admin_client, claim):
     ("cutoff_date", "expected_error"),
     [
         ("", "This cannot be empty."),
-        ("2026-02-30", "Choose a date from the calendar."),
-        ("2026-06-16", "Choose today or an earlier date."),
+        ("30/02/2026", "Use a real date with the day first, such as 31/12/2015."),
+        ("16/06/2026", "Choose today or an earlier date."),
         ("0001-01-01", "No approved claims are waiting for a batch up to this date."),
     ],
 )
@@ -82,8 +82,8 @@ async def test_payment_triggers_push_delivery(admin_client, batch_url, task_queu
 @pytest.mark.parametrize(
     ("name", "value"),
     [
-        ("paid_on", "2026-06-16"),
-        ("paid_on", "2026-06-14"),
+        ("paid_on", "16/06/2026"),
+        ("paid_on", "14/06/2026"),
         ("payment_reference", " "),
         ("payment_reference", "x" * 101),
     ],
