@@ -165,7 +165,9 @@ async function listNewDocuments(
   const newDocuments: DeviceDocument[] = [];
   for (const document of draft.documents) {
     if (hasDocument(claim, document.id)) continue;
-    if (document.source === 'server' || !(await files.hasDocument(document))) {
+    // Removing a document on another device does not change the claim's version.
+    if (document.source === 'server') throw new OutboxError({ code: 'stale_version' });
+    if (!(await files.hasDocument(document))) {
       throw new OutboxError({ code: 'missing_file' }, document.id);
     }
     newDocuments.push(document);
