@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { text } from 'node:stream/consumers';
 
 import { spawnPython } from '../../dev/scripts/toolchain';
@@ -55,8 +56,9 @@ for (const locale of LOCALES) {
     for (const kind of ['invitation', 'password_reset', 'email_changed']) {
       test(`${kind} mail`, async ({ page }) => {
         const preview = spawnPython(['-m', 'dev', 'mail-preview', kind, locale], { stdio: 'pipe' });
+        assert(preview.stdout);
 
-        await page.setContent(await text(preview.stdout!));
+        await page.setContent(await text(preview.stdout));
         await captureScreenshot(page, `${directory}/mail-${kind}`, { fullPage: true });
       });
     }

@@ -10,7 +10,7 @@ from dev.settings import load_dev_settings
 from pulih.errors import ConfigurationError
 from pulih.migrator import open_connection
 
-SCRATCH_DATABASE_PREFIXES = ("pulih_test_", "pulih_e2e_", "pulih_benchmark_")
+SCRATCH_DATABASE_PREFIXES = ("pulih_test_", "pulih_benchmark_")
 
 
 def create_database_if_missing(database_url: str) -> None:
