@@ -19,7 +19,6 @@ from pulih.members.models import User
 @dataclass(frozen=True)
 class Administrator:
     user_id: UUID
-    session_id: UUID
     email: str
     locale: Locale
 
@@ -45,7 +44,7 @@ async def get_current_administrator(
         user = (await session.exec(statement)).one_or_none()
     if user is None:
         raise DomainError(ErrorCode.INVALID_TOKEN, "the administrator's sign-in session has ended")
-    return Administrator(user.id, payload.session_id, user.email, read_locale(request))
+    return Administrator(user.id, user.email, read_locale(request))
 
 
 CurrentAdministrator = Annotated[Administrator, Depends(get_current_administrator)]

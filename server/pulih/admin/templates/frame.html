@@ -18,6 +18,7 @@
 {% block head %}
 <link rel="stylesheet" href="{{ get_static_url('css/admin-frame.css') }}">
 <link rel="stylesheet" href="{{ get_static_url('css/admin-content.css') }}">
+<link rel="stylesheet" href="{{ get_static_url('css/admin-tables.css') }}">
 <script type="module" src="{{ get_static_url('admin.js') }}"></script>
 {% endblock %}
 

@@ -1,4 +1,5 @@
 {% macro change_list(changes) %}
+{% if changes %}
 <ul class="changes">
   {% for change in changes %}
   <li>
@@ -9,4 +10,5 @@
   </li>
   {% endfor %}
 </ul>
+{% endif %}
 {% endmacro %}

@@ -109,7 +109,7 @@
 }
 
 .page-heading {
-  flex: 1 1 18rem;
+  flex: 1 1 22rem;
   min-width: 0;
 }
 

@@ -151,6 +151,7 @@ progress::-moz-progress-bar {
   .checklist .button {
     grid-area: 2 / 2 / 3 / 4;
     min-width: 0;
+    padding-inline: 8px;
   }
 
   .chart-column:not(:nth-child(3n)) span {

@@ -1,0 +1,141 @@
+import type { Page } from '@playwright/test';
+
+import { signInToBackOffice } from '../support/backOffice';
+import { captureScreenshot, LOCALES } from '../support/screenshots';
+import { expect, test as baseTest } from '../support/test';
+import { TestApi } from '../support/TestApi';
+import { TestServer } from '../support/TestServer';
+
+type Capture = (name: string, options?: { fullPage: boolean }) => Promise<void>;
+
+const VIEWPORTS = [
+  { width: 1360, height: 860 },
+  { width: 820, height: 1180 },
+  { width: 320, height: 900 },
+];
+const VIEWPORT_ONLY = { fullPage: false };
+const ADMINISTRATOR_OPTIONS = { isAdministrator: true, isMember: false };
+const LONG_NAME = 'Tengku Puteri Nur Aisyah Humaira binti Tengku Abdul Rahman Al-Haj Shah';
+
+/** The scenarios change organisation-wide state, so each has a database of its own. */
+const test = baseTest.extend<{ hasSampleData: boolean; serverUrl: string }>({
+  hasSampleData: [true, { option: true }],
+  serverUrl: async ({ hasSampleData }, provide) => {
+    const server = await TestServer.start({ isSeeded: hasSampleData });
+    await provide(server.url);
+    await server.stop();
+  },
+  baseURL: ({ serverUrl }, provide) => provide(serverUrl),
+  api: ({ serverUrl }, provide) => provide(new TestApi(serverUrl)),
+});
+
+async function clickAndWaitForLoad(page: Page, selector: string) {
+  await Promise.all([page.waitForEvent('load'), page.locator(selector).first().click()]);
+}
+
+async function submitForm(page: Page, values: Record<string, string> = {}) {
+  for (const [id, value] of Object.entries(values)) await page.locator(`#${id}`).fill(value);
+  await clickAndWaitForLoad(page, 'form[novalidate] [type=submit]');
+}
+
+async function captureStaffPages(page: Page, capture: Capture) {
+  await page.goto('/admin/staff/new');
+  await submitForm(page, { name: LONG_NAME, email: 'humaira.example.org' });
+  await capture('staff-form-errors');
+  await submitForm(page, {
+    email: 'humaira@example.org',
+    member_no: '00123',
+    staff_category: 'Contract',
+  });
+  await capture('staff-created');
+  await page.goto('/admin/staff');
+  await capture('staff-list', VIEWPORT_ONLY);
+  await page.goto('/admin/staff?q=unknown');
+  await capture('staff-no-matches');
+  await page.goto('/admin/staff?q=humaira@');
+  await clickAndWaitForLoad(page, '.row-link');
+  await clickAndWaitForLoad(page, '[action$=invitation-link] button');
+  await capture('staff-link');
+  await page.locator('[data-dialog-id=deactivate]').click();
+  await capture('staff-deactivate', VIEWPORT_ONLY);
+  await page.goto('/admin/staff?q=S10482');
+  await clickAndWaitForLoad(page, '.row-link');
+  await capture('staff-detail');
+  await clickAndWaitForLoad(page, '.row-link[href*=dependants]');
+  await capture('staff-dependant');
+}
+
+async function captureAllocationPages(page: Page, capture: Capture) {
+  await page.goto('/admin/allocations');
+  await capture('allocation-list', VIEWPORT_ONLY);
+  await page.goto('/admin/allocations?q=S10482');
+  await clickAndWaitForLoad(page, '.row-link');
+  await submitForm(page, { limit_sen: '4.500' });
+  await capture('allocation-limit-errors');
+  await submitForm(page, { limit_sen: '4,500', change_reason: 'Promoted to grade 48' });
+  await page.goto('/admin/allocations/new-year');
+  await capture('allocation-new-year');
+  await page.locator('[name^=limit_]:not([value])').fill('1,000');
+  await submitForm(page);
+  await capture('allocation-year-started', VIEWPORT_ONLY);
+  await page.goto('/admin/allocations/new-year');
+  await capture('allocation-year-complete');
+}
+
+async function captureRecordPages(page: Page, capture: Capture) {
+  for (const section of ['centres', 'claims']) {
+    await page.goto(`/admin/${section}`);
+    await capture(`${section}-list`, VIEWPORT_ONLY);
+    await clickAndWaitForLoad(page, 'tr:last-child .row-link');
+    await capture(`${section}-detail`);
+  }
+  await page.goto('/admin/audit');
+  await capture('audit', VIEWPORT_ONLY);
+  await page.goto('/admin');
+  await capture('overview');
+}
+
+for (const locale of LOCALES) {
+  for (const viewport of VIEWPORTS) {
+    const variant = `${locale}-${viewport.width}`;
+
+    const createCapture =
+      (page: Page): Capture =>
+      async (name, options = { fullPage: true }) => {
+        await captureScreenshot(page, `${variant}/admin-${name}`, options);
+        const pageWidth = await page.evaluate(() => document.documentElement.scrollWidth);
+        expect.soft(pageWidth, name).toBe(viewport.width);
+      };
+
+    test.describe(`back office ${variant}`, () => {
+      test.use({ locale: `${locale}-MY`, viewport });
+
+      test('with sample data', async ({ api, page }) => {
+        const capture = createCapture(page);
+        await signInToBackOffice(page, await api.createAccount(ADMINISTRATOR_OPTIONS));
+        await captureStaffPages(page, capture);
+        await captureAllocationPages(page, capture);
+        await captureRecordPages(page, capture);
+      });
+
+      test.describe(() => {
+        test.use({ hasSampleData: false });
+
+        test('with an empty database', async ({ api, page }) => {
+          const capture = createCapture(page);
+          await page.goto('/admin');
+          await submitForm(page, { email: 'hr@example.org', password: 'incorrect' });
+          await capture('sign-in-error');
+          await signInToBackOffice(page, await api.createAccount(ADMINISTRATOR_OPTIONS));
+          await capture('empty-overview');
+          for (const section of ['staff', 'allocations', 'centres', 'claims', 'audit']) {
+            await page.goto(`/admin/${section}`);
+            await capture(`empty-${section}`);
+          }
+          await page.goto('/admin/unknown');
+          await capture('not-found');
+        });
+      });
+    });
+  }
+}
