@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
@@ -19,27 +19,28 @@ const toastIcons: Record<ToastTone, IconName> = {
 };
 
 let visibleToast: ToastShowParams | null = null;
+/** One state setter per mounted host, in mounting order. */
+let hostActivators: ((isActive: boolean) => void)[] = [];
 
 export function showToast(tone: ToastTone, message: string, onPress?: () => void): void {
-  const toast: ToastShowParams = {
+  visibleToast = {
     type: 'message',
     text1: message,
     props: { tone },
-    onShow: () => (visibleToast = toast),
     onHide: () => (visibleToast = null),
     onPress: () => {
       Toast.hide();
       onPress?.();
     },
   };
-  Toast.show(toast);
+  Toast.show(visibleToast);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-function moveVisibleToastToNextHost(): void {
-  const toast = visibleToast;
-  visibleToast = null;
-  if (toast) Toast.show(toast);
+function setHostActivators(activators: typeof hostActivators): void {
+  hostActivators = activators;
+  activators.forEach((setIsActive, index) => setIsActive(index === activators.length - 1));
+  if (activators.length === 0) visibleToast = null;
 }
 
 function renderToast({ isVisible, text1, props, onPress }: ToastConfigParams<{ tone: ToastTone }>) {
@@ -60,12 +61,24 @@ function renderToast({ isVisible, text1, props, onPress }: ToastConfigParams<{ t
 const toastConfig = { message: renderToast };
 
 /**
- * Toasts appear in the most recently mounted host. A modal covers the app's host, so each open
- * sheet mounts its own, and a toast that outlives the sheet moves to the host below.
+ * A modal covers the app's host, so each open sheet mounts its own. Only the last mounted host is
+ * active, because the library targets whichever instance rendered last. A visible toast moves to
+ * the host that becomes active.
  */
 export function ToastHost(): ReactNode {
   const { top } = useSafeAreaInsets();
-  useEffect(() => moveVisibleToastToNextHost, []);
+  const [isActive, setIsActive] = useState(false);
+
+  useEffect(() => {
+    setHostActivators([...hostActivators, setIsActive]);
+    return () => setHostActivators(hostActivators.filter((activator) => activator !== setIsActive));
+  }, []);
+
+  useEffect(() => {
+    if (isActive && visibleToast) Toast.show(visibleToast);
+  }, [isActive]);
+
+  if (!isActive) return null;
   return (
     <Toast config={toastConfig} topOffset={top + spacing.sm} visibilityTime={VISIBLE_DURATION_MS} />
   );

@@ -8,7 +8,7 @@ export const errors = {
   storage_error: 'This couldn’t be saved on your phone. Free up some space and try again.',
   unreadable_image: 'That photo couldn’t be read. Take it again or choose another.',
   missing_file: 'A file is no longer on this phone. Attach it again.',
-  unreadable_draft: 'This draft’s details couldn’t be read. Its files are kept; fill it in again.',
+  unreadable_draft: 'Part of this draft couldn’t be read. Its files are kept; check its details.',
   draft_locked: 'This claim is being sent and can’t be changed right now.',
   already_submitted: 'This claim was already submitted from another phone, without these edits.',
   invalid_credentials: 'That email, staff number or password is not right.',
