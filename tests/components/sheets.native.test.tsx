@@ -1,0 +1,103 @@
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import { ConfirmSheet } from '~/components/ConfirmSheet';
+import { showToast, ToastHost } from '~/components/toast';
+import '~/i18n';
+
+const TITLE = 'Delete draft?';
+
+function renderClosedSheet() {
+  const handlers = { onConfirm: jest.fn(), onClose: jest.fn(), onClosed: jest.fn() };
+  const buildTree = (props: { isOpen: boolean; isLoading?: boolean }) => (
+    <View>
+      <ConfirmSheet
+        title={TITLE}
+        message="It is permanent."
+        confirmLabel="Delete"
+        {...handlers}
+        {...props}
+      />
+      <ToastHost />
+    </View>
+  );
+  render(buildTree({ isOpen: false }));
+  return { ...handlers, setProps: (props) => screen.rerender(buildTree(props)) };
+}
+
+function renderOpenSheet() {
+  const sheet = renderClosedSheet();
+  sheet.setProps({ isOpen: true });
+  return sheet;
+}
+
+// The toast library animates on timers.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('asks to close on the system back action', () => {
+  const { onClose } = renderOpenSheet();
+
+  fireEvent(screen.getByLabelText(TITLE), 'requestClose');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('does not call onClosed on mounting or opening', () => {
+  const { onClosed } = renderOpenSheet();
+
+  expect(onClosed).not.toHaveBeenCalled();
+});
+
+it('calls onClosed once after closing', () => {
+  const { onClosed, setProps } = renderOpenSheet();
+
+  setProps({ isOpen: false });
+
+  expect(onClosed).toHaveBeenCalledTimes(1);
+});
+
+it('ignores a press on a loading button', () => {
+  const { onConfirm, setProps } = renderOpenSheet();
+  setProps({ isOpen: true, isLoading: true });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete', busy: true }));
+
+  expect(onConfirm).not.toHaveBeenCalled();
+});
+
+it('shows a toast above the open sheet', () => {
+  renderOpenSheet();
+
+  act(() => showToast('error', 'No connection'));
+
+  expect(within(screen.getByLabelText(TITLE)).getByText('No connection')).toBeOnTheScreen();
+});
+
+it('moves a visible toast above a sheet that opens', () => {
+  const { setProps } = renderClosedSheet();
+  act(() => showToast('success', 'Draft saved'));
+
+  setProps({ isOpen: true });
+
+  expect(within(screen.getByLabelText(TITLE)).getByText('Draft saved')).toBeOnTheScreen();
+});
+
+it('keeps a toast on screen after the sheet closes', () => {
+  const { setProps } = renderOpenSheet();
+  act(() => showToast('success', 'Draft deleted'));
+
+  setProps({ isOpen: false });
+
+  expect(screen.getByText('Draft deleted')).toBeOnTheScreen();
+});
+
+it('does not repeat a dismissed toast after the sheet closes', () => {
+  const { setProps } = renderOpenSheet();
+  act(() => showToast('error', 'No connection'));
+  fireEvent.press(screen.getByText('No connection'));
+
+  setProps({ isOpen: false });
+
+  expect(screen.queryByText('No connection')).toBeNull();
+});
