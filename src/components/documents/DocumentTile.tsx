@@ -9,7 +9,7 @@ import { colors, pressedStyle, radii, sizes, spacing } from '~/theme';
 import { DocumentImage } from './DocumentImage';
 import { isPdf, isUnsentPdf, type ViewableDocument } from './ViewableDocument';
 
-export const DOCUMENT_TILE_SIZE = { width: 84, height: 100 };
+export const DOCUMENT_TILE_SIZE = { width: 82, height: 100 };
 
 interface DocumentTileProps {
   document: ViewableDocument;
