@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { getVisibleText, signIn } from './support/app';
-import { attachReceipt, createPhoto, fillClaimFields, fillNewClaim } from './support/claimForm';
+import {
+  attachReceipt,
+  createPhoto,
+  fillClaimFields,
+  fillNewClaim,
+  pressButton,
+} from './support/claimForm';
 import { expect, test as baseTest } from './support/test';
 import type { TestAccount } from './support/TestApi';
 
@@ -16,10 +22,6 @@ const test = baseTest.extend<{ member: TestAccount; openHome: () => Promise<Page
       return page;
     }),
 });
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function getBalanceFigure(page: Page, label: string) {
   return page.getByRole('group', { name: label });

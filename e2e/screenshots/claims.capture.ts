@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 
 import { en } from '~/i18n/en';
 import { ms } from '~/i18n/ms';
@@ -6,23 +6,31 @@ import { getMalaysiaDate } from '~/utils/dates';
 
 import devAccounts from '../../dev/accounts.json';
 import { getVisibleText, openTab, signIn } from '../support/app';
-import { attachReceipt, fillClaimFields, pickFiles } from '../support/claimForm';
+import { attachReceipt, fillClaimFields, pickFiles, pressButton } from '../support/claimForm';
 import { definePhoneScenario } from '../support/screenshots';
 import { expect } from '../support/test';
 
 const SEEDED_MEMBER = { email: 'member@example.org', password: devAccounts.password };
-const DETAIL_STATUSES = ['draft', 'returned', 'submitted', 'verified', 'approved', 'rejected', 'cancelled'] as const;
+const DETAIL_STATUSES = [
+  'draft',
+  'returned',
+  'submitted',
+  'verified',
+  'approved',
+  'rejected',
+  'cancelled',
+] as const;
 const DEPENDANTS = [
   { name: 'Hafiz bin Karim', relation: 'spouse', birthDate: '1987-09-14' },
   { name: 'Adam bin Hafiz', relation: 'child', birthDate: '2019-03-22' },
 ];
-const CORRUPT_PDF = { name: 'bill.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') };
+const CORRUPT_PDF = {
+  name: 'bill.pdf',
+  mimeType: 'application/pdf',
+  buffer: Buffer.from('%PDF-1.7'),
+};
 const MEMBER_DATA_URL = /\/(allocations|claims)(\?|$)/;
 const UPLOAD_URL = '**/claims/*/documents';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 definePhoneScenario('home, claim list and details', async ({ t, openApp, capture }) => {
   const page = await openApp();
@@ -30,7 +38,10 @@ definePhoneScenario('home, claim list and details', async ({ t, openApp, capture
   await capture(page, 'home');
   await openTab(page, t('common.tabs.ClaimList'));
   await capture(page, 'claims-list');
-  await pressButton(page, t('claims.list.yearFilterWithValue', { year: t('claims.list.allYears') }));
+  await pressButton(
+    page,
+    t('claims.list.yearFilterWithValue', { year: t('claims.list.allYears') }),
+  );
   await capture(page, 'claims-year-sheet');
   await page.getByRole('radio', { name: t('claims.list.allYears') }).click();
 
@@ -88,7 +99,10 @@ definePhoneScenario('claim states and long text', async ({ api, locale, t, openA
 definePhoneScenario('claim form', async ({ api, locale, t, openApp, capture }) => {
   const text = { en, ms }[locale];
   const member = await api.createAccount({ locale, dependants: DEPENDANTS });
-  const { documents } = await api.createClaim(member, { providerName: 'Klinik Seri Mawar', claimedSen: 15_000 });
+  const { documents } = await api.createClaim(member, {
+    providerName: 'Klinik Seri Mawar',
+    claimedSen: 15_000,
+  });
   const page = await openApp();
   const receipt = await page.request.get(`/documents/${documents[0].id}`, {
     headers: { Authorization: `Bearer ${member.accessToken}` },
@@ -105,7 +119,11 @@ definePhoneScenario('claim form', async ({ api, locale, t, openApp, capture }) =
   await capture(page, 'claim-form-errors');
 
   await fillClaimFields(page, { amount: '150.00' }, text);
-  await attachReceipt(page, { name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: await receipt.body() }, text);
+  await attachReceipt(
+    page,
+    { name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: await receipt.body() },
+    text,
+  );
   await pressButton(page, t('claimForm.documents.sheetTitle'));
   await page.getByRole('radio', { name: t('documents.kind.support') }).click();
   await pickFiles(page, t('claimForm.documents.sources.pdf.title'), CORRUPT_PDF);

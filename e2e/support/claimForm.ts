@@ -5,6 +5,10 @@ import { en } from '~/i18n/en';
 
 type PickedFiles = Parameters<FileChooser['setFiles']>[0];
 
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
 export function createPhoto({ width = 300, height = 400 } = {}) {
   const image = new PNG({ width, height });
   image.data.fill(0xff);

@@ -4,7 +4,6 @@ import { renderApp } from './renderApp';
 
 type RenderOptions = Parameters<typeof renderApp>[0];
 
-/** Queries by label, which is several times faster than a role query on the whole app. */
 export async function pressControl(label: string | RegExp) {
   fireEvent.press(await screen.findByLabelText(label));
 }

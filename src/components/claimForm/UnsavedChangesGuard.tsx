@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '~/components/ConfirmSheet';
-import { useConfirmSheet } from '~/hooks/claims/useConfirmSheet';
+import { useConfirmSheet } from '~/hooks/useConfirmSheet';
 
 interface UnsavedChangesGuardProps {
   hasUnsavedChanges: boolean;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '~/components/Notice';
-import { useMalaysiaDate } from '~/hooks/claims/useMalaysiaDate';
+import { useMalaysiaDate } from '~/hooks/useMalaysiaDate';
 import { useFormatters } from '~/i18n/useFormatters';
 import type { ClaimOverview } from '~/utils/claims/claimOverview';
 import { getSubmissionDeadline } from '~/utils/claims/claimWindow';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '~/components/Button';
 import { ConfirmSheet } from '~/components/ConfirmSheet';
 import { showToast } from '~/components/toast';
-import { useConfirmSheet } from '~/hooks/claims/useConfirmSheet';
+import { useConfirmSheet } from '~/hooks/useConfirmSheet';
 
 import { showErrorToast } from './showErrorToast';
 

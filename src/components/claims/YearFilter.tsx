@@ -25,7 +25,7 @@ export function YearFilter({ year, onChange }: YearFilterProps): ReactNode {
   return (
     <>
       <Pill
-        label={formatYear(year)}
+        label={String(year ?? t('claims.list.year'))}
         accessibilityLabel={t('claims.list.yearFilterWithValue', { year: formatYear(year) })}
         hasMenu
         onPress={() => setIsOpen(true)}

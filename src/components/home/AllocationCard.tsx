@@ -106,13 +106,12 @@ export function AllocationCard({ allocations, today }: AllocationCardProps): Rea
   );
 }
 
-const CARD_PADDING = 20;
-
 const styles = StyleSheet.create({
   card: { borderRadius: radii.hero, backgroundColor: colors.brandTint },
   balance: {
     gap: spacing.md,
-    padding: CARD_PADDING,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 20,
     overflow: 'hidden',
     borderRadius: radii.hero,
     backgroundColor: colors.brand,
@@ -122,7 +121,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: CARD_PADDING,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
   yearSwitchLabel: { flex: 1 },

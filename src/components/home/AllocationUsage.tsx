@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '~/components/Text';
 import type { Allocation } from '~/store/api';
@@ -8,10 +8,13 @@ import { colors, createCircleStyle, radii, spacing } from '~/theme';
 import { formatAmount } from '~/utils/amount';
 
 const BAR_HEIGHT = 8;
+/** On a narrower screen, the three amounts fit in one row only at a smaller size. */
+const MIN_REGULAR_SCREEN_WIDTH = 375;
 
 /** A bar of the spent and pending shares of the limit, with its legend. */
 export function AllocationUsage({ allocation }: { allocation: Allocation }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
   const { spentSen, pendingSen, limitSen } = allocation;
   const segments = [
     { label: t('home.allocation.spent'), amountSen: spentSen, color: colors.onBrand },
@@ -51,7 +54,7 @@ export function AllocationUsage({ allocation }: { allocation: Allocation }): Rea
                 {label}
               </Text>
             </View>
-            <Text variant="bodyStrong" color="onBrand">
+            <Text variant={isNarrow ? 'label' : 'bodyStrong'} color="onBrand">
               {formatAmount(amountSen)}
             </Text>
           </View>
@@ -71,11 +74,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.onBrandOverlay,
   },
   segment: { minWidth: spacing.xs, flexShrink: 1 },
-  legendLabel: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legendLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.xs,
+    rowGap: spacing.sm,
   },
 });

@@ -4,6 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAllocations } from '~/hooks/useAllocations';
+import { useMalaysiaDate } from '~/hooks/useMalaysiaDate';
 import { useProfile } from '~/hooks/useProfile';
 import type { ClaimFields, Draft } from '~/outbox/draft';
 import {
@@ -12,8 +13,6 @@ import {
   createClaimFormSchema,
 } from '~/utils/claims/claimFormSchema';
 import { getErrorMessage, getRefusedFieldName } from '~/utils/claims/refusal';
-
-import { useMalaysiaDate } from './useMalaysiaDate';
 
 export type ClaimFormHandle = UseFormReturn<ClaimFormValues, unknown, ClaimFields>;
 

@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ConfirmSheet } from '~/components/ConfirmSheet';
+import { useConfirmSheet } from '~/hooks/useConfirmSheet';
 import { useRecentClaims } from '~/hooks/useRecentClaims';
 import { useFormatters } from '~/i18n/useFormatters';
 import type { ClaimFields } from '~/outbox/draft';
@@ -9,7 +10,6 @@ import { formatAmount } from '~/utils/amount';
 import { mergeByRecency } from '~/utils/claims/claimOverview';
 import { findDuplicateClaim } from '~/utils/claims/duplicateClaim';
 
-import { useConfirmSheet } from './useConfirmSheet';
 import { useDraftOverviews } from './useDraftOverviews';
 
 interface DuplicateWarning {

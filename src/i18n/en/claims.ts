@@ -8,6 +8,7 @@ export const claims = {
     statusFilter: 'Status',
     yearFilter: 'Treatment year',
     yearFilterWithValue: 'Treatment year: {{year}}',
+    year: 'Year',
     allYears: 'All years',
     onDevice: 'On this phone',
     emptyTitle: 'No claims yet',

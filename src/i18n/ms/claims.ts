@@ -10,6 +10,7 @@ export const claims: typeof en = {
     statusFilter: 'Status',
     yearFilter: 'Tahun rawatan',
     yearFilterWithValue: 'Tahun rawatan: {{year}}',
+    year: 'Tahun',
     allYears: 'Semua tahun',
     onDevice: 'Dalam telefon ini',
     emptyTitle: 'Belum ada tuntutan',

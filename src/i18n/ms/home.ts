@@ -11,7 +11,7 @@ export const home: typeof en = {
     pending: 'Dalam proses',
     limit: 'Kelayakan',
     missingMessage: 'Bahagian Sumber Manusia belum menetapkan kelayakan anda bagi {{year}}.',
-    showPreviousYear: 'Baki {{amount}} untuk rawatan {{year}}',
+    showPreviousYear: 'Baki {{year}}: {{amount}}',
     showCurrentYear: 'Kembali ke {{year}}',
     previousYearNote: 'Untuk rawatan {{year}} yang dituntut dalam 90 hari. Ditutup pada {{date}}.',
   },

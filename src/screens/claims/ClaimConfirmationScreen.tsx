@@ -86,7 +86,7 @@ export function ClaimConfirmationScreen({
 
   return (
     <Screen>
-      <ScrollBody contentContainerStyle={styles.content}>
+      <ScrollBody tabIndex={0} contentContainerStyle={styles.content}>
         {draft ? <UnsentClaim draft={draft} /> : <SubmittedClaim claimId={claimId} />}
       </ScrollBody>
       <ActionBar>

@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '~/components/Button';
 import { GroupedClaimRow } from '~/components/claims/GroupedClaimRow';
@@ -16,6 +16,7 @@ import { ScreenHeader } from '~/components/ScreenHeader';
 import { useDraftOverviews } from '~/hooks/claims/useDraftOverviews';
 import { useClaimList } from '~/hooks/useClaimList';
 import type { TabScreenProps } from '~/navigation/types';
+import { spacing } from '~/theme';
 import { buildClaimListRows } from '~/utils/claims/claimListRows';
 
 export function ClaimListScreen({ navigation, route }: TabScreenProps<'ClaimList'>): ReactNode {
@@ -66,13 +67,15 @@ export function ClaimListScreen({ navigation, route }: TabScreenProps<'ClaimList
   return (
     <Screen>
       <ScreenHeader title={t('claims.title')}>
-        <YearFilter year={year} onChange={(value) => navigation.setParams({ year: value })} />
-        <IconButton
-          icon="add"
-          variant="filled"
-          label={t('claims.newClaim')}
-          onPress={() => navigation.navigate('ClaimForm')}
-        />
+        <View style={styles.headerControls}>
+          <YearFilter year={year} onChange={(value) => navigation.setParams({ year: value })} />
+          <IconButton
+            icon="add"
+            variant="filled"
+            label={t('claims.newClaim')}
+            onPress={() => navigation.navigate('ClaimForm')}
+          />
+        </View>
       </ScreenHeader>
       <PagedList
         resource={{ ...claims, data: claims.data && rows }}
@@ -86,3 +89,7 @@ export function ClaimListScreen({ navigation, route }: TabScreenProps<'ClaimList
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headerControls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -52,7 +52,9 @@ describe('validation', () => {
 
     await attachReceipt();
 
-    await waitFor(() => expect(screen.queryByText('Add at least one receipt')).not.toBeOnTheScreen());
+    await waitFor(() =>
+      expect(screen.queryByText('Add at least one receipt')).not.toBeOnTheScreen(),
+    );
   });
 
   test('replaces an amount over the balance with the remaining balance', async () => {
@@ -247,18 +249,18 @@ describe('refusal by the server', () => {
     ['corrupt', 'new', openCompletedClaim, /damaged or incomplete/],
     ['password_protected', 'returned', openReturnedClaim, /has a password/],
   ])('marks a %s PDF on a %s claim', async (reason, _claimStatus, openClaim, expectedMessage) => {
-      mockApi('post', UPLOAD_PATH, ({ body }) =>
-        body.file.type === 'application/pdf'
-          ? buildErrorResponse(422, 'invalid_document', { reason })
-          : undefined,
-      );
-      await openClaim();
-      await selectDocumentSource(/^Attach a PDF/);
-      await waitFor(() => expect(screen.getAllByLabelText('View receipt').length).toBe(2));
+    mockApi('post', UPLOAD_PATH, ({ body }) =>
+      body.file.type === 'application/pdf'
+        ? buildErrorResponse(422, 'invalid_document', { reason })
+        : undefined,
+    );
+    await openClaim();
+    await selectDocumentSource(/^Attach a PDF/);
+    await waitFor(() => expect(screen.getAllByLabelText('View receipt').length).toBe(2));
 
-      await pressControl(/^(Submit|Resubmit)$/);
+    await pressControl(/^(Submit|Resubmit)$/);
 
-      expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-      expect(screen.getByLabelText('View refused file')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByLabelText('View refused file')).toBeOnTheScreen();
   });
 });
