@@ -9,6 +9,8 @@
 {% if batch.status == "unpaid" %}
 {{ ui.link_button(t("payments.discard.submit"), batch_url(batch) ~ "/discard", "danger") }}
 {{ ui.link_button(t("payments.pay.submit"), batch_url(batch) ~ "/pay", icon_name="checkmark") }}
+{% else %}
+{{ status_chip(batch) }}
 {% endif %}
 {% endblock %}
 

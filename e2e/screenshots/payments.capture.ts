@@ -1,0 +1,88 @@
+import type { Page } from '@playwright/test';
+
+import { signInToBackOffice } from '../support/backOffice';
+import { captureScreenshot, LOCALES } from '../support/screenshots';
+import { test as baseTest } from '../support/test';
+import { TestApi } from '../support/TestApi';
+import { TestServer } from '../support/TestServer';
+
+const VIEWPORTS = [
+  { width: 1360, height: 860 },
+  { width: 320, height: 900 },
+];
+const MEMBER_NAMES = [
+  'Tengku Puteri Nur Aisyah Humaira binti Tengku Abdul Rahman Al-Haj Shah',
+  'Kavitha a/p Maniam',
+  'Lim Wei Jie',
+];
+
+/** A batch takes every approved claim, so each scenario has a database of its own. */
+const test = baseTest.extend<{ serverUrl: string }>({
+  serverUrl: async ({ isSeeded }, provide) => {
+    const server = await TestServer.start({ isSeeded });
+    await provide(server.url);
+    await server.stop();
+  },
+  baseURL: ({ serverUrl }, provide) => provide(serverUrl),
+  api: ({ serverUrl }, provide) => provide(new TestApi(serverUrl)),
+});
+
+test.use({ isSeeded: false });
+
+async function clickAndWaitForLoad(page: Page, selector: string) {
+  await Promise.all([page.waitForEvent('load'), page.locator(selector).first().click()]);
+}
+
+const submitForm = (page: Page) => clickAndWaitForLoad(page, 'form[novalidate] [type=submit]');
+
+for (const locale of LOCALES) {
+  test.describe(() => {
+    test.use({ locale: `${locale}-MY` });
+
+    test(`payments ${locale}`, async ({ api, page }) => {
+      async function capturePage(name: string) {
+        for (const viewport of VIEWPORTS) {
+          await page.setViewportSize(viewport);
+          const fileName = `${locale}-${viewport.width}/admin-payments-${name}`;
+          await captureScreenshot(page, fileName, { fullPage: true });
+        }
+      }
+
+      for (const [index, name] of MEMBER_NAMES.entries()) {
+        const member = await api.createAccount({ name });
+        await api.createClaim(member, { status: 'approved', claimedSen: 8_650 * (index + 1) });
+      }
+      const options = { isAdministrator: true, isMember: false, locale };
+      await signInToBackOffice(page, await api.createAccount(options));
+
+      await page.goto('/admin/payments');
+      await capturePage('empty');
+      await submitForm(page);
+      const exportButton = page.locator('[action$=workbook] button');
+      await Promise.all([page.waitForEvent('download'), exportButton.click()]);
+      await clickAndWaitForLoad(page, '[href$=discard]');
+      await submitForm(page);
+      await capturePage('discard-error');
+      await page.locator('#discard_reason').fill('Payroll had already closed for this month.');
+      await submitForm(page);
+      await clickAndWaitForLoad(page, '.row-link');
+      await capturePage('discarded');
+
+      await page.goto('/admin/payments');
+      await submitForm(page);
+      const batchUrl = page.url();
+      await capturePage('unpaid');
+      await clickAndWaitForLoad(page, '[href$=pay]');
+      await capturePage('pay');
+      await page.locator('#payment_reference').fill('EFT-2041');
+      await submitForm(page);
+      await page.goto(`${batchUrl}?view=claims`);
+      await capturePage('paid');
+      await page.goto(`${batchUrl}/discard`);
+      await capturePage('closed');
+      await page.goto('/admin/payments');
+      await submitForm(page);
+      await capturePage('list-error');
+    });
+  });
+}
