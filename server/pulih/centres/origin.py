@@ -33,7 +33,9 @@ def _build_origin_statement() -> Select[float, float, str | None]:
             func.percentile_cont(0.5).within_group(lng).cast(Double).label("lng"),
         )
         .where(is_match)
-        .subquery()
+        .cte("median")
+        # Otherwise a planner that expects one match computes the median again for every match.
+        .prefix_with("MATERIALIZED")
     )
     return (
         select(lat, lng, col(TreatmentCentre.state))

@@ -8,7 +8,12 @@ from itertools import islice
 import charset_normalizer
 
 from pulih.imports.errors import ImportFileError
-from pulih.imports.reading.sheets import MAX_HEADING_ROW_NUMBER, Sheet, enumerate_rows
+from pulih.imports.reading.sheets import (
+    MAX_HEADING_ROW_NUMBER,
+    Sheet,
+    check_sheet_row_count,
+    enumerate_rows,
+)
 
 _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 _DELIMITERS = ",;\t|"
@@ -24,16 +29,17 @@ def read_csv_sheet(content: bytes, count_headings: Callable[[list[str]], int]) -
     first_lines = [
         line[:_MAX_HEADING_LINE_LENGTH] for line in islice(stream, MAX_HEADING_ROW_NUMBER)
     ]
-    stream.seek(0)
 
     def score_delimiter(delimiter: str) -> int:
         return max((count_headings(line.split(delimiter)) for line in first_lines), default=0)
 
     delimiter = max(_DELIMITERS, key=score_delimiter)
+    check_sheet_row_count(sum(1 for _ in enumerate_rows(_read_rows(stream, delimiter))))
     return Sheet(name=None, rows=enumerate_rows(_read_rows(stream, delimiter)))
 
 
 def _read_rows(stream: io.StringIO, delimiter: str) -> Iterator[list[str]]:
+    stream.seek(0)
     # Without `strict`, an unclosed quotation mark merges all later rows into one cell.
     reader = csv.reader(stream, delimiter=delimiter, skipinitialspace=True, strict=True)
     row_count = 0

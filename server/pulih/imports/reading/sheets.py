@@ -22,6 +22,12 @@ class Sheet:
     rows: Iterator[NumberedRow]
 
 
+def check_sheet_row_count(row_count: int) -> None:
+    """Refuse a sheet that is too long wherever its heading row is, before its rows are stored."""
+    if row_count > MAX_IMPORT_ROW_COUNT + MAX_HEADING_ROW_NUMBER:
+        raise ImportFileError("too_many_rows", maximum=MAX_IMPORT_ROW_COUNT)
+
+
 def enumerate_rows(rows: Iterable[list[str]]) -> Iterator[NumberedRow]:
     """Yield each non-empty row with the row number that a spreadsheet shows for it."""
     cell_count = 0

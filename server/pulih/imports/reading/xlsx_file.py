@@ -11,8 +11,11 @@ from openpyxl.reader.excel import ExcelReader
 
 from pulih.imports.errors import ImportFileError
 from pulih.imports.reading.merged_cells import fill_merged_cells, find_merged_ranges
-from pulih.imports.reading.sheets import MAX_HEADING_ROW_NUMBER, Sheet, enumerate_rows
-from pulih.limits import MAX_IMPORT_ROW_COUNT
+from pulih.imports.reading.sheets import (
+    Sheet,
+    check_sheet_row_count,
+    enumerate_rows,
+)
 
 _MEBIBYTE = 1024 * 1024
 MAX_EXPANDED_BYTES = 200 * _MEBIBYTE
@@ -55,8 +58,7 @@ def _check_expanded_size(content: bytes) -> None:
             raise ImportFileError("too_much_content")
         for entry in archive.infolist():
             with archive.open(entry) as stream:
-                if _count_row_elements(stream) > MAX_IMPORT_ROW_COUNT + MAX_HEADING_ROW_NUMBER:
-                    raise ImportFileError("too_many_rows", maximum=MAX_IMPORT_ROW_COUNT)
+                check_sheet_row_count(_count_row_elements(stream))
 
 
 def _count_row_elements(stream: IO[bytes]) -> int:
