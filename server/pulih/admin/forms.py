@@ -12,6 +12,8 @@ from pulih.fields.errors import FieldError
 from pulih.money import format_amount
 from pulih.web.translation import translate
 
+INITIAL_PREFIX = "initial_"
+
 
 @dataclass(frozen=True)
 class FormState:
@@ -20,10 +22,11 @@ class FormState:
     values: Mapping[str, object] = field(default_factory=dict)
     errors: Mapping[str, FieldError] = field(default_factory=dict)
 
-    def get_value(self, name: str) -> object:
-        value = self.values.get(name, "")
-        # Dates are typed as text: a native date input follows the browser's month-first locale.
-        return f"{value:%d/%m/%Y}" if isinstance(value, date) else value
+    def get_value(self, name: str) -> str:
+        return format_field_value(self.values.get(name))
+
+    def list_hidden_names(self) -> list[str]:
+        return [name for name in self.values if name.startswith(INITIAL_PREFIX)]
 
     def describe_error(self, name: str, locale: Locale) -> str | None:
         error = self.errors.get(name)
@@ -36,6 +39,20 @@ async def read_form_values(request: Request) -> dict[str, str]:
 
 
 FormValues = Annotated[dict[str, str], Depends(read_form_values)]
+
+
+def format_field_value(value: object) -> str:
+    """Return the text that a browser submits for a control that displays `value`."""
+    match value:
+        case None | False:
+            return ""
+        case True:
+            return "on"
+        # Dates are typed as text: a native date input follows the browser's month-first locale.
+        case date():
+            return f"{value:%d/%m/%Y}"
+        case _:
+            return str(value)
 
 
 def format_amount_input(amount_sen: int) -> str:

@@ -8,6 +8,7 @@ from pydantic import PlainValidator
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from pulih.allocations.models import Allocation
 from pulih.audit.models import AuditAction
@@ -41,6 +42,15 @@ def check_limit_change(
         raise FieldError("allocations.errors.below_minimum", minimum=format_amount(committed_sen))
 
 
+def select_locked_allocation(member_id: UUID, year: int) -> SelectOfScalar[Allocation]:
+    return (
+        select(Allocation)
+        .where(Allocation.member_id == member_id, Allocation.year == year)
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    )
+
+
 async def set_limit(
     session: AsyncSession,
     user: User,
@@ -59,13 +69,7 @@ async def set_limit(
         .returning(col(Allocation.id))
     )
     is_new = insertion.first() is not None
-    statement = (
-        select(Allocation)
-        .where(Allocation.member_id == member.id, Allocation.year == year)
-        .with_for_update()
-        .execution_options(populate_existing=True)
-    )
-    allocation = (await session.exec(statement)).one()
+    allocation = (await session.exec(select_locked_allocation(member.id, year))).one()
     old_limit_sen = None if is_new else allocation.limit_sen
     if limit.limit_sen == old_limit_sen:
         return

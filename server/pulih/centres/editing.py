@@ -49,6 +49,10 @@ async def get_centre(
     return centre
 
 
+def get_editable_values(centre: TreatmentCentre) -> dict[str, object]:
+    return centre.model_dump(include=set(CentreInput.model_fields))
+
+
 async def create_centre(
     session: AsyncSession, values: CentreInput, actor_user_id: UUID, now: datetime
 ) -> TreatmentCentre:
@@ -81,7 +85,7 @@ async def update_centre(
         action=AuditAction.CENTRE_UPDATED,
         subject=values.name,
         subject_id=centre.id,
-        before=_get_audit_values(centre),
+        before=get_editable_values(centre),
         after=values.model_dump(),
         now=now,
     )
@@ -98,13 +102,15 @@ async def delete_centre(
         action=AuditAction.CENTRE_DELETED,
         subject=centre.name,
         subject_id=centre.id,
-        before=_get_audit_values(centre),
+        before=get_editable_values(centre),
         now=now,
     )
 
 
 async def _check_unique_key(session: AsyncSession, centre_id: UUID, values: CentreInput) -> None:
     """An import identifies a centre by its code, or without one by its name and postcode."""
+    # The lock makes a race between two forms end in a field error.
+    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext("pulih.centres"))))
     other_centres = select(TreatmentCentre.name).where(TreatmentCentre.id != centre_id)
     if values.centre_code:
         field_name = "centre_code"
@@ -118,7 +124,3 @@ async def _check_unique_key(session: AsyncSession, centre_id: UUID, values: Cent
     if other_name := (await session.exec(statement)).first():
         error = FieldError(f"centres.errors.duplicate_{field_name}", name=other_name)
         raise InvalidInputError({field_name: error})
-
-
-def _get_audit_values(centre: TreatmentCentre) -> dict[str, object]:
-    return centre.model_dump(include=set(CentreInput.model_fields))

@@ -34,6 +34,11 @@ def describe_changes(
     ]
 
 
+def translate_value(field_name: str, value: str, locale: Locale) -> str:
+    """Return the label of an enum value, or any other text unchanged."""
+    return _translate_or_default(locale, f"audit.values.{field_name}.{value}", value)
+
+
 def _format_value(name: str, value: JsonValue, locale: Locale) -> str:
     match value:
         case None:
@@ -51,7 +56,7 @@ def _format_value(name: str, value: JsonValue, locale: Locale) -> str:
         case str() if name.endswith(("_date", "_on")):
             return format_date(date.fromisoformat(value), locale)
         case _:
-            return _translate_or_default(locale, f"audit.values.{name}.{value}", str(value))
+            return translate_value(name, str(value), locale)
 
 
 def _translate_or_default(locale: Locale, key: str, default: str) -> str:

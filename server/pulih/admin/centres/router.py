@@ -5,6 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 from sqlmodel import col, select
 
+from pulih.admin.concurrent_edits import build_form_values, check_no_conflicts, merge_form_values
 from pulih.admin.forms import FormState, FormValues
 from pulih.admin.pages import AdminPage, PageRenderer
 from pulih.admin.paging import PageNumber, SearchQuery, load_page
@@ -80,7 +81,8 @@ async def show_edit_centre_form(
     centre_id: UUID, page: AdminPage, session: DatabaseSession
 ) -> Response:
     centre = await editing.get_centre(session, centre_id)
-    return _render_form(page, FormState(centre.model_dump()), centre)
+    values = build_form_values(editing.get_editable_values(centre))
+    return _render_form(page, FormState(values), centre)
 
 
 @router.post("/{centre_id:uuid}")
@@ -88,11 +90,14 @@ async def update_centre(
     centre_id: UUID, page: AdminPage, values: FormValues, session: DatabaseSession, now: Now
 ) -> Response:
     centre = await editing.get_centre(session, centre_id, for_update=True)
+    stored_values = editing.get_editable_values(centre)
+    merged_values = merge_form_values(values, stored_values)
     try:
-        centre_input = CentreInput.parse_values(values)
+        check_no_conflicts(values, stored_values, page.administrator.locale)
+        centre_input = CentreInput.parse_values(merged_values)
         await editing.update_centre(session, centre, centre_input, page.actor_user_id, now)
     except InvalidInputError as error:
-        return _render_form(page, FormState(values, error.errors_by_field), centre)
+        return _render_form(page, FormState(merged_values, error.errors_by_field), centre)
     await session.commit()
     return _redirect_to_saved_centre(page, centre)
 

@@ -6,11 +6,13 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from pulih.admin.concurrent_edits import build_form_values, check_no_conflicts, merge_form_values
 from pulih.admin.forms import FormState, FormValues
 from pulih.admin.pages import AdminPage, PageRenderer
 from pulih.clock import get_malaysia_date
 from pulih.dependencies import DatabaseSession, Now
 from pulih.fields.inputs import InvalidInputError
+from pulih.members.models import Dependant
 from pulih.staff.dependants import get_dependant, save_dependant
 from pulih.staff.inputs import DependantInput
 from pulih.staff.records import get_staff
@@ -41,7 +43,7 @@ async def show_edit_dependant_form(
 ) -> Response:
     staff = await get_staff(session, user_id)
     dependant = await get_dependant(session, staff, dependant_id)
-    form = FormState(dependant.model_dump())
+    form = FormState(build_form_values(_get_stored_values(dependant)))
     return page.render_form(FORM_TEMPLATE, form, staff=staff, dependant=dependant)
 
 
@@ -67,11 +69,18 @@ async def _submit_form(
 ) -> Response:
     staff = await get_staff(session, user_id, for_update=True)
     dependant = await get_dependant(session, staff, dependant_id) if dependant_id else None
+    stored_values = _get_stored_values(dependant) if dependant else {}
+    merged_values = merge_form_values(values, stored_values)
     try:
-        dependant_input = DependantInput.parse_values(values, today=get_malaysia_date(now))
+        check_no_conflicts(values, stored_values, page.administrator.locale)
+        dependant_input = DependantInput.parse_values(merged_values, today=get_malaysia_date(now))
         await save_dependant(session, staff, dependant, dependant_input, page.actor_user_id, now)
     except InvalidInputError as error:
-        form = FormState(values, error.errors_by_field)
+        form = FormState(merged_values, error.errors_by_field)
         return page.render_form(FORM_TEMPLATE, form, staff=staff, dependant=dependant)
     await session.commit()
     return page.redirect(f"/admin/staff/{user_id}", "admin.record_saved", name=dependant_input.name)
+
+
+def _get_stored_values(dependant: Dependant) -> dict[str, object]:
+    return dependant.model_dump(include=set(DependantInput.model_fields))

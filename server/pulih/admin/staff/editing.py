@@ -6,6 +6,7 @@ from fastapi import APIRouter, Response
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from pulih.admin.concurrent_edits import build_form_values, check_no_conflicts, merge_form_values
 from pulih.admin.forms import FormState, FormValues
 from pulih.admin.pages import AdminPage, PageRenderer
 from pulih.clock import get_malaysia_date
@@ -48,13 +49,7 @@ async def show_edit_staff_form(
     user_id: UUID, page: AdminPage, session: DatabaseSession
 ) -> Response:
     staff = await get_staff(session, user_id)
-    field_names = set(StaffInput.model_fields)
-    values = {
-        **staff.user.model_dump(include=field_names),
-        **staff.member.model_dump(include=field_names),
-        "is_verifier": Role.VERIFIER in staff.user.roles,
-        "is_approver": Role.APPROVER in staff.user.roles,
-    }
+    values = build_form_values(_get_stored_values(staff))
     return await _render_form(page, session, FormState(values), staff)
 
 
@@ -68,14 +63,28 @@ async def update_staff(
     now: Now,
 ) -> Response:
     staff = await get_staff(session, user_id, for_update=True)
+    stored_values = _get_stored_values(staff)
+    merged_values = merge_form_values(values, stored_values)
     try:
-        staff_input = StaffInput.parse_values(values)
+        check_no_conflicts(values, stored_values, page.administrator.locale)
+        staff_input = StaffInput.parse_values(merged_values)
         await service.update_staff(session, staff, staff_input, page.actor_user_id, now)
     except InvalidInputError as error:
-        return await _render_form(page, session, FormState(values, error.errors_by_field), staff)
+        form = FormState(merged_values, error.errors_by_field)
+        return await _render_form(page, session, form, staff)
     await session.commit()
     tasks.trigger(TaskName.DELIVER_MAIL)
     return page.redirect(f"/admin/staff/{user_id}", "admin.saved")
+
+
+def _get_stored_values(staff: Staff) -> dict[str, object]:
+    field_names = set(StaffInput.model_fields)
+    return {
+        **staff.user.model_dump(include=field_names),
+        **staff.member.model_dump(include=field_names),
+        "is_verifier": Role.VERIFIER in staff.user.roles,
+        "is_approver": Role.APPROVER in staff.user.roles,
+    }
 
 
 async def _render_form(

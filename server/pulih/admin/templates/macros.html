@@ -29,6 +29,7 @@
 {% macro form_card(submit_label, cancel_url) %}
 <form class="form stack" method="post" novalidate>
   {{ csrf_input }}
+  {% for name in form.list_hidden_names() %}<input type="hidden" name="{{ name }}" value="{{ form.get_value(name) }}">{% endfor %}
   {% if form.errors %}{{ ui.notice("error", t("admin.form_errors", count=form.errors | length), t("admin.not_saved")) }}{% endif %}
   <div class="card stack">{{ caller() }}</div>
   <div class="actions">

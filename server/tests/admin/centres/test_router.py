@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from sqlmodel import select
 
@@ -46,6 +48,12 @@ async def test_invalid_value_is_reported_at_its_field(
     response = await admin_client.post(NEW_URL, CENTRE_VALUES | changes)
 
     assert list(get_field_errors(response)) == expected_fields
+
+
+async def test_concurrent_duplicate_is_a_field_error(admin_client):
+    responses = await asyncio.gather(*(admin_client.post(NEW_URL, CENTRE_VALUES) for _ in range(2)))
+
+    assert sorted(response.status_code for response in responses) == [200, 422]
 
 
 @pytest.mark.parametrize(
