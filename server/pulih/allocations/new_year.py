@@ -7,13 +7,16 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import case, col, exists, func, literal, or_, select, update
+from sqlmodel import case, col, exists, func, literal, or_, select, tuple_, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.allocations.models import Allocation
 from pulih.audit.models import AuditAction
 from pulih.audit.service import record_change
 from pulih.members.models import Member, User
+
+# Spreadsheets spell one category in several letter cases.
+_CATEGORY_KEY = func.lower(Member.staff_category)
 
 
 @dataclass(frozen=True)
@@ -40,29 +43,17 @@ async def count_unallocated_staff(session: AsyncSession, year: int) -> int:
 async def list_unallocated_categories(
     session: AsyncSession, year: int
 ) -> list[UnallocatedCategory]:
-    """Suggest each category's most frequent limit.
-
-    It is taken from `year` or the year before, whichever has more of the category's allocations.
-    """
-    category = col(Member.staff_category)
-    frequent_limits = await session.exec(
-        select(category, func.mode().within_group(col(Allocation.limit_sen)))
-        .join(Allocation)
-        .where(col(Allocation.year).between(year - 1, year))
-        .group_by(category, col(Allocation.year))
-        .order_by(func.count(), col(Allocation.year))
-    )
-    limit_sen_by_category = dict(frequent_limits.all())
+    usual_limits = await _load_usual_limits(session, year)
     staff_counts = await session.exec(
-        select(category, func.count())
-        .join(User)
+        select(_CATEGORY_KEY, func.mode().within_group(col(Member.staff_category)), func.count())
+        .join_from(Member, User)
         .where(_is_unallocated(year))
-        .group_by(category)
-        .order_by(category)
+        .group_by(_CATEGORY_KEY)
+        .order_by(_CATEGORY_KEY)
     )
     return [
-        UnallocatedCategory(name, staff_count, limit_sen_by_category.get(name))
-        for name, staff_count in staff_counts
+        UnallocatedCategory(name, staff_count, usual_limits.get(key))
+        for key, name, staff_count in staff_counts
     ]
 
 
@@ -103,13 +94,34 @@ async def start_year(
     return NewYearResult(allocation_count, renewal.rowcount, skipped_actor.first() is not None)
 
 
+async def _load_usual_limits(session: AsyncSession, year: int) -> dict[str, int]:
+    """Return the most frequent limit by category key.
+
+    It is taken from `year` or the year before, whichever has more of the category's allocations.
+    """
+    rows = await session.exec(
+        select(_CATEGORY_KEY, func.mode().within_group(col(Allocation.limit_sen)))
+        .join_from(Member, Allocation)
+        .where(col(Allocation.year).between(year - 1, year))
+        .group_by(_CATEGORY_KEY, col(Allocation.year))
+        .order_by(func.count(), col(Allocation.year))
+    )
+    return dict(rows.all())
+
+
 async def _insert_allocations(
     session: AsyncSession, year: int, limit_sen_by_category: Mapping[str, int], actor_user_id: UUID
 ) -> int:
     if not limit_sen_by_category:
         return 0
-    limit_sen = case(dict(limit_sen_by_category), value=col(Member.staff_category))
-    # Administrators cannot change their own limit, so theirs is only ever carried over unchanged.
+    limit_sen = case(
+        *((func.lower(name), amount_sen) for name, amount_sen in limit_sen_by_category.items()),
+        value=_CATEGORY_KEY,
+    )
+    # Administrators cannot choose their own limit. It is carried over only if it is unchanged,
+    # and is the category's usual limit rather than an exception made for one year.
+    usual_limits = await _load_usual_limits(session, year)
+    is_usual_limit = tuple_(_CATEGORY_KEY, limit_sen).in_(usual_limits.items())
     is_limit_unchanged = exists().where(
         col(Allocation.member_id) == Member.id,
         col(Allocation.year) == year - 1,
@@ -120,8 +132,8 @@ async def _insert_allocations(
         .join(User)
         .where(
             User.is_active,
-            col(Member.staff_category).in_(list(limit_sen_by_category)),
-            or_(col(User.id) != actor_user_id, is_limit_unchanged),
+            limit_sen.is_not(None),
+            or_(col(User.id) != actor_user_id, is_limit_unchanged & is_usual_limit),
         )
         # Concurrent calls insert in the same order and therefore cannot deadlock.
         .order_by(col(Member.id))

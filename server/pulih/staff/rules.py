@@ -19,6 +19,14 @@ def check_roles_change(
         raise FieldError("staff.errors.own_roles")
 
 
+def check_category_change(
+    actor_user_id: UUID | None, user_id: UUID, old_category: str, new_category: str
+) -> None:
+    """Refuse a change of one's own staff category, which determines next year's limit."""
+    if user_id == actor_user_id and new_category.lower() != old_category.lower():
+        raise FieldError("staff.errors.own_category")
+
+
 def check_active_change(actor_user_id: UUID | None, user_id: UUID, is_active: bool) -> None:
     if user_id == actor_user_id and not is_active:
         raise FieldError("staff.errors.own_deactivation")

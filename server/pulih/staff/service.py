@@ -15,7 +15,7 @@ from pulih.members.service import find_member, find_user_by_email, find_user_by_
 from pulih.members.verification_codes import generate_verification_code
 from pulih.staff.inputs import StaffInput
 from pulih.staff.records import Staff, record_staff_change
-from pulih.staff.rules import check_active_change, check_roles_change
+from pulih.staff.rules import check_active_change, check_category_change, check_roles_change
 
 _USER_FIELDS = {"name", "email", "locale", "roles"}
 _MEMBER_FIELDS = {"member_no", "staff_category", "card_valid_year"}
@@ -47,6 +47,7 @@ async def update_staff(
     """Apply `values`. A changed email revokes the account's access and can queue a mail."""
     await _lock_identifiers(session)
     await _check_input(session, staff.user, values, actor_user_id)
+    _check_update(staff, values, actor_user_id)
 
     before = _get_audit_values(staff)
     if values.email != staff.user.email:
@@ -99,6 +100,16 @@ async def _check_input(
     }
     if errors_by_field:
         raise InvalidInputError(errors_by_field)
+
+
+def _check_update(staff: Staff, values: StaffInput, actor_user_id: UUID) -> None:
+    user = staff.user
+    with assign_errors_to_field("staff_category"):
+        old_category = staff.member.staff_category
+        check_category_change(actor_user_id, user.id, old_category, values.staff_category)
+    # With a second administrator's account, the actor could change their own roles and limit.
+    if user.is_administrator and user.id != actor_user_id and values.email != user.email:
+        raise InvalidInputError({"email": FieldError("staff.errors.administrator_email")})
 
 
 async def _replace_email(session: AsyncSession, user: User, email: str, now: datetime) -> None:

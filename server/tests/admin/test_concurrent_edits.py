@@ -1,4 +1,3 @@
-import pytest
 from sqlmodel import select
 
 from pulih.allocations.models import Allocation

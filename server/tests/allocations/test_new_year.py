@@ -72,3 +72,12 @@ async def test_own_limit_is_only_carried_over_unchanged(
     result = await start_year(session, 2027, LIMITS, actor.user.id, now)
 
     assert result.is_actor_skipped is expected_is_skipped
+
+
+async def test_own_exceptional_limit_is_not_carried_over(session, accounts, member, now):
+    actor = await accounts.create_member(is_administrator=True, limit_sen=200_000)
+    await accounts.create_allocation(member, year=2027)
+
+    result = await start_year(session, 2027, LIMITS, actor.user.id, now)
+
+    assert result.is_actor_skipped

@@ -26,6 +26,15 @@ async def test_form_defaults_to_most_frequent_limit_of_category(admin_client, ac
     assert [row[1] for row in get_table_rows(response)] == [*["RM1,000.00"] * 3, "RM800.50"]
 
 
+async def test_category_has_one_limit_in_any_letter_case(admin_client, accounts):
+    await accounts.create_member(staff_category="Sokongan")
+    await accounts.create_member(staff_category="SOKONGAN", limit_sen=None)
+
+    response = await admin_client.submit_form(NEXT_YEAR_URL)
+
+    assert [row[1] for row in get_table_rows(response)] == ["RM1,000.00"] * 2
+
+
 async def test_category_added_after_form_was_loaded_requires_limit(admin_client, accounts, member):
     values = get_form_values(await admin_client.get(NEXT_YEAR_URL))
     await accounts.create_member(staff_category="A1")

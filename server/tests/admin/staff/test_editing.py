@@ -114,6 +114,23 @@ async def test_administrator_cannot_change_own_roles(client, accounts, changes):
     assert list(get_field_errors(response)) == ["roles"]
 
 
+async def test_administrator_cannot_change_own_category(client, accounts):
+    account = await accounts.create_member(is_administrator=True)
+    admin_client = await sign_in_administrator(client, account)
+
+    response = await admin_client.submit_form(build_edit_url(account), staff_category="Director")
+
+    assert list(get_field_errors(response)) == ["staff_category"]
+
+
+async def test_email_of_another_administrator_cannot_be_changed(admin_client, accounts):
+    account = await accounts.create_member(is_administrator=True)
+
+    response = await admin_client.submit_form(build_edit_url(account), email="new@example.org")
+
+    assert list(get_field_errors(response)) == ["email"]
+
+
 async def test_administrator_keeps_roles_when_editing_own_name(client, accounts, session):
     account = await accounts.create_verifier(is_administrator=True)
     admin_client = await sign_in_administrator(client, account)

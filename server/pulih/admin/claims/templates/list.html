@@ -9,7 +9,7 @@
 {% block content %}
 {% if rows.items or is_filtered %}
 <div class="toolbar">
-  {{ forms.search_form(t("admin.claims.search"), filters.query, status=filters.status, blocked=filters.is_blocked or none) }}
+  {{ forms.search_form(t("admin.claims.search"), filters.query, status=filters.status, blocked=filters.is_blocked or none, user_id=staff.user.id if staff else none) }}
   <nav class="pills" aria-label="{{ t('admin.filters') }}">
     {{ ui.pill(t("common.all"), build_url(status=none, blocked=none), not (filters.status or filters.is_blocked)) }}
     {% for status in STATUS_STYLES %}
