@@ -33,7 +33,7 @@ class AuditAction(StrEnum):
     PAYMENT_BATCH_CREATED = auto()
     PAYMENT_BATCH_EXPORTED = auto()
     PAYMENT_BATCH_PAID = auto()
-    PAYMENT_BATCH_CANCELLED = auto()
+    PAYMENT_BATCH_DISCARDED = auto()
 
 
 class AuditEntry(SQLModel, table=True):

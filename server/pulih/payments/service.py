@@ -79,7 +79,7 @@ async def discard_batch(
     await session.exec(
         update(PaymentItem).where(col(PaymentItem.batch_id) == batch_id).values(is_live=False)
     )
-    action = AuditAction.PAYMENT_BATCH_CANCELLED
+    action = AuditAction.PAYMENT_BATCH_DISCARDED
     record_batch_change(session, batch, action, actor_user_id, now, change_reason=reason)
 
 

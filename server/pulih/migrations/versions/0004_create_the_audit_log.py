@@ -40,7 +40,7 @@ def upgrade() -> None:
                 "payment_batch_created",
                 "payment_batch_exported",
                 "payment_batch_paid",
-                "payment_batch_cancelled",
+                "payment_batch_discarded",
                 name="auditaction",
                 native_enum=False,
                 length=32,
