@@ -23,8 +23,8 @@ export function CountBadge({ count }: { count: number }): ReactNode {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: 0,
-    right: 2,
+    top: -1,
+    right: 0,
     minWidth: 18,
     height: 18,
     paddingHorizontal: spacing.xs,

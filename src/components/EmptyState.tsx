@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xxl,
   },
   buttons: { maxWidth: '100%', gap: spacing.sm, paddingTop: spacing.sm },

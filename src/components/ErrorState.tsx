@@ -10,18 +10,28 @@ interface ErrorStateProps {
   title: string;
   /** `null` stands for a request that was not sent because the device is offline. */
   error: ApiError | null;
+  /** Replaces the default text for a connection failure, which mentions drafts. */
+  offlineMessage?: string;
   onRetry: () => void;
   isRetrying?: boolean;
 }
 
-export function ErrorState({ title, error, onRetry, isRetrying }: ErrorStateProps): ReactNode {
+export function ErrorState({
+  title,
+  error,
+  offlineMessage,
+  onRetry,
+  isRetrying,
+}: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = error === null || error.code === 'network_error';
   return (
     <EmptyState
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={title}
-      message={isOffline ? t('common.checkConnection') : t(`errors.${error.code}`)}
+      message={
+        isOffline ? (offlineMessage ?? t('common.checkConnection')) : t(`errors.${error.code}`)
+      }
     >
       <Button
         label={t('common.tryAgain')}

@@ -9,16 +9,14 @@ import { scrollContentStyle, spacing } from '~/theme';
 import { Button } from './Button';
 import { createRefreshControl } from './createRefreshControl';
 import { isShowingStaleData, ResourceBanner } from './ResourceBanner';
-import { ResourceFallback } from './ResourceFallback';
+import { type FallbackOptions, ResourceFallback } from './ResourceFallback';
 
-interface PagedListProps<Item> {
+interface PagedListProps<Item> extends FallbackOptions {
   resource: PagedResource<Item>;
   renderItem: ListRenderItem<Item>;
   keyExtractor: (item: Item) => string;
-  errorTitle: string;
   emptyState: ReactNode;
   header?: ReactNode;
-  skeleton?: ReactNode;
   itemGap?: number;
 }
 
@@ -26,11 +24,10 @@ export function PagedList<Item>({
   resource,
   renderItem,
   keyExtractor,
-  errorTitle,
   emptyState,
   header,
-  skeleton,
   itemGap = spacing.md,
+  ...fallbackOptions
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
@@ -58,7 +55,7 @@ export function PagedList<Item>({
       ListEmptyComponent={
         <View>
           {data === undefined ? (
-            <ResourceFallback resource={resource} errorTitle={errorTitle} skeleton={skeleton} />
+            <ResourceFallback resource={resource} {...fallbackOptions} />
           ) : (
             emptyState
           )}

@@ -4,27 +4,24 @@ import type { Resource } from '~/hooks/resource';
 
 import { createRefreshControl } from './createRefreshControl';
 import { ResourceBanner } from './ResourceBanner';
-import { ResourceFallback } from './ResourceFallback';
+import { type FallbackOptions, ResourceFallback } from './ResourceFallback';
 import { ScrollBody } from './ScrollBody';
 
-interface ResourceViewProps<Data> {
+interface ResourceViewProps<Data> extends FallbackOptions {
   resource: Resource<Data>;
-  errorTitle: string;
-  skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 export function ResourceView<Data>({
   resource,
-  errorTitle,
-  skeleton,
   children,
+  ...fallbackOptions
 }: ResourceViewProps<Data>): ReactNode {
   return (
     <ScrollBody refreshControl={createRefreshControl(resource)}>
       <ResourceBanner resource={resource} />
       {resource.data === undefined ? (
-        <ResourceFallback resource={resource} errorTitle={errorTitle} skeleton={skeleton} />
+        <ResourceFallback resource={resource} {...fallbackOptions} />
       ) : (
         children(resource.data)
       )}

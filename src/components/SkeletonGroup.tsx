@@ -25,6 +25,7 @@ export function SkeletonGroup({ children }: PropsWithChildren): ReactNode {
   return (
     <Animated.View
       accessible
+      tabIndex={0}
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.group, pulseStyle]}

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LogoWatermark } from '~/components/LogoWatermark';
 import { Text } from '~/components/Text';
 import { Wordmark } from '~/components/Wordmark';
+import { useIsShortWindow } from '~/hooks/useIsShortWindow';
 import { colors, radii, spacing } from '~/theme';
 
 interface BrandLayoutProps {
@@ -14,15 +15,13 @@ interface BrandLayoutProps {
   children: ReactNode;
 }
 
-/** Below this window height the hero shrinks, so that the main button needs no scrolling. */
-const COMPACT_WINDOW_HEIGHT = 700;
 /** Keeps the button under the focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 136;
 
 /** A brand-coloured hero above a panel that holds `children`. */
 export function BrandLayout({ headline, tagline, children }: BrandLayoutProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
 
   return (
     <View style={[styles.screen, { paddingTop: top }]}>

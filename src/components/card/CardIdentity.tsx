@@ -5,25 +5,27 @@ import { StyleSheet, View } from 'react-native';
 import { LogoWatermark } from '~/components/LogoWatermark';
 import { Text } from '~/components/Text';
 import { Wordmark } from '~/components/Wordmark';
+import { useIsShortWindow } from '~/hooks/useIsShortWindow';
 import type { Profile } from '~/store/api';
 import { colors, radii, spacing } from '~/theme';
 
 /** A longer name uses smaller type, so that it does not push the QR code off the screen. */
 const MAX_LARGE_NAME_LENGTH = 28;
 
-export function CardIdentity({
-  profile,
-  isExpired,
-}: {
+interface CardIdentityProps {
   profile: Profile;
   isExpired: boolean;
-}): ReactNode {
+}
+
+export function CardIdentity({ profile, isExpired }: CardIdentityProps): ReactNode {
   const { t } = useTranslation();
   const { name, organisationName, member } = profile;
+  const hasSmallName = useIsShortWindow() || name.length > MAX_LARGE_NAME_LENGTH;
   const details = [
     { label: t('card.memberNo'), value: member.memberNo },
-    { label: t('card.staffCategory'), value: member.staffCategory },
     { label: t('card.validYear'), value: member.cardValidYear },
+    // Last, so that a long category wraps alone.
+    { label: t('card.staffCategory'), value: member.staffCategory },
   ];
 
   return (
@@ -35,7 +37,7 @@ export function CardIdentity({
           {organisationName}
         </Text>
       </View>
-      <Text variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'} color="onBrand">
+      <Text variant={hasSmallName ? 'heading' : 'title'} color="onBrand">
         {name}
       </Text>
       <View style={styles.details}>

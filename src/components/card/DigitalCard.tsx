@@ -5,6 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { Notice } from '~/components/Notice';
 import { Text } from '~/components/Text';
+import { useIsShortWindow } from '~/hooks/useIsShortWindow';
 import type { Profile } from '~/store/api';
 import { colors, radii, raisedStyle, spacing } from '~/theme';
 import { getMalaysiaDate, getYear } from '~/utils/dates';
@@ -12,6 +13,7 @@ import { getMalaysiaDate, getYear } from '~/utils/dates';
 import { CardIdentity } from './CardIdentity';
 
 const QR_CODE_SIZE = 196;
+const COMPACT_QR_CODE_SIZE = 164;
 
 function formatVerificationCode(code: string): string {
   return code.replace(/(.{4})(?=.)/g, '$1 ');
@@ -20,6 +22,7 @@ function formatVerificationCode(code: string): string {
 export function DigitalCard({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const { cardUrl, cardValidYear, cardVerificationCode } = profile.member;
+  const qrCodeSize = useIsShortWindow() ? COMPACT_QR_CODE_SIZE : QR_CODE_SIZE;
   const isExpired = cardValidYear < getYear(getMalaysiaDate());
 
   return (
@@ -37,7 +40,7 @@ export function DigitalCard({ profile }: { profile: Profile }): ReactNode {
         <View accessible role="img" aria-label={t('card.qrCode')} style={styles.quietZone}>
           <QRCode
             value={cardUrl}
-            size={QR_CODE_SIZE}
+            size={qrCodeSize}
             color={colors.text}
             backgroundColor={colors.surface}
           />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '~/components/Button';
 import { ButtonRow } from '~/components/ButtonRow';
@@ -13,9 +13,13 @@ import type { Centre } from '~/store/api';
 import { spacing } from '~/theme';
 import { parseFirstPhoneNumber } from '~/utils/phoneNumbers';
 
+/** A shared basis gives both buttons the same width, and stacks them at large text sizes. */
+const BUTTON_FLEX_BASIS = 120;
+
 export function CentreCard({ centre }: { centre: Centre }): ReactNode {
   const { t } = useTranslation();
   const { linkOpener } = useServices();
+  const buttonStyle = { flexBasis: BUTTON_FLEX_BASIS * useWindowDimensions().fontScale };
   const { name, lat, lng, phone } = centre;
   const phoneNumber = parseFirstPhoneNumber(phone);
   const typeAndHours = [t(`centres.type.${centre.type}`), centre.hours].filter(Boolean).join(' · ');
@@ -68,6 +72,7 @@ export function CentreCard({ centre }: { centre: Centre }): ReactNode {
             icon="call-outline"
             variant="tonal"
             size="compact"
+            style={buttonStyle}
             onPress={() => openDialler(phoneNumber)}
           />
         )}
@@ -77,6 +82,7 @@ export function CentreCard({ centre }: { centre: Centre }): ReactNode {
           icon="navigate-outline"
           variant="tonal"
           size="compact"
+          style={buttonStyle}
           onPress={openDirections}
         />
       </ButtonRow>

@@ -52,6 +52,7 @@ export function CentreList({ origin, filters, onClearFilters }: CentreListProps)
       keyExtractor={(centre) => centre.id}
       renderItem={({ item }) => <CentreCard centre={item} />}
       errorTitle={t('centres.errorTitle')}
+      offlineMessage={t('centres.offlineMessage')}
       skeleton={<CentreListSkeleton />}
       header={
         summary !== undefined && (

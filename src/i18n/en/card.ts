@@ -1,6 +1,7 @@
 export const card = {
   title: 'Member card',
   errorTitle: 'We couldn’t load your card',
+  offlineMessage: 'Connect to the internet once, and your card will then work offline.',
   memberNo: 'Member no.',
   staffCategory: 'Staff category',
   validYear: 'Valid for',
@@ -8,5 +9,5 @@ export const card = {
   verificationCode: 'Verification code',
   dependants: 'Also covers',
   expiredTitle: 'Expired',
-  expiredMessage: 'This card was valid for {{year}}. Ask HR to renew it.',
+  expiredMessage: 'Valid for {{year}} only. Ask HR to renew it.',
 };

@@ -16,9 +16,10 @@ export const centres = {
   directionsFailed: 'No maps app could be opened.',
   nearbySummary_one: '{{count}} centre within 25 km, in a straight line',
   nearbySummary_other: '{{count}} centres within 25 km, in a straight line',
-  searchSummary_one: '{{count}} centre near {{origin}}, by straight-line distance',
-  searchSummary_other: '{{count}} centres near {{origin}}, by straight-line distance',
+  searchSummary_one: '{{count}} centre near {{origin}}, in a straight line',
+  searchSummary_other: '{{count}} centres near {{origin}}, in a straight line',
   errorTitle: 'We couldn’t load the centres',
+  offlineMessage: 'Finding centres needs an internet connection.',
   empty: {
     nearbyTitle: 'No centres within 25 km',
     searchTitle: 'No centres found for “{{query}}”',

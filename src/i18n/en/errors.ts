@@ -10,7 +10,7 @@ export const errors = {
   missing_file: 'A file is no longer on this phone. Attach it again.',
   unreadable_draft: 'Part of this draft couldn’t be read. Its files are kept; check its details.',
   draft_locked: 'This claim is being sent and can’t be changed right now.',
-  already_submitted: 'This claim was already submitted from another phone, without these edits.',
+  already_submitted: 'This claim was already submitted, without these edits.',
   invalid_credentials: 'That email, staff number or password is not right.',
   invalid_token: 'Your session has expired. Sign in again.',
   not_registered: 'Account not registered; contact HR',

@@ -21,6 +21,7 @@ export const centres: typeof en = {
   searchSummary_one: '{{count}} pusat rawatan berhampiran {{origin}}, ikut jarak lurus',
   searchSummary_other: '{{count}} pusat rawatan berhampiran {{origin}}, ikut jarak lurus',
   errorTitle: 'Pusat rawatan tidak dapat dimuatkan',
+  offlineMessage: 'Carian pusat rawatan memerlukan sambungan internet.',
   empty: {
     nearbyTitle: 'Tiada pusat rawatan dalam lingkungan 25 km',
     searchTitle: 'Tiada pusat rawatan ditemui untuk “{{query}}”',

@@ -12,7 +12,7 @@ export const errors: typeof en = {
   unreadable_draft:
     'Sebahagian draf ini tidak dapat dibaca. Failnya masih ada; sila semak butirannya.',
   draft_locked: 'Tuntutan ini sedang dihantar dan belum boleh diubah.',
-  already_submitted: 'Tuntutan ini telah dihantar dari telefon lain, tanpa suntingan ini.',
+  already_submitted: 'Tuntutan ini telah dihantar tanpa suntingan ini.',
   invalid_credentials: 'E-mel, nombor staf atau kata laluan tidak betul.',
   invalid_token: 'Sesi anda telah tamat. Sila log masuk semula.',
   not_registered: 'Akaun tidak berdaftar; hubungi Bahagian Sumber Manusia',

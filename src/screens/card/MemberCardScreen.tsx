@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardSkeleton } from '~/components/card/CardSkeleton';
 import { CoveredDependants } from '~/components/card/CoveredDependants';
 import { DigitalCard } from '~/components/card/DigitalCard';
 import { createRefreshControl } from '~/components/createRefreshControl';
@@ -9,20 +10,10 @@ import { ResourceFallback } from '~/components/ResourceFallback';
 import { Screen } from '~/components/Screen';
 import { ScreenHeader } from '~/components/ScreenHeader';
 import { ScrollBody } from '~/components/ScrollBody';
-import { Skeleton } from '~/components/Skeleton';
-import { SkeletonGroup } from '~/components/SkeletonGroup';
 import { Text } from '~/components/Text';
 import { useMaximumBrightness } from '~/hooks/useMaximumBrightness';
 import { useProfile } from '~/hooks/useProfile';
 import { useFormatters } from '~/i18n/useFormatters';
-import { radii } from '~/theme';
-
-const cardSkeleton = (
-  <SkeletonGroup>
-    <Skeleton height={476} radius={radii.hero} />
-    <Skeleton height={70} radius={radii.card} />
-  </SkeletonGroup>
-);
 
 export function MemberCardScreen(): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +34,8 @@ export function MemberCardScreen(): ReactNode {
           <ResourceFallback
             resource={profile}
             errorTitle={t('card.errorTitle')}
-            skeleton={cardSkeleton}
+            offlineMessage={t('card.offlineMessage')}
+            skeleton={<CardSkeleton />}
           />
         )}
         {/* The banner is below the card, so losing the connection never moves the QR code. */}

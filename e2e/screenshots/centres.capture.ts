@@ -1,0 +1,53 @@
+import type { BrowserContextOptions } from '@playwright/test';
+
+import { getVisibleText, openTab, signIn } from '../support/app';
+import { definePhoneScenario } from '../support/screenshots';
+
+const KAJANG = { latitude: 2.987, longitude: 101.779 };
+const TAMAN_NEGARA = { latitude: 4.7, longitude: 102.4 };
+
+definePhoneScenario('nearby', async ({ api, t, openApp, capture }) => {
+  const account = await api.createAccount();
+
+  async function openNearby(options: BrowserContextOptions) {
+    const page = await openApp(options);
+    await signIn(page, account);
+    await openTab(page, t('common.tabs.Nearby'));
+    return page;
+  }
+
+  await capture(await openNearby({}), 'centres-introduction');
+  await capture(await openNearby({ permissions: [] }), 'centres-denied');
+
+  const remotePage = await openNearby({ permissions: ['geolocation'], geolocation: TAMAN_NEGARA });
+  await getVisibleText(remotePage, t('centres.empty.nearbyTitle')).waitFor();
+  await capture(remotePage, 'centres-empty');
+
+  const page = await openNearby({ permissions: ['geolocation'], geolocation: KAJANG });
+
+  async function searchCentres(query: string) {
+    await page.getByRole('searchbox').fill(query);
+    await page.keyboard.press('Enter');
+  }
+
+  await getVisibleText(page, t('centres.directions')).first().waitFor();
+  await capture(page, 'centres');
+
+  await searchCentres('Sg Buloh');
+  await page.getByRole('checkbox').click();
+  await getVisibleText(page, /Sg Buloh, Selangor/).waitFor();
+  await capture(page, 'centres-search');
+
+  await searchCentres('Atlantis');
+  await getVisibleText(page, t('centres.empty.clearFilters')).waitFor();
+  await capture(page, 'centres-search-empty');
+
+  await page.route('**/centres?*', () => undefined, { times: 1 });
+  await searchCentres('Ipoh');
+  await capture(page, 'centres-loading');
+
+  await page.context().setOffline(true);
+  await searchCentres('Kuching');
+  await getVisibleText(page, t('centres.errorTitle')).waitFor();
+  await capture(page, 'centres-offline');
+});
