@@ -76,7 +76,11 @@ export function connectLiveUpdates(
     if (error || isStopped) return;
 
     const newSocket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/updates`);
-    newSocket.onopen = () => newSocket.send(JSON.stringify({ accessToken }));
+    newSocket.onopen = () => {
+      // React Native on Android ignores `close` while the socket is connecting.
+      if (isStopped) newSocket.close();
+      else newSocket.send(JSON.stringify({ accessToken }));
+    };
     newSocket.onmessage = ({ data }) => handleMessage(String(data));
     newSocket.onclose = ({ code }) => {
       if (code === INVALID_TOKEN_CLOSE_CODE) refusedToken = accessToken;

@@ -46,6 +46,16 @@ test('a disconnected socket stays closed', async () => {
   expect(FakeWebSocket.instances).toMatchObject([{ isClosed: true }]);
 });
 
+test('a socket whose close Android ignores while connecting is closed unauthenticated', async () => {
+  const { disconnect, socket } = await connectSocket();
+  jest.spyOn(socket, 'close').mockImplementationOnce(() => {});
+  disconnect();
+
+  socket.emitOpen();
+
+  expect(socket).toMatchObject({ isClosed: true, sentMessages: [] });
+});
+
 test('a refused token is refreshed before the next connection', async () => {
   mockApi('post', '/auth/refresh', {
     access_token: 'renewed',
