@@ -170,3 +170,17 @@ export function createDraftFromClaim(claim: Claim): Draft {
     createdAt: claim.createdAt,
   };
 }
+
+export function hasDocument(owner: Claim | Draft, documentId: string): boolean {
+  return owner.documents.some(({ id }) => id === documentId);
+}
+
+/** A submit deletes every document that the draft lacks, so the member must see them all first. */
+export function rebaseDraft(draft: Draft, claim: Claim): Partial<Draft> {
+  const { documents, referenceNo, submittedAt } = createDraftFromClaim(claim);
+  const addedDocuments = documents.filter(({ id }) => !hasDocument(draft, id));
+  const retainedDocuments = draft.documents.filter(
+    ({ id, source }) => source === 'device' || hasDocument(claim, id),
+  );
+  return { documents: [...addedDocuments, ...retainedDocuments], referenceNo, submittedAt };
+}

@@ -4,11 +4,12 @@ import type { ClaimGateway } from './ClaimGateway';
 import {
   areFieldsEqual,
   type ClaimFields,
-  createDraftFromClaim,
   type DeviceDocument,
   type Draft,
   type DraftRecord,
+  hasDocument,
   isDraft,
+  rebaseDraft,
 } from './draft';
 import type { DraftFiles } from './DraftFiles';
 import type { DraftStorage } from './DraftStorage';
@@ -120,26 +121,12 @@ async function submitDraft(draft: Draft, context: SendContext): Promise<Claim> {
   return gateway.submitClaim(id, claim.version);
 }
 
-function hasDocument(owner: Claim | Draft, documentId: string): boolean {
-  return owner.documents.some(({ id }) => id === documentId);
-}
-
 function hasSameContent(claim: Claim, draft: Draft, fields: ClaimFields): boolean {
   return (
     areFieldsEqual(claim, fields) &&
     claim.documents.length === draft.documents.length &&
     draft.documents.every(({ id }) => hasDocument(claim, id))
   );
-}
-
-/** A submit deletes every document that the draft lacks, so the member must see them all first. */
-function rebaseDraft(draft: Draft, claim: Claim): Partial<Draft> {
-  const { documents, referenceNo, submittedAt } = createDraftFromClaim(claim);
-  const addedDocuments = documents.filter(({ id }) => !hasDocument(draft, id));
-  const retainedDocuments = draft.documents.filter(
-    ({ id, source }) => source === 'device' || hasDocument(claim, id),
-  );
-  return { documents: [...addedDocuments, ...retainedDocuments], referenceNo, submittedAt };
 }
 
 async function updateFields(
