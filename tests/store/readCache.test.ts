@@ -120,3 +120,16 @@ describe('the read cache', () => {
     expect(readCache).toMatchObject({ profile: { data: cannedData.profile }, allocations: null });
   });
 });
+
+test('a deleted draft leaves a filtered list whose refetch fails', async () => {
+  cannedData.claims = [buildClaim({ id: 'claim-a', status: 'draft' })];
+  const { getOutbox, store } = await startSignedIn();
+  const { initiate, select } = api.endpoints.listClaimPages;
+  await store.dispatch(initiate({ status: 'draft' }));
+  mockApi('get', '/claims', buildErrorResponse(500, 'server_error'));
+
+  await getOutbox().deleteDraft('claim-a');
+  await getOutbox().flush();
+
+  expect(select({ status: 'draft' })(store.getState()).data?.pages[0].items).toEqual([]);
+});

@@ -7,14 +7,22 @@ import { api } from '~/store/api/api';
 import { sendRequest } from '~/store/api/sendRequest';
 import type { AppStore } from '~/store/createStore';
 import { connectivityChanged } from '~/store/slices/connectivitySlice';
-import { localeChanged, resolveLocale } from '~/store/slices/preferencesSlice';
+import { localeChanged } from '~/store/slices/preferencesSlice';
 import { profileReceived } from '~/store/slices/readCacheSlice';
-import { biometricUnlockChanged, sessionEnded, sessionStarted } from '~/store/slices/sessionSlice';
+import {
+  biometricUnlockChanged,
+  restoreFinished,
+  sessionEnded,
+  sessionStarted,
+} from '~/store/slices/sessionSlice';
+import { waitWithTimeout } from '~/utils/waitWithTimeout';
 
 import { AuthorizedClient } from './AuthorizedClient';
 import { createSession, type Credentials, revokeSession } from './authRequests';
 import { createOutbox } from './createOutbox';
 import { SessionStorage, type StoredSession } from './SessionStorage';
+
+const SERVER_DELETION_TIMEOUT_MS = 2_000;
 
 /** Everything bound to one sign-in. Nothing in it is reused for the next. */
 export interface UserSession {
@@ -47,9 +55,16 @@ export class SessionManager {
 
   /** Needs no network, so the app opens offline even with an expired access token. */
   async restoreSession(): Promise<void> {
-    const session = await this.storage.loadSession().catch(this.reportError);
-    if (session) await this.openSession(session);
-    else await this.clearUserData({ hasExpired: false });
+    try {
+      const session = await this.storage.loadSession();
+      const hasCachedData = this.store.getState().readCache.userId !== null;
+      if (session) await this.openSession(session);
+      else if (hasCachedData) await this.clearUserData({ hasExpired: false });
+    } catch (error) {
+      // The session may be readable at the next launch, so it keeps its cache.
+      this.reportError(error);
+    }
+    this.store.dispatch(restoreFinished());
     void this.revokePendingToken();
   }
 
@@ -66,24 +81,33 @@ export class SessionManager {
     await this.storage.saveSession(session).catch(throwStorageError);
     dispatch(connectivityChanged(true));
     dispatch(profileReceived({ data: profile.data, fetchedAt: Date.now() }));
-    // Pushes and emails follow the language in which the user signs in.
-    const locale = resolveLocale(getState().preferences.locale, deviceLanguageCode);
-    if (locale !== profile.data.locale) dispatch(localeChanged(locale));
+
+    const { lastUserId, locale } = getState().preferences;
+    // A phone set to Malay counts as a choice for pushes and emails. English is only the fallback.
+    if (locale === null && deviceLanguageCode === 'ms') dispatch(localeChanged('ms'));
+    // The previous user's pushes outlive an expiry, and their files an unreadable session.
+    if (lastUserId !== session.userId) {
+      await Promise.all([this.dismissPushes(), this.deleteCachedFiles()]);
+    }
     await this.openSession(session);
     void this.revokePendingToken();
   }
 
   /** Needs no network. Rejects, and stays signed in, only when the drafts cannot be deleted. */
   async signOut({ deleteDrafts }: { deleteDrafts: boolean }): Promise<void> {
-    const client = this.getOpenClient();
-    if (!client) return;
-    if (deleteDrafts) await this.userSession?.outbox.deleteAllDrafts();
+    if (!this.userSession || this.userSession.client.isClosed) return;
+    const { client, outbox } = this.userSession;
+    if (deleteDrafts) {
+      await outbox.deleteAllDrafts();
+      // The member may never sign in on this phone again, so the server's copies are deleted now.
+      await waitWithTimeout(outbox.flush(), SERVER_DELETION_TIMEOUT_MS);
+    }
 
     this.closeSession();
     await Promise.all([
       this.storage.savePendingRevocationToken(client.tokens.refreshToken).catch(this.reportError),
       this.storage.deleteSession(),
-      this.services.pushGateway.dismissAll().catch(this.reportError),
+      this.dismissPushes(),
       this.clearUserData({ hasExpired: false }),
     ]);
     void this.revokePendingToken();
@@ -119,7 +143,7 @@ export class SessionManager {
       onTokensChange: (tokens) => this.storage.updateSession({ tokens }).catch(this.reportError),
       onSessionExpired: () => void this.expireSession(),
     });
-    const outbox = createOutbox(userId, client, this.services, this.store.dispatch);
+    const outbox = createOutbox(userId, client, this.services, this.store);
     this.closeSession();
     this.userSession = { userId, client, outbox };
 
@@ -136,8 +160,15 @@ export class SessionManager {
   private async clearUserData(reason: { hasExpired: boolean }): Promise<void> {
     this.store.dispatch(sessionEnded(reason));
     this.store.dispatch(api.util.resetApiState());
+    await Promise.all([this.persistor.flush(), this.deleteCachedFiles()]);
+  }
+
+  private dismissPushes(): Promise<void> {
+    return this.services.pushGateway.dismissAll().catch(this.reportError);
+  }
+
+  private async deleteCachedFiles(): Promise<void> {
     await Promise.all([
-      this.persistor.flush(),
       this.services.imageCache.clear().catch(this.reportError),
       this.services.fileStorage.deleteTemporaryFiles().catch(this.reportError),
     ]);

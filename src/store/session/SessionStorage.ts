@@ -7,6 +7,7 @@ import { parseJson } from '~/utils/parseJson';
 const SESSION_KEY = 'session';
 const PENDING_REVOCATION_KEY = 'pendingRevocationToken';
 const SESSION_MARKER_KEY = 'hasSession';
+const READ_RETRY_DELAY_MS = 300;
 
 const storedSessionSchema = z.object({
   userId: z.string(),
@@ -29,12 +30,16 @@ export class SessionStorage {
     private readonly keyValueStorage: KeyValueStorage,
   ) {}
 
+  /** Retries once, because a Keychain or Keystore error can be transient. */
   loadSession(): Promise<StoredSession | undefined> {
     return this.runExclusively(async () => {
       if ((await this.keyValueStorage.getItem(SESSION_MARKER_KEY)) === null) {
         await this.secureStorage.removeItem(SESSION_KEY);
       }
-      return this.readSession();
+      return this.readSession().catch(async () => {
+        await new Promise((resolve) => setTimeout(resolve, READ_RETRY_DELAY_MS));
+        return this.readSession();
+      });
     });
   }
 

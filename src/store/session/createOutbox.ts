@@ -2,9 +2,9 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { Outbox } from '~/outbox/Outbox';
 import type { AppServices } from '~/services/AppServices';
-import type { Claim } from '~/store/api';
+import type { Claim, ClaimFilters } from '~/store/api';
 import { api } from '~/store/api/api';
-import type { AppDispatch } from '~/store/createStore';
+import type { AppDispatch, AppStore } from '~/store/createStore';
 import { claimSummarySchema } from '~/store/readCacheSchema';
 import { draftRecordsChanged, sendProgressChanged } from '~/store/slices/draftsSlice';
 import { claimDeleted, claimSubmitted } from '~/store/slices/readCacheSlice';
@@ -13,9 +13,9 @@ import { upsertClaimSummary } from '~/store/upsertClaimSummary';
 import type { AuthorizedClient } from './AuthorizedClient';
 import { createClaimGateway } from './createClaimGateway';
 
-function removeFromClaimList(claimId: string, dispatch: AppDispatch): void {
+function removeFromClaimList(claimId: string, filters: ClaimFilters, dispatch: AppDispatch): void {
   dispatch(
-    api.util.updateQueryData('listClaimPages', {}, ({ pages }) => {
+    api.util.updateQueryData('listClaimPages', filters, ({ pages }) => {
       for (const page of pages) page.items = page.items.filter(({ id }) => id !== claimId);
     }),
   );
@@ -29,7 +29,7 @@ function cacheSubmittedClaim(claim: Claim, dispatch: AppDispatch): void {
   const summary = claimSummarySchema.safeParse(claim).data;
   if (!summary) return;
   dispatch(claimSubmitted(summary));
-  removeFromClaimList(claim.id, dispatch);
+  removeFromClaimList(claim.id, {}, dispatch);
   dispatch(
     api.util.updateQueryData('listClaimPages', {}, ({ pages: [firstPage] }) => {
       if (firstPage) firstPage.items = upsertClaimSummary(firstPage.items, summary);
@@ -37,9 +37,11 @@ function cacheSubmittedClaim(claim: Claim, dispatch: AppDispatch): void {
   );
 }
 
-function evictDeletedClaim(claimId: string, dispatch: AppDispatch): void {
+function evictDeletedClaim(claimId: string, { dispatch, getState }: AppStore): void {
   dispatch(claimDeleted(claimId));
-  removeFromClaimList(claimId, dispatch);
+  for (const filters of api.util.selectCachedArgsForQuery(getState(), 'listClaimPages')) {
+    removeFromClaimList(claimId, filters, dispatch);
+  }
   dispatch(api.util.invalidateTags(['ClaimList']));
 }
 
@@ -48,8 +50,10 @@ export function createOutbox(
   userId: string,
   client: AuthorizedClient,
   services: AppServices,
-  dispatch: AppDispatch,
+  store: AppStore,
 ): Outbox {
+  const { dispatch } = store;
+
   function publishAction(action: UnknownAction): void {
     if (!client.isClosed) dispatch(action);
   }
@@ -62,6 +66,6 @@ export function createOutbox(
     onProgressChange: (claimId, progress) =>
       publishAction(sendProgressChanged({ claimId, progress })),
     onClaimSubmitted: (claim) => cacheSubmittedClaim(claim, dispatch),
-    onClaimDeleted: (claimId) => evictDeletedClaim(claimId, dispatch),
+    onClaimDeleted: (claimId) => evictDeletedClaim(claimId, store),
   });
 }

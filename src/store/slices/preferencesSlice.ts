@@ -5,11 +5,13 @@ import type { Locale } from '~/store/api';
 import { api } from '~/store/api/api';
 import { localeSchema } from '~/store/readCacheSchema';
 
-import { sessionEnded } from './sessionSlice';
+import { sessionEnded, sessionStarted } from './sessionSlice';
 
 export const preferencesSchema = z.object({
   /** `null` follows the device. */
   locale: localeSchema.nullable(),
+  /** The user of the latest session. It outlives that session, to reveal a change of user. */
+  lastUserId: z.string().nullable(),
   hasAnsweredPushPrompt: z.boolean(),
   /** Changes to the signed-in user's profile that the server has not confirmed. */
   unsyncedChanges: z.object({
@@ -22,6 +24,7 @@ type PreferencesState = z.infer<typeof preferencesSchema>;
 
 const initialState: PreferencesState = {
   locale: null,
+  lastUserId: null,
   hasAnsweredPushPrompt: false,
   unsyncedChanges: {},
 };
@@ -47,7 +50,11 @@ export const preferencesSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(sessionEnded, ({ locale }) => ({ ...initialState, locale }))
+      .addCase(sessionStarted, (state, { payload: { userId } }) => {
+        if (state.lastUserId !== userId) delete state.unsyncedChanges.pushEnabled;
+        state.lastUserId = userId;
+      })
+      .addCase(sessionEnded, ({ lastUserId, locale }) => ({ ...initialState, lastUserId, locale }))
       .addMatcher(api.endpoints.updateProfile.matchFulfilled, (state, { payload: profile }) => {
         const changes = state.unsyncedChanges;
         if (changes.locale === profile.locale) delete changes.locale;

@@ -34,6 +34,9 @@ export const sessionSlice = createSlice({
       ...payload,
       status: 'signedOut',
     }),
+    restoreFinished(state) {
+      if (state.status === 'restoring') state.status = 'signedOut';
+    },
     lockTimeoutElapsed(state) {
       if (state.isBiometricUnlockEnabled) state.status = 'locked';
     },
@@ -49,6 +52,7 @@ export const sessionSlice = createSlice({
 export const {
   biometricUnlockChanged,
   lockTimeoutElapsed,
+  restoreFinished,
   sessionEnded,
   sessionStarted,
   sessionUnlocked,
