@@ -1,9 +1,32 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, cannedData, mockApi } from '../support/cannedApi';
+import {
+  buildAllocation,
+  buildClaim,
+  buildErrorResponse,
+  cannedData,
+  mockApi,
+} from '../support/cannedApi';
 import { openNewClaim, pressControl, typeText } from '../support/claimScreens';
+import { createDeferred } from '../support/createDeferred';
 import { FakeWebSocket } from '../support/FakeWebSocket';
 import { renderApp, restartApp, setOnline } from '../support/renderApp';
+
+test('a cold start renders the cached Home before any response', async () => {
+  const allocations = [buildAllocation({ spentSen: 42_000 })];
+  const { services } = await renderApp({ allocations, claims: [buildClaim()] });
+  await screen.findByLabelText('Spent RM420.00');
+  await screen.findByText('Klinik Seri Mawar');
+  const response = createDeferred();
+  mockApi('get', '/*', () => response.promise);
+
+  await restartApp(services);
+
+  expect(await screen.findByLabelText('Spent RM420.00')).toBeOnTheScreen();
+  expect(screen.getByText('Klinik Seri Mawar')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Loading')).toBeNull();
+  response.resolve();
+});
 
 test('a notification setting changed offline reaches the server after a restart', async () => {
   const { services } = await renderApp();
