@@ -3,7 +3,7 @@ import type { Unsubscribe } from '~/services/types';
 
 import { sendRequest } from './api/sendRequest';
 import type { AppStore } from './createStore';
-import { connectivityChanged, selectIsOnline } from './slices/connectivitySlice';
+import { connectivityChanged } from './slices/connectivitySlice';
 
 export const PROBE_INTERVAL_MS = 15_000;
 
@@ -13,13 +13,15 @@ export function startSyncTriggers(
   store: AppStore,
   synchronize: () => void,
 ): Unsubscribe {
-  const isOnline = (): boolean => selectIsOnline(store.getState());
   let wasInBackground = appLifecycle.getState() === 'background';
-  let wasConnected = true;
+
+  function isAwaitingReconnect(): boolean {
+    const { isOnline, isSyncDue } = store.getState().connectivity;
+    return !isOnline || isSyncDue;
+  }
 
   function handleConnectivity(isConnected: boolean): void {
-    const hasReconnected = isConnected && !(wasConnected && isOnline());
-    wasConnected = isConnected;
+    const hasReconnected = isConnected && isAwaitingReconnect();
     store.dispatch(connectivityChanged(isConnected));
     if (hasReconnected) synchronize();
   }
@@ -36,7 +38,7 @@ export function startSyncTriggers(
 
   // The device reports no change when the server or a captive portal starts to answer.
   const probeTimer = setInterval(async () => {
-    if (isOnline() || wasInBackground) return;
+    if (!isAwaitingReconnect() || wasInBackground) return;
     const { error } = await sendRequest(apiUrl, { url: '/health' });
     if (!error) handleConnectivity(true);
   }, PROBE_INTERVAL_MS);

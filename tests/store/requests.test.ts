@@ -8,7 +8,7 @@ import { sendUpload } from '~/store/api/sendUpload';
 import { selectDrafts } from '~/store/slices/draftsSlice';
 import { PROBE_INTERVAL_MS } from '~/store/startSyncTriggers';
 
-import { enableTimerControl, getStoredText, startSignedIn } from './startRuntime';
+import { enableTimerControl, freezeTimers, getStoredText, startSignedIn } from './startRuntime';
 import {
   buildClaim,
   buildErrorResponse,
@@ -183,7 +183,7 @@ test.each<[string, (app: App) => unknown]>([
     },
   ],
 ])('the queue is sent on %s', async (_name, triggerSend) => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  freezeTimers();
   const submit = createDeferred<RecordedRequest>();
   mockApi('post', '/claims/:claimId/actions', submit.resolve);
   const app = await startSignedIn();
@@ -209,4 +209,18 @@ test('the app leaves the offline state when the server answers the probe', async
 
   await waitFor(() => expect(store.getState().readCache.profile).not.toBeNull());
   expect(store.getState().connectivity.isOnline).toBe(true);
+});
+
+test('a failed request is repeated although a later request succeeds', async () => {
+  enableTimerControl();
+  cannedData.claims = [buildClaim({ id: 'claim-a' })];
+  const { fetchClaim, fetchProfile, store } = await startSignedIn();
+  network.isReachable = false;
+  await fetchProfile();
+  network.isReachable = true;
+  await fetchClaim('claim-a');
+
+  jest.advanceTimersByTime(PROBE_INTERVAL_MS);
+
+  await waitFor(() => expect(store.getState().readCache.profile).not.toBeNull());
 });

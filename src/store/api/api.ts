@@ -52,6 +52,7 @@ export const api = generatedApi
       getClaim: {
         providesTags: (_claim, _error, { claimId }) => [{ type: 'Claim', id: claimId }],
       },
+      updateClaim: { invalidatesTags: ['ClaimList'] },
       getReviewQueueCounts: { providesTags: ['ReviewQueue'] },
       applyClaimAction: {
         invalidatesTags: (_claim, _error, { claimId }) => [
