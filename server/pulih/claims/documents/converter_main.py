@@ -9,7 +9,7 @@ from pulih.claims.documents.errors import InvalidDocumentError
 from pulih.claims.documents.images import reencode_image
 from pulih.claims.documents.pdf import count_pdf_pages, render_pdf_page
 
-_MEMORY_LIMIT_BYTES = 768 * 1024 * 1024
+_MEMORY_LIMIT_BYTES = 400_000_000
 
 
 def convert_document(conversion: Conversion, content: bytes, arguments: list[int]) -> bytes:
@@ -19,7 +19,7 @@ def convert_document(conversion: Conversion, content: bytes, arguments: list[int
         case Conversion.RENDER_PDF_PAGE:
             return render_pdf_page(content, *arguments)
         case Conversion.REENCODE_IMAGE:
-            return reencode_image(content)
+            return reencode_image(content, *arguments)
 
 
 def main() -> int:

@@ -17,6 +17,7 @@ MAX_STORED_PIXEL_COUNT = 8_000_000
 
 _FORMATS = ("JPEG", "PNG", "WEBP")
 _JPEG_QUALITY = 85
+_STRIP_HEIGHT = 64
 
 
 def sanitize_jpeg_losslessly(content: bytes) -> bytes | None:
@@ -33,31 +34,15 @@ def sanitize_jpeg_losslessly(content: bytes) -> bytes | None:
     return stripped_content
 
 
-def reencode_image(content: bytes) -> bytes:
-    """Return the image upright, with at most MAX_STORED_PIXEL_COUNT pixels."""
+def reencode_image(content: bytes, max_pixel_count: int) -> bytes:
+    """Return the image upright, with at most `max_pixel_count` pixels."""
     with _open_image(content) as image:
-        return encode_jpeg(ImageOps.exif_transpose(_limit_pixel_count(image)))
-
-
-def resize_image(content: bytes, max_width: int, max_height: int) -> bytes:
-    with _open_image(content) as image:
-        image.thumbnail((max_width, max_height))
-        return encode_jpeg(image)
+        return encode_jpeg(ImageOps.exif_transpose(_limit_pixel_count(image, max_pixel_count)))
 
 
 def encode_jpeg(image: Image.Image) -> bytes:
-    if image.mode == "I;16":
-        # Pillow clips 16-bit samples instead of scaling them, which turns a scan white.
-        image = image.point(lambda value: value / 256)
-    # A new image has no metadata, and dark text on a transparent background stays legible.
-    canvas = Image.new("RGB", image.size, "white")
-    if image.has_transparency_data:
-        image = image.convert("RGBA")
-        canvas.paste(image, mask=image)
-    else:
-        canvas.paste(image)
     output = BytesIO()
-    canvas.save(output, "JPEG", quality=_JPEG_QUALITY)
+    _convert_to_rgb(image).save(output, "JPEG", quality=_JPEG_QUALITY)
     return output.getvalue()
 
 
@@ -81,12 +66,31 @@ def _open_image(content: bytes) -> Iterator[Image.Image]:
         ) from error
 
 
-def _limit_pixel_count(image: Image.Image) -> Image.Image:
-    scale = math.sqrt(MAX_STORED_PIXEL_COUNT / (image.width * image.height))
+def _limit_pixel_count(image: Image.Image, max_pixel_count: int) -> Image.Image:
+    scale = math.sqrt(max_pixel_count / (image.width * image.height))
     if scale >= 1:
         return image
-    if image.mode in ("1", "P"):
-        # Pillow resamples these modes by nearest neighbour, which drops thin strokes.
+    width, height = (max(1, int(length * scale)) for length in image.size)
+    image.draft(None, (width, height))
+    # Resampling a palette or 1-bit image drops thin strokes, and converting a whole image first
+    # doubles its memory. Each strip is therefore converted and narrowed on its own.
+    narrowed_image = Image.new("RGB", (width, image.height))
+    for top in range(0, image.height, _STRIP_HEIGHT):
+        strip = _convert_to_rgb(image.crop((0, top, image.width, top + _STRIP_HEIGHT)))
+        narrowed_image.paste(strip.resize((width, _STRIP_HEIGHT)), (0, top))
+    narrowed_image.info["exif"] = image.info.get("exif")
+    return narrowed_image.resize((width, height))
+
+
+def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # Pillow clips 16-bit samples instead of scaling them, which turns a scan white.
+        image = image.point(lambda value: value / 256)
+    # A new image has no metadata, and dark text on a transparent background stays legible.
+    canvas = Image.new("RGB", image.size, "white")
+    if image.has_transparency_data:
         image = image.convert("RGBA")
-    image.thumbnail((image.width * scale, image.height * scale), reducing_gap=None)
-    return image
+        canvas.paste(image, mask=image)
+    else:
+        canvas.paste(image)
+    return canvas

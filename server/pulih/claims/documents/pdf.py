@@ -1,5 +1,7 @@
 """Blocking PDFium operations. Only the converter subprocess imports this module."""
 
+import math
+
 import pypdfium2
 from pypdfium2.raw import FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY
 
@@ -8,7 +10,7 @@ from pulih.claims.documents.images import encode_jpeg
 from pulih.errors import InvalidDocumentReason
 from pulih.limits import MAX_PDF_PAGE_COUNT
 
-_PROBE_SIZE_PIXELS = 64
+_PROBE_PIXEL_COUNT = 4096
 
 
 def count_pdf_pages(content: bytes) -> int:
@@ -22,18 +24,18 @@ def count_pdf_pages(content: bytes) -> int:
             )
         for page in pdf:
             page.close()
-        _render_page(pdf[0], _PROBE_SIZE_PIXELS, _PROBE_SIZE_PIXELS)
+        _render_page(pdf[0], _PROBE_PIXEL_COUNT)
     return page_count
 
 
-def render_pdf_page(content: bytes, page_number: int, max_width: int, max_height: int) -> bytes:
+def render_pdf_page(content: bytes, page_number: int, pixel_count: int) -> bytes:
     with _open_pdf(content) as pdf:
-        return _render_page(pdf[page_number - 1], max_width, max_height)
+        return _render_page(pdf[page_number - 1], pixel_count)
 
 
-def _render_page(page: pypdfium2.PdfPage, max_width: int, max_height: int) -> bytes:
+def _render_page(page: pypdfium2.PdfPage, pixel_count: int) -> bytes:
     width, height = page.get_size()
-    bitmap = page.render(scale=min(max_width / width, max_height / height))
+    bitmap = page.render(scale=math.sqrt(pixel_count / (width * height)))
     return encode_jpeg(bitmap.to_pil())
 
 

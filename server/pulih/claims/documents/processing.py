@@ -7,16 +7,20 @@ from typing import BinaryIO
 
 from pulih.claims.documents.converter import Conversion, run_converter
 from pulih.claims.documents.errors import InvalidDocumentError
-from pulih.claims.documents.images import resize_image, sanitize_jpeg_losslessly
+from pulih.claims.documents.images import (
+    MAX_STORED_PIXEL_COUNT,
+    reencode_image,
+    sanitize_jpeg_losslessly,
+)
 from pulih.errors import DomainError, ErrorCode, InvalidDocumentReason
 from pulih.limits import MAX_DOCUMENT_BYTES
 
 JPEG_MIME = "image/jpeg"
 PDF_MIME = "application/pdf"
 
-# Receipts are tall, and the app crops a thumbnail to a square.
-_THUMBNAIL_SIZE = (400, 800)
-_PAGE_SIZE = (2000, 2000)
+# A bound on the long edge would leave a till roll or a saved web page too narrow to read.
+_THUMBNAIL_PIXEL_COUNT = 160_000
+_PAGE_PIXEL_COUNT = 4_000_000
 
 _IMAGE_SIGNATURE = re.compile(rb"\xff\xd8\xff|\x89PNG\r\n\x1a\n|RIFF.{4}WEBP", re.DOTALL)
 _PDF_SIGNATURE = re.compile(rb".{0,1024}%PDF-", re.DOTALL)
@@ -39,8 +43,9 @@ def inspect_document(file: BinaryIO) -> InspectedDocument:
         raise InvalidDocumentError(InvalidDocumentReason.EMPTY, "the file is empty")
     if _IMAGE_SIGNATURE.match(content):
         mime, page_count = JPEG_MIME, 1
-        lossless_content = sanitize_jpeg_losslessly(content)
-        content = lossless_content or run_converter(Conversion.REENCODE_IMAGE, content)
+        content = sanitize_jpeg_losslessly(content) or run_converter(
+            Conversion.REENCODE_IMAGE, content, MAX_STORED_PIXEL_COUNT
+        )
     elif _PDF_SIGNATURE.match(content):
         mime, page_count = PDF_MIME, int(run_converter(Conversion.COUNT_PDF_PAGES, content))
     else:
@@ -52,9 +57,9 @@ def inspect_document(file: BinaryIO) -> InspectedDocument:
 
 def render_thumbnail(content: bytes, mime: str) -> bytes:
     if mime == PDF_MIME:
-        return run_converter(Conversion.RENDER_PDF_PAGE, content, 1, *_THUMBNAIL_SIZE)
-    return resize_image(content, *_THUMBNAIL_SIZE)
+        return run_converter(Conversion.RENDER_PDF_PAGE, content, 1, _THUMBNAIL_PIXEL_COUNT)
+    return reencode_image(content, _THUMBNAIL_PIXEL_COUNT)
 
 
 def render_page(pdf_content: bytes, page_number: int) -> bytes:
-    return run_converter(Conversion.RENDER_PDF_PAGE, pdf_content, page_number, *_PAGE_SIZE)
+    return run_converter(Conversion.RENDER_PDF_PAGE, pdf_content, page_number, _PAGE_PIXEL_COUNT)

@@ -4,7 +4,8 @@ from PIL import Image
 from tests.support.documents import build_pdf, decode_image, encode_image
 from tests.support.responses import get_error
 
-TALL_RECEIPT = encode_image(Image.new("L", (800, 2000), "white"))
+TALL_RECEIPT = encode_image(Image.new("L", (500, 2000), "white"))
+TALL_PDF = encode_image(Image.new("L", (10, 160), "white"), "PDF")
 
 
 @pytest.fixture
@@ -27,9 +28,10 @@ async def test_download_returns_stored_file_as_attachment(api, member, attach_fi
 @pytest.mark.parametrize(
     ("content", "suffix", "expected_size"),
     [
-        pytest.param(TALL_RECEIPT, "/thumbnail", (320, 800), id="image-thumbnail"),
-        pytest.param(TALL_RECEIPT, "/pages/1", (800, 2000), id="image-page"),
-        pytest.param(build_pdf(), "/thumbnail", (400, 534), id="pdf-thumbnail"),
+        pytest.param(TALL_RECEIPT, "/thumbnail", (200, 800), id="image-thumbnail"),
+        pytest.param(TALL_RECEIPT, "/pages/1", (500, 2000), id="image-page"),
+        pytest.param(TALL_PDF, "/thumbnail", (100, 1600), id="pdf-thumbnail"),
+        pytest.param(TALL_PDF, "/pages/1", (500, 8000), id="pdf-page"),
     ],
 )
 async def test_rendition_keeps_aspect_ratio(

@@ -8,7 +8,7 @@ from pulih.claims.documents.errors import InvalidDocumentError
 from pulih.claims.documents.images import MAX_STORED_PIXEL_COUNT, reencode_image
 from pulih.claims.documents.jpeg import strip_jpeg_metadata
 from pulih.claims.documents.processing import inspect_document
-from pulih.limits import MAX_PDF_PAGE_COUNT
+from pulih.limits import MAX_IMAGE_PIXEL_COUNT, MAX_PDF_PAGE_COUNT
 from tests.support.documents import build_pdf, decode_image, encode_image
 
 PHOTO = Image.linear_gradient("L").convert("RGB")
@@ -87,11 +87,23 @@ def test_jpeg_with_corrupt_exif_is_accepted():
     assert document.content == inspect_content(PHOTO_JPEG).content
 
 
-def test_large_image_is_downscaled():
-    document = inspect_content(encode_image(Image.new("L", (8000, 4000))))
+def test_largest_image_is_downscaled_within_converter_memory_limit():
+    image = Image.new("RGBA", (8000, MAX_IMAGE_PIXEL_COUNT // 8000))
+
+    document = inspect_content(encode_image(image, "PNG", compress_level=1))
 
     width, height = decode_image(document.content).size
-    assert width * height == MAX_STORED_PIXEL_COUNT
+    assert width * height == pytest.approx(MAX_STORED_PIXEL_COUNT, rel=0.001)
+
+
+@pytest.mark.parametrize("mode", ["1", "P"])
+def test_downscaling_keeps_thin_stroke(mode):
+    image = Image.new("L", (100, 100), "white")
+    image.paste("black", (0, 50, 100, 51))
+
+    content = reencode_image(encode_image(image.convert(mode), "PNG"), max_pixel_count=2500)
+
+    assert decode_image(content).convert("L").getpixel((25, 25)) < 180
 
 
 @pytest.mark.parametrize(
@@ -106,7 +118,7 @@ def test_large_image_is_downscaled():
 def test_color_mode_keeps_visible_brightness(mode, color, image_format, expected_level):
     content = encode_image(Image.new(mode, (8, 8), color), image_format)
 
-    stored_image = decode_image(reencode_image(content))
+    stored_image = decode_image(reencode_image(content, MAX_STORED_PIXEL_COUNT))
 
     assert stored_image.convert("L").getpixel((0, 0)) == pytest.approx(expected_level, abs=2)
 
