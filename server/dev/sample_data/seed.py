@@ -10,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from dev.sample_centres import add_sample_centres
 from dev.sample_data.accounts import create_account, impersonate_user
 from dev.sample_data.claims import attach_document, build_bill
+from dev.sample_data.event_times import compute_event_time
 from dev.sample_data.scenario import (
     SampleClaim,
     SampleProvider,
@@ -65,7 +66,7 @@ async def _create_users(
 
 
 async def _pay_older_claims(session: AsyncSession, administrator: User, now: datetime) -> None:
-    paid_at = now - _PAYMENT_AGE
+    paid_at = compute_event_time(now, _PAYMENT_AGE)
     paid_on = get_malaysia_date(paid_at)
     batch = await create_batch(session, paid_on, administrator.id, paid_at)
     values = {"paid_on": paid_on.isoformat(), "payment_reference": f"GAJI-{paid_on:%Y-%m}"}
@@ -98,7 +99,7 @@ class _ClaimSeeder:
         owner = await impersonate_user(self.session, self.users[sample.owner])
         dependants = await list_active_dependants(self.session, owner.member_id)
         patient_ids = {dependant.name: dependant.id for dependant in dependants}
-        created_at = self.now - timedelta(days=sample.treatment_days_ago)
+        created_at = compute_event_time(self.now, timedelta(days=sample.treatment_days_ago))
         request = CreateClaimRequest(
             id=uuid4(),
             patient_id=patient_ids[sample.patient] if sample.patient else None,
@@ -116,7 +117,7 @@ class _ClaimSeeder:
 
     async def _apply_step(self, step: SampleStep, sample: SampleClaim, claim: Claim) -> None:
         actor = await impersonate_user(self.session, self.users[step.actor or sample.owner])
-        step_time = self.now - timedelta(hours=step.hours_ago)
+        step_time = compute_event_time(self.now, timedelta(hours=step.hours_ago))
         if step.corrected_sen is not None:
             correction = UpdateClaimRequest.model_validate(claim)
             correction.claimed_sen = step.corrected_sen
