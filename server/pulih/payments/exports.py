@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.clock import get_malaysia_date
 from pulih.enums import Locale
-from pulih.payments.models import PaymentBatch
+from pulih.payments.models import BatchStatus, PaymentBatch
 from pulih.payments.queries import select_claim_lines, select_member_lines
 from pulih.payments.spreadsheets import Cell, Table, write_csv, write_xlsx
 from pulih.web.translation import translate
@@ -39,11 +39,15 @@ async def build_export(
         tables.append(await _load_payroll_table(session, batch, locale))
     if kind in (ExportKind.WORKBOOK, ExportKind.CLAIMS):
         tables.append(await _load_claims_table(session, batch, locale))
+    file_stem = batch.batch_no
+    if batch.status == BatchStatus.PAID:
+        # The name tells payroll that this file is a record and not a payment instruction.
+        file_stem += translate(locale, "payments.export.paid_suffix")
     if kind == ExportKind.WORKBOOK:
         content = await asyncio.to_thread(write_xlsx, tables)
-        return ExportFile(f"{batch.batch_no}.xlsx", XLSX_MEDIA_TYPE, content)
+        return ExportFile(f"{file_stem}.xlsx", XLSX_MEDIA_TYPE, content)
     content = await asyncio.to_thread(write_csv, tables[0])
-    return ExportFile(f"{batch.batch_no}-{kind}.csv", "text/csv", content)
+    return ExportFile(f"{file_stem}-{kind}.csv", "text/csv", content)
 
 
 async def _load_payroll_table(session: AsyncSession, batch: PaymentBatch, locale: Locale) -> Table:

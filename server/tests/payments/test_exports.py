@@ -59,6 +59,14 @@ async def test_workbook_is_in_the_administrators_language(payments, batch):
     assert load_workbook(BytesIO(file.content))["Penggajian"]["C3"].value == "Jumlah kawalan"
 
 
+async def test_file_of_a_paid_batch_is_named_as_paid(payments, batch):
+    await payments.mark_batch_paid(batch)
+
+    file = await payments.export_batch(batch, "payroll")
+
+    assert file.name == "PB-00001-PAID-payroll.csv"
+
+
 async def test_later_changes_do_not_alter_the_export(payments, session, batch, owner):
     first_file = await payments.export_batch(batch, "payroll")
     await payments.create_approved_claim(owner)

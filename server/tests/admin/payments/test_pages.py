@@ -73,6 +73,21 @@ async def test_export_is_an_uncached_download(admin_client, batch_url):
     assert response.headers["cache-control"] == "no-store"
 
 
+@pytest.mark.parametrize(
+    ("action_path", "expected_title"),
+    [
+        ("exports/payroll", "This batch was exported on 15 Jun 2026."),
+        ("pay", "Paid on 15 Jun 2026."),
+    ],
+)
+async def test_batch_page_warns_against_a_second_payment(
+    admin_client, batch_url, action_path, expected_title
+):
+    await admin_client.post(f"{batch_url}/{action_path}", PAYMENT)
+
+    assert get_texts(await admin_client.get(batch_url), ".notice strong") == [expected_title]
+
+
 async def test_payment_triggers_push_delivery(admin_client, batch_url, task_queue):
     await admin_client.post(f"{batch_url}/pay", PAYMENT)
 

@@ -17,7 +17,12 @@
 {% block content %}
 {% if batch.status == "discarded" %}
 {{ ui.notice("neutral", t("payments.detail.discarded_text"), t("payments.closed.discarded") ~ ".") }}
-{% elif batch.status == "unpaid" and batch.previously_exported_count %}
+{% elif batch.status == "paid" %}
+{{ ui.notice("info", t("payments.detail.paid_text"), t("payments.detail.paid_title", date=batch.paid_on | date)) }}
+{% elif batch.exported_at %}
+{{ ui.notice("info", t("payments.detail.awaiting_payment_text"), t("payments.discard.exported_title", date=batch.exported_at | date)) }}
+{% endif %}
+{% if batch.status == "unpaid" and batch.previously_exported_count %}
 {{ ui.notice("warning", t("payments.detail.exported_text"), t("payments.detail.exported_title", count=batch.previously_exported_count)) }}
 {% endif %}
 
@@ -27,7 +32,7 @@
   {{ ui.stat(t("payments.claims"), batch.claim_count | number) }}
 </dl>
 
-<div class="columns">
+<div class="columns columns-reversed">
   <div class="stack">
     <div class="toolbar">
       <nav class="pills" aria-label="{{ t('payments.detail.views') }}">

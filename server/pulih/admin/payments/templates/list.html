@@ -10,7 +10,7 @@
   {{ ui.stat(t("payments.list.paid"), total_sen_by_status["paid"] | amount, "success") }}
 </dl>
 
-<div class="columns">
+<div class="columns columns-reversed">
   <div class="stack">
     {% if rows.items %}
     {% set numeric_headings = [t("payments.claims"), t("payments.control_total")] %}
