@@ -1,10 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { signInToBackOffice } from '../support/backOffice';
+import {
+  clickAndWaitForLoad,
+  isolatedTest as test,
+  signInToBackOffice,
+  submitForm,
+} from '../support/backOffice';
 import { captureScreenshot, LOCALES } from '../support/screenshots';
-import { expect, test as baseTest } from '../support/test';
-import { TestApi } from '../support/TestApi';
-import { TestServer } from '../support/TestServer';
+import { expect } from '../support/test';
 
 type Capture = (name: string, options?: { fullPage: boolean }) => Promise<void>;
 
@@ -16,27 +19,6 @@ const VIEWPORTS = [
 const VIEWPORT_ONLY = { fullPage: false };
 const ADMINISTRATOR_OPTIONS = { isAdministrator: true, isMember: false };
 const LONG_NAME = 'Tengku Puteri Nur Aisyah Humaira binti Tengku Abdul Rahman Al-Haj Shah';
-
-/** The scenarios change organisation-wide state, so each has a database of its own. */
-const test = baseTest.extend<{ hasSampleData: boolean; serverUrl: string }>({
-  hasSampleData: [true, { option: true }],
-  serverUrl: async ({ hasSampleData }, provide) => {
-    const server = await TestServer.start({ isSeeded: hasSampleData });
-    await provide(server.url);
-    await server.stop();
-  },
-  baseURL: ({ serverUrl }, provide) => provide(serverUrl),
-  api: ({ serverUrl }, provide) => provide(new TestApi(serverUrl)),
-});
-
-async function clickAndWaitForLoad(page: Page, selector: string) {
-  await Promise.all([page.waitForEvent('load'), page.locator(selector).first().click()]);
-}
-
-async function submitForm(page: Page, values: Record<string, string> = {}) {
-  for (const [id, value] of Object.entries(values)) await page.locator(`#${id}`).fill(value);
-  await clickAndWaitForLoad(page, 'form[novalidate] [type=submit]');
-}
 
 async function captureStaffPages(page: Page, capture: Capture) {
   await page.goto('/admin/staff/new');
@@ -72,7 +54,13 @@ async function captureAllocationPages(page: Page, capture: Capture) {
   await clickAndWaitForLoad(page, '.row-link');
   await submitForm(page, { limit_sen: '4.500' });
   await capture('allocation-limit-errors');
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(page.url());
+  await submitForm(otherTab, { limit_sen: '4,000', change_reason: 'Promoted to grade 44' });
+  await otherTab.close();
   await submitForm(page, { limit_sen: '4,500', change_reason: 'Promoted to grade 48' });
+  await capture('allocation-limit-conflict');
+  await submitForm(page);
   await page.goto('/admin/allocations/new-year');
   await capture('allocation-new-year');
   await page.locator('[name^=limit_]:not([value])').fill('1,000');
@@ -108,7 +96,7 @@ for (const locale of LOCALES) {
       };
 
     test.describe(`back office ${variant}`, () => {
-      test.use({ locale: `${locale}-MY`, viewport });
+      test.use({ locale: `${locale}-MY`, viewport, hasSampleData: true });
 
       test('with sample data', async ({ api, page }) => {
         const capture = createCapture(page);

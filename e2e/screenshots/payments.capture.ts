@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { signInToBackOffice } from '../support/backOffice';
+import {
+  clickAndWaitForLoad,
+  isolatedTest as test,
+  signInToBackOffice,
+  submitForm,
+} from '../support/backOffice';
 import { captureScreenshot, LOCALES } from '../support/screenshots';
-import { test as baseTest } from '../support/test';
-import { TestApi } from '../support/TestApi';
-import { TestServer } from '../support/TestServer';
 
 const VIEWPORTS = [
   { width: 1360, height: 860 },
@@ -15,25 +17,6 @@ const MEMBER_NAMES = [
   'Kavitha a/p Maniam',
   'Lim Wei Jie',
 ];
-
-/** A batch takes every approved claim, so each scenario has a database of its own. */
-const test = baseTest.extend<{ serverUrl: string }>({
-  serverUrl: async ({ isSeeded }, provide) => {
-    const server = await TestServer.start({ isSeeded });
-    await provide(server.url);
-    await server.stop();
-  },
-  baseURL: ({ serverUrl }, provide) => provide(serverUrl),
-  api: ({ serverUrl }, provide) => provide(new TestApi(serverUrl)),
-});
-
-test.use({ isSeeded: false });
-
-async function clickAndWaitForLoad(page: Page, selector: string) {
-  await Promise.all([page.waitForEvent('load'), page.locator(selector).first().click()]);
-}
-
-const submitForm = (page: Page) => clickAndWaitForLoad(page, 'form[novalidate] [type=submit]');
 
 for (const locale of LOCALES) {
   test.describe(() => {

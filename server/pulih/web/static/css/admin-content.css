@@ -70,7 +70,8 @@
 
 .columns {
   display: grid;
-  grid-template-columns: minmax(0, 2fr) minmax(19rem, 1fr);
+  /* The second column lines up with the last of three stat cards. */
+  grid-template-columns: minmax(0, 1fr) max(18.5rem, (100% - 32px) / 3);
   align-items: start;
   gap: 16px;
 }
@@ -136,6 +137,27 @@ form[aria-busy] button[type='submit'] {
   .columns {
     grid-template-columns: minmax(0, 1fr);
   }
+
+  /* Stacked, the actions would otherwise follow a long table. */
+  .columns-reversed > :last-child {
+    order: -1;
+  }
+}
+
+@media (40rem < width <= 76rem) {
+  .action-list > div {
+    grid-template-columns: repeat(3, minmax(0, 1fr));
+  }
+
+  .action-list > div > :not(form, .button) {
+    grid-column: 1 / -1;
+  }
+}
+
+@media (max-width: 56rem) {
+  .form {
+    max-width: none;
+  }
 }
 
 @media (max-width: 40rem) {
@@ -152,7 +174,12 @@ form[aria-busy] button[type='submit'] {
     width: 100%;
   }
 
-  .page-header .actions > .button {
+  .actions-sticky {
+    position: static;
+    padding-block: 0;
+  }
+
+  .actions > .button {
     flex-grow: 1;
   }
 

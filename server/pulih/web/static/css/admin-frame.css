@@ -113,10 +113,12 @@
   min-width: 0;
 }
 
-.breadcrumbs,
-.breadcrumbs a {
+.breadcrumbs {
   color: var(--text-muted);
-  font-weight: 500;
+}
+
+.breadcrumbs a:not(:hover) {
+  text-decoration: none;
 }
 
 .subtitle {

@@ -195,6 +195,22 @@
   margin-top: 12px;
 }
 
+/* Too narrow for two cards in a row, so each takes less height. */
+@media (max-width: 23rem) {
+  .stats {
+    gap: 8px;
+  }
+
+  .stat {
+    padding: 12px 16px;
+  }
+
+  .stat .stat-value {
+    font-size: 1.5rem;
+    line-height: 2rem;
+  }
+}
+
 @media (max-width: 40rem) {
   .notice > a {
     grid-area: 2 / 2;
