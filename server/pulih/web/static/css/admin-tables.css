@@ -35,6 +35,8 @@
 
 .table .wide {
   min-width: 11rem;
+  /* Keeps one long name from compressing the other columns. */
+  max-width: 20rem;
   overflow-wrap: anywhere;
 }
 
@@ -128,6 +130,7 @@
 
   .table tbody .wide {
     display: block;
+    max-width: none;
   }
 
   .table .wide::before {

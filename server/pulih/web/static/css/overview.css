@@ -126,6 +126,7 @@ progress::-moz-progress-bar {
 
 .queues {
   display: grid;
+  align-self: stretch;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 17rem), 1fr));
   gap: 16px;
 }
