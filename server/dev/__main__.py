@@ -4,9 +4,9 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-from fastapi.middleware.cors import CORSMiddleware
 from fastapi.staticfiles import StaticFiles
 
+from dev.app import create_dev_app
 from dev.codegen import write_migration, write_openapi_file
 from dev.databases import create_database_if_missing, drop_scratch_database
 from dev.fixture_routes import router as fixture_router
@@ -14,7 +14,6 @@ from dev.mail_preview import print_mail_preview
 from dev.sample_data.seed import seed_database
 from dev.settings import load_dev_settings
 from dev.worker import run_dev_worker
-from pulih.app import create_production_app
 from pulih.clock import SystemClock
 from pulih.command_support import create_cli, run_with_session
 from pulih.http_server import run_http_server
@@ -52,15 +51,12 @@ def run_server(
         bool, typer.Option("--fixtures", help="Add the routes that create test data.")
     ] = False,
 ) -> None:
-    """Run the API and the back office, open to the browser preview's origin."""
+    """Run the API, the back office and the API reference at /docs."""
     if fixtures and host not in ("127.0.0.1", "::1", "localhost"):
         raise typer.BadParameter(f"--fixtures requires a loopback address, not host={host}")
     settings = load_dev_settings()
     check_database(settings.database_url)
-    app = create_production_app(settings)
-    app.add_middleware(
-        CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
-    )
+    app = create_dev_app(settings)
     if fixtures:
         app.include_router(fixture_router)
     if preview_directory is not None:

@@ -62,6 +62,8 @@ def create_app(
         title="Pulih API",
         version=version("pulih"),
         lifespan=manage_lifespan,
+        # Both pages load a script from a CDN, which would run on the back office's origin.
+        docs_url=None,
         redoc_url=None,
         # OpenTelemetry records would carry URLs and exception messages.
         telemetry={"tracing": False, "metrics": False, "logs": False},

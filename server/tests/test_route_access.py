@@ -18,8 +18,6 @@ ANYONE = MEMBERS | {"anonymous", "deactivated"}
 ROUTES_BY_ALLOWED_CALLERS = {
     ANYONE: [
         "GET /openapi.json",
-        "GET /docs",
-        "GET /docs/oauth2-redirect",
         "GET,HEAD /health",
         "POST /auth/session",
         "POST /auth/refresh",
