@@ -7,14 +7,16 @@ from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import col, delete, update
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from pulih.auth.authentication import AuthenticatedUser
 from pulih.auth.credentials import PASSWORD_THROTTLE
 from pulih.auth.models import PasswordLink, SignInSession, ThrottleCounter
 from pulih.auth.password_links import find_link_user
 from pulih.auth.throttle import Throttle
 from pulih.database import match_any_id
+from pulih.errors import DomainError, ErrorCode
 from pulih.mail.models import MailKind
 from pulih.mail.outbox import cancel_mail, enqueue_mail
 from pulih.members.models import User
@@ -62,6 +64,17 @@ async def set_password_hash(
     await PASSWORD_THROTTLE.reset_attempts(session, str(user_id))
 
 
+async def change_password_hash(
+    session: AsyncSession, user: AuthenticatedUser, password_hash: str
+) -> None:
+    """Replace the caller's password, and end every sign-in session but the caller's."""
+    # A reset that committed during hashing has ended the caller's session, and must stand.
+    await _lock_user(session, user.user_id)
+    if await session.get(SignInSession, user.session_id) is None:
+        raise DomainError(ErrorCode.INVALID_TOKEN, "the token's sign-in session has ended")
+    await set_password_hash(session, user.user_id, password_hash, keep_session_id=user.session_id)
+
+
 async def redeem_password_link(
     session: AsyncSession, token: str, password_hash: str, now: datetime
 ) -> bool:
@@ -70,7 +83,7 @@ async def redeem_password_link(
     if user is None:
         return False
     # A concurrent request holds this lock until it has deleted the link.
-    await session.refresh(user, with_for_update={"key_share": True})
+    await _lock_user(session, user.id)
     if await find_link_user(session, token, now) is None:
         return False
     await set_password_hash(session, user.id, password_hash)
@@ -109,3 +122,7 @@ async def delete_expired_records(session: AsyncSession, now: datetime) -> int:
         result = await session.exec(delete(model).where(col(model.expires_at) <= now))
         row_count += result.rowcount
     return row_count
+
+
+async def _lock_user(session: AsyncSession, user_id: UUID) -> None:
+    await session.exec(select(User.id).where(User.id == user_id).with_for_update(key_share=True))

@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from pulih.auth.accounts import set_password_hash
+from pulih.auth.accounts import change_password_hash
 from pulih.auth.credentials import verify_current_password
 from pulih.auth.dependencies import CurrentUser
 from pulih.auth.passwords import hash_password
@@ -54,5 +54,5 @@ async def change_password(
     await session.close()
     await verify_current_password(session_factory, account, body.current_password, now)
     password_hash = await hash_password(body.new_password)
-    await set_password_hash(session, user.user_id, password_hash, keep_session_id=user.session_id)
+    await change_password_hash(session, user, password_hash)
     await session.commit()

@@ -2,7 +2,9 @@ from datetime import date
 
 import pytest
 
+from pulih.auth.accounts import set_password_hash
 from pulih.auth.credentials import PASSWORD_THROTTLE
+from pulih.auth.passwords import hash_password
 from tests.support.accounts import PASSWORD, build_bearer_headers, sign_in
 from tests.support.responses import get_error, list_invalid_fields
 
@@ -126,3 +128,19 @@ async def test_current_password_guesses_are_throttled(client, member):
     response = await change_password(client, member)
 
     assert get_error(response) == (429, "rate_limited")
+
+
+async def test_change_in_progress_does_not_undo_reset(client, member, session_factory, monkeypatch):
+    reset_password = "chosen through the link"
+
+    async def hash_during_reset(password):
+        async with session_factory.begin() as session:
+            await set_password_hash(session, member.user.id, await hash_password(reset_password))
+        return await hash_password(password)
+
+    monkeypatch.setattr("pulih.profile.router.hash_password", hash_during_reset)
+
+    response = await change_password(client, member)
+
+    assert (await sign_in(client, member.user.email, reset_password)).status_code == 200
+    assert get_error(response) == (401, "invalid_token")
