@@ -9,8 +9,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.clock import Clock
 from pulih.database import SessionFactory
-from pulih.mail.models import PendingMail
+from pulih.mail.models import MailKind, PendingMail
 from pulih.mail.sender import MailMessage, MailSender, MailServerUnavailableError
+from pulih.members.models import User
 
 logger = logging.getLogger(__name__)
 
@@ -68,8 +69,14 @@ async def _lease_next_mail(session: AsyncSession, now: datetime) -> PendingMail 
 
 
 async def _discard_expired_mail(session: AsyncSession, now: datetime) -> None:
-    result = await session.exec(
-        delete(PendingMail).where(col(PendingMail.created_at) < now - MAX_MAIL_AGE)
+    is_expired = col(PendingMail.created_at) < now - MAX_MAIL_AGE
+    # The back office's bulk invitation skips users with an `invited_at`.
+    invited_user_ids = select(PendingMail.user_id).where(
+        is_expired, PendingMail.kind == MailKind.INVITATION
     )
+    await session.exec(
+        update(User).where(col(User.id).in_(invited_user_ids)).values(invited_at=None)
+    )
+    result = await session.exec(delete(PendingMail).where(is_expired))
     if result.rowcount:
         logger.warning("Discarded mail_count=%d older than %s", result.rowcount, MAX_MAIL_AGE)

@@ -2,10 +2,12 @@ import asyncio
 from datetime import timedelta
 
 import pytest
+from sqlmodel import col, select
 
 from pulih.auth.accounts import invite_users
 from pulih.mail.delivery import INITIAL_RETRY_DELAY, MAX_MAIL_AGE
 from pulih.mail.outbox import count_failing_mail
+from pulih.members.models import User
 from tests.support.live_server import find_free_port
 
 
@@ -113,3 +115,17 @@ async def test_starttls_setting_refuses_unencrypted_server(
     await deliver_mail()
 
     assert smtp_inbox.messages == []
+
+
+async def test_discarded_invitation_marks_user_as_not_invited(
+    enqueue_invitations, deliver_mail, session, clock
+):
+    await enqueue_invitations("delivered@example.org")
+    await deliver_mail()
+    await enqueue_invitations("discarded@example.org")
+    clock.advance_time(MAX_MAIL_AGE + timedelta(seconds=1))
+
+    await deliver_mail()
+
+    emails = await session.exec(select(User.email).where(col(User.invited_at).is_(None)))
+    assert emails.all() == ["discarded@example.org"]
