@@ -38,7 +38,7 @@ SQLModel.metadata.naming_convention = {
 
 
 def parse_database_url(database_url: str) -> URL:
-    """Convert a libpq URL to a SQLAlchemy URL for psycopg, with a default connect timeout."""
+    """Convert a libpq URL to a SQLAlchemy URL for psycopg, with default connection options."""
     message = "must have the form postgresql://user:password@host:port/database"
     try:
         url = make_url(database_url)
@@ -46,8 +46,9 @@ def parse_database_url(database_url: str) -> URL:
         raise ValueError(message) from None
     if url.get_backend_name() not in ("postgres", "postgresql"):
         raise ValueError(message)
-    query = {"connect_timeout": str(CONNECT_TIMEOUT_SECONDS), **url.query}
-    return url.set(drivername="postgresql+psycopg", query=query)
+    # Without `client_encoding`, psycopg returns the text of a SQL_ASCII database as bytes.
+    defaults = {"connect_timeout": str(CONNECT_TIMEOUT_SECONDS), "client_encoding": "utf8"}
+    return url.set(drivername="postgresql+psycopg", query={**defaults, **url.query})
 
 
 def create_pooled_engine(database_url: str, pool_size: int) -> AsyncEngine:

@@ -59,6 +59,7 @@ def upgrade_database(database_url: str) -> None:
     with open_connection(database_url) as connection, connection.begin():
         # Hosts that deploy at the same time migrate one after the other.
         connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("pulih.migrate"))))
+        _check_encoding(connection)
         _get_known_revision(connection)
         command.upgrade(create_alembic_config(connection), "head")
 
@@ -72,6 +73,15 @@ def check_database(database_url: str) -> None:
         raise ConfigurationError(
             f"The database schema is at revision {revision or 'none'}, and this version requires "
             f"{expected_revision}. Run `pulih migrate`."
+        )
+
+
+def _check_encoding(connection: Connection) -> None:
+    encoding = connection.scalar(select(func.current_setting("server_encoding")))
+    if encoding != "UTF8":
+        raise ConfigurationError(
+            f"The database has encoding {encoding}, and Pulih requires UTF8. "
+            "Create it with `createdb --encoding UTF8 --template template0`."
         )
 
 
