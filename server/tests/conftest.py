@@ -1,5 +1,6 @@
 """Fixtures for every server test. Each pytest process has its own migrated database."""
 
+import gc
 import secrets
 
 import httpx
@@ -13,13 +14,18 @@ from pulih.auth.passwords import password_context
 from pulih.database import create_pooled_engine, create_session_factory
 from pulih.dependencies import AppContext
 from pulih.mail.sender import create_mail_sender
-from pulih.migrator import load_metadata, upgrade_database
+from pulih.migrator import load_metadata, open_connection, upgrade_database
 from pulih.settings import Settings
 from tests.support.accounts import AccountFactory
 from tests.support.claims import ClaimFactory
 from tests.support.fakes import FakeClock, FakeTaskQueue
 from tests.support.live_server import run_live_server
 from tests.support.smtp import run_smtp_server
+
+
+def pytest_collection_finish():
+    # Imported modules are never freed, so the garbage collector need not scan them again.
+    gc.freeze()
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -38,7 +44,11 @@ def isolate_environment():
 
 @pytest.fixture(scope="session")
 def database_url():
+    """A migrated database whose commits do not wait for the disk."""
     with create_scratch_database() as database_url:
+        with open_connection(database_url) as connection, connection.begin():
+            name = connection.engine.url.database
+            connection.exec_driver_sql(f"ALTER DATABASE {name} SET synchronous_commit = off")
         upgrade_database(database_url)
         yield database_url
 
