@@ -53,5 +53,7 @@ export class FakePushGateway implements PushGateway {
     return () => void this.messageHandlers.delete(handler);
   }
 
-  async dismissAll(): Promise<void> {}
+  async dismissAll(): Promise<void> {
+    this.unhandledTap = null;
+  }
 }

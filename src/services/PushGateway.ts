@@ -19,6 +19,6 @@ export interface PushGateway extends PermissionRequester {
   onTokenChange(handler: (token: string) => void): Unsubscribe;
   /** A tap that occurred while no handler was subscribed is delivered once, on subscription. */
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
-  /** Removes the app's delivered pushes from the notification centre. */
+  /** Removes the app's delivered pushes from the notification centre, and any unhandled tap. */
   dismissAll(): Promise<void>;
 }

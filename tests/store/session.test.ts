@@ -6,10 +6,11 @@ import {
   CREDENTIALS,
   enableTimerControl,
   EXPIRED_TOKENS,
+  OTHER_PROFILE,
   startRuntime,
   startSignedIn,
 } from './startRuntime';
-import { buildErrorResponse, cannedData, mockApi } from '../support/cannedApi';
+import { buildErrorResponse, buildProfile, cannedData, mockApi } from '../support/cannedApi';
 import { queueClaim } from '../support/drafts';
 
 describe('sign-in', () => {
@@ -86,6 +87,21 @@ describe('session expiry', () => {
     const { store } = await expireWithQueuedClaim();
 
     expect(store.getState().session).toMatchObject({ status: 'signedOut', hasExpired: true });
+  });
+
+  test.each([
+    { user: 'the same user', profile: buildProfile(), expectedCount: 1 },
+    { user: 'another user', profile: OTHER_PROFILE, expectedCount: 0 },
+  ])('delivers $expectedCount earlier push taps to $user', async ({ profile, expectedCount }) => {
+    const { services, sessionManager } = await expireWithQueuedClaim();
+    services.pushGateway.emitMessage({ claimId: 'claim-b', audience: 'member', isOpened: true });
+    cannedData.profile = profile;
+    await sessionManager.signIn(CREDENTIALS);
+    const handleMessage = jest.fn();
+
+    services.pushGateway.onMessage(handleMessage);
+
+    expect(handleMessage).toHaveBeenCalledTimes(expectedCount);
   });
 
   test('keeps a queued claim, which the next sign-in sends', async () => {

@@ -68,6 +68,9 @@ export function createPushGateway(): PushGateway {
 
     onMessage: subscribeToMessages,
 
-    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+    async dismissAll() {
+      Notifications.clearLastNotificationResponse();
+      await Notifications.dismissAllNotificationsAsync();
+    },
   };
 }

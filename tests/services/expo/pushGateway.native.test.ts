@@ -8,6 +8,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: async () => ({ data: 'native-token' }),
   getLastNotificationResponse: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -25,6 +26,13 @@ function subscribeHandler() {
   const handler = jest.fn();
   createPushGateway().onMessage(handler);
   return handler;
+}
+
+function mockUnhandledTap() {
+  native.getLastNotificationResponse.mockReturnValue({ notification: buildNotification(pushData) });
+  native.clearLastNotificationResponse.mockImplementation(() =>
+    native.getLastNotificationResponse.mockReturnValue(null),
+  );
 }
 
 beforeEach(() => jest.resetAllMocks());
@@ -60,14 +68,19 @@ test('a tapped push is delivered as opened', () => {
 });
 
 test('the tap that launched the app reaches the first subscriber only', () => {
-  native.getLastNotificationResponse.mockReturnValue({ notification: buildNotification(pushData) });
-  native.clearLastNotificationResponse.mockImplementation(() =>
-    native.getLastNotificationResponse.mockReturnValue(null),
-  );
+  mockUnhandledTap();
 
   const handlers = [subscribeHandler(), subscribeHandler()];
 
   expect(handlers.map((handler) => handler.mock.calls.length)).toEqual([1, 0]);
+});
+
+test('dismissAll discards an unhandled tap', async () => {
+  mockUnhandledTap();
+
+  await createPushGateway().dismissAll();
+
+  expect(subscribeHandler()).not.toHaveBeenCalled();
 });
 
 test('a push without a valid claim id is ignored', () => {
