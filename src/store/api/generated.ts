@@ -1,10 +1,7 @@
-import { baseApi as api } from "./baseApi";
+import { baseApi as api } from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
-    listAllocations: build.query<
-      ListAllocationsApiResponse,
-      ListAllocationsApiArg
-    >({
+    listAllocations: build.query<ListAllocationsApiResponse, ListAllocationsApiArg>({
       query: (queryArg) => ({
         url: `/allocations`,
         params: {
@@ -20,7 +17,7 @@ const injectedRtkApi = api.injectEndpoints({
           lng: queryArg.lng,
           q: queryArg.q,
           radius: queryArg.radius,
-          type: queryArg["type"],
+          type: queryArg['type'],
           isPanel: queryArg.isPanel,
           cursor: queryArg.cursor,
           limit: queryArg.limit,
@@ -39,50 +36,38 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     createClaim: build.mutation<CreateClaimApiResponse, CreateClaimApiArg>({
-      query: (queryArg) => ({
-        url: `/claims`,
-        method: "POST",
-        body: queryArg.createClaimRequest,
-      }),
+      query: (queryArg) => ({ url: `/claims`, method: 'POST', body: queryArg.createClaimRequest }),
     }),
     getClaim: build.query<GetClaimApiResponse, GetClaimApiArg>({
-      query: (queryArg) => ({
-        url: `/claims/${encodeURIComponent(String(queryArg.claimId))}`,
-      }),
+      query: (queryArg) => ({ url: `/claims/${encodeURIComponent(String(queryArg.claimId))}` }),
     }),
     updateClaim: build.mutation<UpdateClaimApiResponse, UpdateClaimApiArg>({
       query: (queryArg) => ({
         url: `/claims/${encodeURIComponent(String(queryArg.claimId))}`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.updateClaimRequest,
       }),
     }),
     deleteClaim: build.mutation<DeleteClaimApiResponse, DeleteClaimApiArg>({
       query: (queryArg) => ({
         url: `/claims/${encodeURIComponent(String(queryArg.claimId))}`,
-        method: "DELETE",
+        method: 'DELETE',
         params: {
           version: queryArg.version,
         },
       }),
     }),
-    applyClaimAction: build.mutation<
-      ApplyClaimActionApiResponse,
-      ApplyClaimActionApiArg
-    >({
+    applyClaimAction: build.mutation<ApplyClaimActionApiResponse, ApplyClaimActionApiArg>({
       query: (queryArg) => ({
         url: `/claims/${encodeURIComponent(String(queryArg.claimId))}/actions`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.claimActionRequest,
       }),
     }),
-    uploadDocument: build.mutation<
-      UploadDocumentApiResponse,
-      UploadDocumentApiArg
-    >({
+    uploadDocument: build.mutation<UploadDocumentApiResponse, UploadDocumentApiArg>({
       query: (queryArg) => ({
         url: `/claims/${encodeURIComponent(String(queryArg.claimId))}/documents`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.bodyUploadDocument,
       }),
     }),
@@ -91,35 +76,23 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/documents/${encodeURIComponent(String(queryArg.documentId))}`,
       }),
     }),
-    deleteDocument: build.mutation<
-      DeleteDocumentApiResponse,
-      DeleteDocumentApiArg
-    >({
+    deleteDocument: build.mutation<DeleteDocumentApiResponse, DeleteDocumentApiArg>({
       query: (queryArg) => ({
         url: `/documents/${encodeURIComponent(String(queryArg.documentId))}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
-    getDocumentThumbnail: build.query<
-      GetDocumentThumbnailApiResponse,
-      GetDocumentThumbnailApiArg
-    >({
+    getDocumentThumbnail: build.query<GetDocumentThumbnailApiResponse, GetDocumentThumbnailApiArg>({
       query: (queryArg) => ({
         url: `/documents/${encodeURIComponent(String(queryArg.documentId))}/thumbnail`,
       }),
     }),
-    getDocumentPage: build.query<
-      GetDocumentPageApiResponse,
-      GetDocumentPageApiArg
-    >({
+    getDocumentPage: build.query<GetDocumentPageApiResponse, GetDocumentPageApiArg>({
       query: (queryArg) => ({
         url: `/documents/${encodeURIComponent(String(queryArg.documentId))}/pages/${encodeURIComponent(String(queryArg.pageNumber))}`,
       }),
     }),
-    listReviewQueue: build.query<
-      ListReviewQueueApiResponse,
-      ListReviewQueueApiArg
-    >({
+    listReviewQueue: build.query<ListReviewQueueApiResponse, ListReviewQueueApiArg>({
       query: (queryArg) => ({
         url: `/review-queue`,
         params: {
@@ -132,16 +105,10 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    getReviewQueueCounts: build.query<
-      GetReviewQueueCountsApiResponse,
-      GetReviewQueueCountsApiArg
-    >({
+    getReviewQueueCounts: build.query<GetReviewQueueCountsApiResponse, GetReviewQueueCountsApiArg>({
       query: () => ({ url: `/review-queue/counts` }),
     }),
-    listNotifications: build.query<
-      ListNotificationsApiResponse,
-      ListNotificationsApiArg
-    >({
+    listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
       query: (queryArg) => ({
         url: `/notifications`,
         params: {
@@ -156,70 +123,44 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/notifications/read`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.markNotificationsReadRequest,
       }),
     }),
-    registerPushToken: build.mutation<
-      RegisterPushTokenApiResponse,
-      RegisterPushTokenApiArg
-    >({
+    registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
       query: (queryArg) => ({
         url: `/me/push-token`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.pushTokenRequest,
       }),
     }),
     getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
       query: () => ({ url: `/me` }),
     }),
-    updateProfile: build.mutation<
-      UpdateProfileApiResponse,
-      UpdateProfileApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/me`,
-        method: "PATCH",
-        body: queryArg.profileUpdateRequest,
-      }),
+    updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+      query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.profileUpdateRequest }),
     }),
-    changePassword: build.mutation<
-      ChangePasswordApiResponse,
-      ChangePasswordApiArg
-    >({
+    changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
       query: (queryArg) => ({
         url: `/me/password`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.passwordChangeRequest,
       }),
     }),
-    createSession: build.mutation<
-      CreateSessionApiResponse,
-      CreateSessionApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/auth/session`,
-        method: "POST",
-        body: queryArg.signInRequest,
-      }),
+    createSession: build.mutation<CreateSessionApiResponse, CreateSessionApiArg>({
+      query: (queryArg) => ({ url: `/auth/session`, method: 'POST', body: queryArg.signInRequest }),
     }),
-    refreshSession: build.mutation<
-      RefreshSessionApiResponse,
-      RefreshSessionApiArg
-    >({
+    refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
       query: (queryArg) => ({
         url: `/auth/refresh`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.refreshTokenRequest,
       }),
     }),
-    revokeSession: build.mutation<
-      RevokeSessionApiResponse,
-      RevokeSessionApiArg
-    >({
+    revokeSession: build.mutation<RevokeSessionApiResponse, RevokeSessionApiArg>({
       query: (queryArg) => ({
         url: `/auth/revoke`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.refreshTokenRequest,
       }),
     }),
@@ -229,7 +170,7 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/auth/password-reset`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.passwordResetRequest,
       }),
     }),
@@ -240,13 +181,11 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
-export type ListAllocationsApiResponse =
-  /** status 200 Successful Response */ AllocationResponse[];
+export type ListAllocationsApiResponse = /** status 200 Successful Response */ AllocationResponse[];
 export type ListAllocationsApiArg = {
   year?: number | null;
 };
-export type ListCentresApiResponse =
-  /** status 200 Successful Response */ CentrePageResponse;
+export type ListCentresApiResponse = /** status 200 Successful Response */ CentrePageResponse;
 export type ListCentresApiArg = {
   lat?: number | null;
   lng?: number | null;
@@ -257,26 +196,22 @@ export type ListCentresApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type ListClaimsApiResponse =
-  /** status 200 Successful Response */ ClaimPageResponse;
+export type ListClaimsApiResponse = /** status 200 Successful Response */ ClaimPageResponse;
 export type ListClaimsApiArg = {
   status?: ClaimStatus | null;
   year?: number | null;
   cursor?: string | null;
   limit?: number;
 };
-export type CreateClaimApiResponse =
-  /** status 200 Successful Response */ ClaimResponse;
+export type CreateClaimApiResponse = /** status 200 Successful Response */ ClaimResponse;
 export type CreateClaimApiArg = {
   createClaimRequest: CreateClaimRequest;
 };
-export type GetClaimApiResponse =
-  /** status 200 Successful Response */ ClaimResponse;
+export type GetClaimApiResponse = /** status 200 Successful Response */ ClaimResponse;
 export type GetClaimApiArg = {
   claimId: string;
 };
-export type UpdateClaimApiResponse =
-  /** status 200 Successful Response */ ClaimResponse;
+export type UpdateClaimApiResponse = /** status 200 Successful Response */ ClaimResponse;
 export type UpdateClaimApiArg = {
   claimId: string;
   updateClaimRequest: UpdateClaimRequest;
@@ -286,14 +221,12 @@ export type DeleteClaimApiArg = {
   claimId: string;
   version: number;
 };
-export type ApplyClaimActionApiResponse =
-  /** status 200 Successful Response */ ClaimResponse;
+export type ApplyClaimActionApiResponse = /** status 200 Successful Response */ ClaimResponse;
 export type ApplyClaimActionApiArg = {
   claimId: string;
   claimActionRequest: ClaimActionRequest;
 };
-export type UploadDocumentApiResponse =
-  /** status 200 Successful Response */ ClaimDocumentResponse;
+export type UploadDocumentApiResponse = /** status 200 Successful Response */ ClaimDocumentResponse;
 export type UploadDocumentApiArg = {
   claimId: string;
   bodyUploadDocument: BodyUploadDocument;
@@ -306,13 +239,11 @@ export type DeleteDocumentApiResponse = unknown;
 export type DeleteDocumentApiArg = {
   documentId: string;
 };
-export type GetDocumentThumbnailApiResponse =
-  /** status 200 Successful Response */ Blob;
+export type GetDocumentThumbnailApiResponse = /** status 200 Successful Response */ Blob;
 export type GetDocumentThumbnailApiArg = {
   documentId: string;
 };
-export type GetDocumentPageApiResponse =
-  /** status 200 Successful Response */ Blob;
+export type GetDocumentPageApiResponse = /** status 200 Successful Response */ Blob;
 export type GetDocumentPageApiArg = {
   documentId: string;
   pageNumber: number;
@@ -344,11 +275,9 @@ export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
   pushTokenRequest: PushTokenRequest;
 };
-export type GetProfileApiResponse =
-  /** status 200 Successful Response */ ProfileResponse;
+export type GetProfileApiResponse = /** status 200 Successful Response */ ProfileResponse;
 export type GetProfileApiArg = void;
-export type UpdateProfileApiResponse =
-  /** status 200 Successful Response */ ProfileResponse;
+export type UpdateProfileApiResponse = /** status 200 Successful Response */ ProfileResponse;
 export type UpdateProfileApiArg = {
   profileUpdateRequest: ProfileUpdateRequest;
 };
@@ -356,13 +285,11 @@ export type ChangePasswordApiResponse = unknown;
 export type ChangePasswordApiArg = {
   passwordChangeRequest: PasswordChangeRequest;
 };
-export type CreateSessionApiResponse =
-  /** status 200 Successful Response */ TokenResponse;
+export type CreateSessionApiResponse = /** status 200 Successful Response */ TokenResponse;
 export type CreateSessionApiArg = {
   signInRequest: SignInRequest;
 };
-export type RefreshSessionApiResponse =
-  /** status 200 Successful Response */ TokenResponse;
+export type RefreshSessionApiResponse = /** status 200 Successful Response */ TokenResponse;
 export type RefreshSessionApiArg = {
   refreshTokenRequest: RefreshTokenRequest;
 };
@@ -374,8 +301,7 @@ export type RequestPasswordResetApiResponse = unknown;
 export type RequestPasswordResetApiArg = {
   passwordResetRequest: PasswordResetRequest;
 };
-export type GetHealthApiResponse =
-  /** status 200 Successful Response */ HealthResponse;
+export type GetHealthApiResponse = /** status 200 Successful Response */ HealthResponse;
 export type GetHealthApiArg = void;
 export type AllocationResponse = {
   year: number;
@@ -385,49 +311,49 @@ export type AllocationResponse = {
   availableSen: number;
 };
 export type ErrorCode =
-  | "invalid_credentials"
-  | "invalid_token"
-  | "not_registered"
-  | "role_required"
-  | "separation_of_duties"
-  | "not_found"
-  | "method_not_allowed"
-  | "stale_version"
-  | "payload_too_large"
-  | "rate_limited"
-  | "validation_failed"
-  | "over_balance"
-  | "no_allocation"
-  | "receipt_required"
-  | "too_many_documents"
-  | "too_many_drafts"
-  | "invalid_document"
-  | "treatment_date_in_future"
-  | "treatment_date_too_old"
-  | "invalid_patient"
-  | "comment_required"
-  | "invalid_approved_amount"
-  | "invalid_transition"
-  | "server_error"
-  | "service_unavailable";
+  | 'invalid_credentials'
+  | 'invalid_token'
+  | 'not_registered'
+  | 'role_required'
+  | 'separation_of_duties'
+  | 'not_found'
+  | 'method_not_allowed'
+  | 'stale_version'
+  | 'payload_too_large'
+  | 'rate_limited'
+  | 'validation_failed'
+  | 'over_balance'
+  | 'no_allocation'
+  | 'receipt_required'
+  | 'too_many_documents'
+  | 'too_many_drafts'
+  | 'invalid_document'
+  | 'treatment_date_in_future'
+  | 'treatment_date_too_old'
+  | 'invalid_patient'
+  | 'comment_required'
+  | 'invalid_approved_amount'
+  | 'invalid_transition'
+  | 'server_error'
+  | 'service_unavailable';
 export type FieldErrorResponse = {
   field: string;
   message: string;
 };
 export type InvalidDocumentReason =
-  | "empty"
-  | "corrupt"
-  | "password_protected"
-  | "unsupported_type"
-  | "too_many_pages"
-  | "too_many_pixels";
+  | 'empty'
+  | 'corrupt'
+  | 'password_protected'
+  | 'unsupported_type'
+  | 'too_many_pages'
+  | 'too_many_pixels';
 export type ErrorResponse = {
   code: ErrorCode;
   message: string;
   fieldErrors: FieldErrorResponse[] | null;
   reason: InvalidDocumentReason | null;
 };
-export type CentreType = "clinic" | "hospital" | "dental" | "optical";
+export type CentreType = 'clinic' | 'hospital' | 'dental' | 'optical';
 export type CentreResponse = {
   id: string;
   name: string;
@@ -453,15 +379,8 @@ export type CentrePageResponse = {
   originState: string | null;
 };
 export type ClaimStatus =
-  | "draft"
-  | "submitted"
-  | "returned"
-  | "verified"
-  | "approved"
-  | "rejected"
-  | "cancelled";
-export type ClaimCategory =
-  "outpatient" | "dental" | "optical" | "specialist" | "medication";
+  'draft' | 'submitted' | 'returned' | 'verified' | 'approved' | 'rejected' | 'cancelled';
+export type ClaimCategory = 'outpatient' | 'dental' | 'optical' | 'specialist' | 'medication';
 export type ClaimSummaryResponse = {
   id: string;
   referenceNo: string | null;
@@ -485,34 +404,34 @@ export type ClaimPageResponse = {
   items: ClaimSummaryResponse[];
   nextCursor: string | null;
 };
-export type Locale = "ms" | "en";
+export type Locale = 'ms' | 'en';
 export type ClaimMemberResponse = {
   name: string;
   memberNo: string;
   staffCategory: string;
   locale: Locale;
 };
-export type ReviewRestriction = "own_claim" | "verified_by_caller";
-export type DuplicateReason = "same_receipt" | "same_treatment";
+export type ReviewRestriction = 'own_claim' | 'verified_by_caller';
+export type DuplicateReason = 'same_receipt' | 'same_treatment';
 export type PossibleDuplicateResponse = {
   reason: DuplicateReason;
   claimId: string | null;
   referenceNo: string | null;
 };
 export type ClaimField =
-  | "patient"
-  | "treatmentDate"
-  | "providerName"
-  | "providerAddress"
-  | "category"
-  | "claimedSen"
-  | "notes";
+  | 'patient'
+  | 'treatmentDate'
+  | 'providerName'
+  | 'providerAddress'
+  | 'category'
+  | 'claimedSen'
+  | 'notes';
 export type FieldChangeResponse = {
   field: ClaimField;
   oldValue: string | null;
   newValue: string | null;
 };
-export type DocumentKind = "receipt" | "support";
+export type DocumentKind = 'receipt' | 'support';
 export type ClaimDocumentResponse = {
   id: string;
   claimId: string;
@@ -528,13 +447,13 @@ export type ResubmissionResponse = {
   addedDocuments: ClaimDocumentResponse[];
   removedDocuments: ClaimDocumentResponse[];
 };
-export type Relation = "spouse" | "child";
+export type Relation = 'spouse' | 'child';
 export type PatientResponse = {
   name: string;
   relation: Relation;
   birthDate: string;
 };
-export type Role = "member" | "verifier" | "approver";
+export type Role = 'member' | 'verifier' | 'approver';
 export type ClaimEventResponse = {
   id: string;
   fromStatus: ClaimStatus;
@@ -543,8 +462,7 @@ export type ClaimEventResponse = {
   comment: string | null;
   at: string;
 };
-export type ClaimAction =
-  "submit" | "cancel" | "verify" | "return" | "reject" | "approve";
+export type ClaimAction = 'submit' | 'cancel' | 'verify' | 'return' | 'reject' | 'approve';
 export type ClaimResponse = {
   id: string;
   referenceNo: string | null;
@@ -623,13 +541,13 @@ export type ReviewQueuePageResponse = {
   items: ReviewQueueItemResponse[];
   nextCursor: string | null;
 };
-export type ReviewStep = "verify" | "approve";
+export type ReviewStep = 'verify' | 'approve';
 export type ReviewQueueCountsResponse = {
   verify: number;
   approve: number;
 };
-export type NotificationType = "status_change" | "payment";
-export type NotificationAudience = "member" | "reviewer";
+export type NotificationType = 'status_change' | 'payment';
+export type NotificationAudience = 'member' | 'reviewer';
 export type NotificationResponse = {
   id: string;
   notificationType: NotificationType;
@@ -654,7 +572,7 @@ export type MarkNotificationsReadRequest = {
   /** Absent or null marks every notification as read. */
   notificationIds?: string[] | null;
 };
-export type PushPlatform = "ios" | "android";
+export type PushPlatform = 'ios' | 'android';
 export type PushTokenRequest = {
   token: string;
   platform: PushPlatform;
@@ -696,7 +614,7 @@ export type PasswordChangeRequest = {
 export type TokenResponse = {
   access_token: string;
   refresh_token: string;
-  token_type: "bearer";
+  token_type: 'bearer';
   expires_in: number;
 };
 export type SignInRequest = {
@@ -711,5 +629,5 @@ export type PasswordResetRequest = {
   username: string;
 };
 export type HealthResponse = {
-  status: "ok";
+  status: 'ok';
 };
