@@ -7,5 +7,6 @@ export async function uploadCsv(page: Page, fileName: string, lines: string[]) {
     mimeType: 'text/csv',
     buffer: Buffer.from(lines.join('\r\n')),
   });
+  await page.getByText(fileName).waitFor();
   await page.getByRole('button', { name: /^(Check file|Semak fail)$/ }).click();
 }

@@ -38,6 +38,11 @@ for (const button of document.querySelectorAll('[data-copy-input-id]')) {
   button.addEventListener('click', () => copyInputValue(button));
 }
 
+for (const input of document.querySelectorAll('.drop-zone input')) {
+  const label = input.parentElement.querySelector('strong');
+  input.addEventListener('change', () => (label.textContent = input.files[0]?.name ?? ''));
+}
+
 // On a phone, a table has no heading row and each cell displays its own label.
 for (const cell of document.querySelectorAll('.table td')) {
   const heading = cell.closest('table').tHead.rows[0].cells[cell.cellIndex];

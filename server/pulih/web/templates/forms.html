@@ -36,6 +36,17 @@
 {% endcall %}
 {% endmacro %}
 
+{# The browser labels a file input in its own language, so the input lies invisibly over ours. #}
+{% macro file_field(name, label, accept, error=none, hint=none) %}
+{% call(attributes) field(name, label, error, hint, false) %}
+<div class="drop-zone">
+  <input type="file" accept="{{ accept }}"{{ attributes }}>
+  {{ ui.icon("cloud-upload-outline") }}
+  <strong aria-hidden="true" data-placeholder="{{ t('common.choose_file') }}"></strong>
+</div>
+{% endcall %}
+{% endmacro %}
+
 {# options is a list of (value, label) pairs. #}
 {% macro select_field(name, label, options, value="", error=none, hint=none, is_optional=false) %}
 {% call(attributes) field(name, label, error, hint, is_optional) %}

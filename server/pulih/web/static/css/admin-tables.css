@@ -35,8 +35,6 @@
 
 .table .wide {
   min-width: 11rem;
-  /* Keeps one long name from compressing the other columns. */
-  max-width: 20rem;
   overflow-wrap: anywhere;
 }
 
@@ -85,6 +83,13 @@
   text-decoration: none;
 }
 
+@media (width > 40rem) {
+  /* Keeps one long name from compressing the columns after it. */
+  .table .wide:not(:last-child) {
+    max-width: 20rem;
+  }
+}
+
 @media (max-width: 40rem) {
   /* Each row becomes a list of labelled values. admin.js sets data-label from the headings. */
   .table {
@@ -123,6 +128,14 @@
     font-size: 0.875rem;
   }
 
+  .table .row-number {
+    font-weight: 700;
+  }
+
+  .table .row-number::before {
+    content: attr(data-label) ' ';
+  }
+
   .table td + td:not(.wide) > small {
     width: 100%;
     text-align: right;
@@ -130,7 +143,6 @@
 
   .table tbody .wide {
     display: block;
-    max-width: none;
   }
 
   .table .wide::before {

@@ -123,23 +123,51 @@
   border-color: var(--error);
 }
 
-.control input[type='file'] {
-  padding: 20px;
-  border-style: dashed;
+.drop-zone {
+  position: relative;
+  display: grid;
+  justify-items: center;
+  gap: 8px;
+  padding: 28px 16px;
+  border: 1px dashed;
+  border-radius: 12px;
+  background: var(--background);
+  color: var(--brand);
+  font-size: 1rem;
+  text-align: center;
+  overflow-wrap: anywhere;
+}
+
+.drop-zone:hover,
+.drop-zone:has(:valid) {
+  background: var(--brand-tint);
+}
+
+.drop-zone:has([aria-invalid]:invalid) {
+  --focus-ring: var(--error);
+
+  border-color: var(--error);
+}
+
+.drop-zone:has(:focus-visible) {
+  outline: 2px solid var(--focus-ring, var(--brand));
+  outline-offset: -1px;
+}
+
+.drop-zone .icon {
+  font-size: 1.5rem;
+}
+
+.drop-zone input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  opacity: 0;
   cursor: pointer;
 }
 
-::file-selector-button {
-  min-height: 44px;
-  margin-right: 16px;
-  padding: 0 16px;
-  border: 0;
-  border-radius: 10px;
-  background: var(--brand-tint);
-  color: var(--brand);
-  font: inherit;
-  font-weight: 600;
-  cursor: pointer;
+.drop-zone strong:empty::before {
+  content: attr(data-placeholder);
 }
 
 ::placeholder {
