@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from pulih.centres.states import find_state_name
 from pulih.fields.errors import FieldError
-from pulih.fields.text import parse_text, parse_token
+from pulih.fields.text import check_no_exponent, parse_text, parse_token
 
 MAX_CENTRE_NAME_LENGTH = 200
 MAX_CENTRE_CODE_LENGTH = 50
@@ -32,6 +32,8 @@ EAST_MALAYSIA = BoundingBox(south=0.8, north=7.5, west=109.4, east=119.4)
 _DEGREES_PATTERN = re.compile(r"([-+]?\d+(?:[.,]\d+)?(?:[eE][-+]?\d+)?) ?°? ?[NE]?", re.ASCII)
 # A spreadsheet stores 09300 as the number 9300, and may save it as "9300.0".
 _POSTCODE_PATTERN = re.compile(r"(\d{5}|[1-9]\d{3})(?:\.00?)?", re.ASCII)
+# It also stores 0387361234 as 387361234. The country code 60 and 1-300 lines have no leading zero.
+_PHONE_WITHOUT_ZERO_PATTERN = re.compile(r"(?!60|1[3678]00\d{6})[1-9]\d{7,9}", re.ASCII)
 
 
 def parse_centre_name(text: str) -> str:
@@ -64,9 +66,10 @@ def parse_hours(text: str) -> str:
 def parse_phone(text: str) -> str:
     """Keep the text as written: it may hold several numbers or an extension."""
     phone = parse_token(text, MAX_PHONE_LENGTH)
+    check_no_exponent(phone)
     if sum(map(str.isdigit, phone)) < MIN_PHONE_DIGIT_COUNT:
         raise FieldError("validation.invalid_phone")
-    return phone
+    return f"0{phone}" if _PHONE_WITHOUT_ZERO_PATTERN.fullmatch(phone) else phone
 
 
 def parse_postcode(text: str) -> str:

@@ -20,6 +20,8 @@ _INVISIBLE_CHARACTERS = re.compile(
 )
 # No "@": sign-in accepts a staff number or an email address in one field.
 _MEMBER_NO_PATTERN = re.compile(r"[A-Za-z0-9][A-Za-z0-9 ./_()-]*")
+# Exports write the staff number 00123 as '00123, and 123 as 123.0.
+_MEMBER_NO_FORMATTING_PATTERN = re.compile(r"'(.+)|(\d+)\.00?")
 # The dot-atom of RFC 5322.
 _ATOM = r"[a-z0-9!#$%&'*+/=?^_`{|}~-]+"
 _EMAIL_LOCAL_PART_PATTERN = re.compile(rf"{_ATOM}(\.{_ATOM})*")
@@ -62,6 +64,8 @@ def parse_staff_category(text: str) -> str:
 def parse_member_no(text: str) -> str:
     member_no = parse_token(text, MAX_MEMBER_NO_LENGTH)
     check_no_exponent(member_no)
+    if match := _MEMBER_NO_FORMATTING_PATTERN.fullmatch(member_no):
+        member_no = match[1] or match[2]
     if not _MEMBER_NO_PATTERN.fullmatch(member_no):
         raise FieldError("validation.invalid_member_no")
     return member_no

@@ -19,6 +19,8 @@ class Column:
     headings: str
     # Headings such as "Status" that count only when the file has none of the specific ones.
     generic_headings: str = ""
+    # If set, the only words that a heading may add to the accepted ones, separated by commas.
+    heading_qualifiers: str | None = None
     is_required: bool = False
     # What a blank cell means in an optional column.
     blank_value: object = None
@@ -32,7 +34,7 @@ MEMBER_NO_COLUMN = Column(
         member number, member id, staff no, staff number, staff id, employee no, employee number,
         employee id, employee code, emp no, emp id, no staf, nombor staf, id staf, no staff,
         no pekerja, nombor pekerja, id pekerja, no kakitangan, nombor kakitangan, id kakitangan,
-        no ahli, nombor ahli, no anggota
+        no ahli, nombor ahli, no anggota, no gaji, nombor gaji
     """,
     is_required=True,
 )

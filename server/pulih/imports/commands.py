@@ -74,7 +74,7 @@ def import_file(
         with display.bar:
             report = run_with_session(settings, run_import)
     except ImportFileError as error:
-        _exit_with_error(translate(Locale.EN, error.translation_key, **error.parameters))
+        _exit_with_error(error.format_message(Locale.EN))
 
     _print_report(report)
     if report.counts.invalid_count and not skip_invalid:
@@ -91,6 +91,8 @@ def _print_report(report: ImportReport) -> None:
         typer.echo(f"Problems not listed: {unlisted_count}")
     if report.ignored_headings:
         typer.echo(f"Ignored columns: {', '.join(report.ignored_headings)}", err=True)
+    if report.ignored_row_numbers:
+        typer.echo(f"Ignored rows: {', '.join(map(str, report.ignored_row_numbers))}", err=True)
     counts = report.counts
     typer.echo(
         f"Rows: {counts.new_count} new, {counts.changed_count} changed, "

@@ -1,19 +1,31 @@
 """Errors that refuse a whole file or a single row."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 
+from pulih.enums import Locale
 from pulih.fields.errors import FieldError
+from pulih.web.translation import translate
 
 
 class ImportFileError(Exception):
-    """The whole file is refused. Users see `translate(locale, translation_key, **parameters)`."""
+    """The whole file is refused."""
 
-    def __init__(self, code: str, **parameters: str | int) -> None:
+    def __init__(
+        self, code: str, missing_column_names: Sequence[str] = (), /, **parameters: str | int
+    ) -> None:
         super().__init__(f"import file refused: code={code}, parameters={parameters}")
         self.code = code
-        self.translation_key = f"imports.file_errors.{code}"
+        self.missing_column_names = missing_column_names
         self.parameters = parameters
+
+    def format_message(self, locale: Locale) -> str:
+        columns = ", ".join(
+            f"{translate(locale, f'imports.headings.{name}')} ({name})"
+            for name in self.missing_column_names
+        )
+        key = f"imports.file_errors.{self.code}"
+        return translate(locale, key, columns=columns, **self.parameters)
 
 
 class RowError(Exception):

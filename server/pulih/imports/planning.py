@@ -34,6 +34,7 @@ class ImportPlan(Generic[RecordT]):
             sheet_name=table.sheet_name,
             heading_row_number=table.heading_row_number,
             ignored_headings=table.ignored_headings,
+            ignored_row_numbers=table.ignored_row_numbers[:MAX_LISTED_PROBLEM_COUNT],
         )
 
     def add_invalid_row(self, row: TableRow, errors: list[RowError]) -> None:

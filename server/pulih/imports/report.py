@@ -48,6 +48,7 @@ class ImportReport(BaseModel):
     sheet_name: str | None
     heading_row_number: int
     ignored_headings: list[str]
+    ignored_row_numbers: list[int]
     counts: RowCounts = RowCounts()
     # A row can have several problems.
     problem_count: int = 0

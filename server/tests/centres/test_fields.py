@@ -52,3 +52,15 @@ def test_position_between_the_peninsula_and_borneo_is_refused():
 def test_phone_without_digits_is_refused():
     with pytest.raises(FieldError, match="invalid_phone"):
         fields.parse_phone("ask at the counter")
+
+
+def test_phone_rounded_by_a_spreadsheet_is_refused():
+    with pytest.raises(FieldError, match="exponent_notation"):
+        fields.parse_phone("6.03874E+10")
+
+
+@pytest.mark.parametrize(
+    "phone", ["0387361234", "047331234", "01112345678", "60387361234", "1300881234"]
+)
+def test_phone_survives_storage_as_a_number(phone):
+    assert fields.parse_phone(str(int(phone))) == phone

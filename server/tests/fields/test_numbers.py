@@ -9,6 +9,8 @@ from pulih.fields.numbers import parse_limit_sen, parse_year
     [
         ("RM 1,500.00", 150_000),
         ("RM\xa01500", 150_000),
+        ("MYR 1,500", 150_000),
+        ("RM1,500/-", 150_000),
         ("1500,5", 150_050),
         ("1.500,50", 150_050),
         ("1\xa0500,50", 150_050),
@@ -23,6 +25,7 @@ def test_limit_is_parsed_to_sen(text, expected_sen):
     ("text", "expected_rule"),
     [
         ("1.500", "ambiguous_amount"),
+        ("583.333333333333", "unrounded_amount"),
         ("1.5E+03", "exponent_notation"),
         ("-100", "invalid_amount"),
         ("NaN", "invalid_amount"),
@@ -34,7 +37,7 @@ def test_invalid_limit_is_refused(text, expected_rule):
         parse_limit_sen(text)
 
 
-@pytest.mark.parametrize("text", ["2027", "2027.0", "2,027"])
+@pytest.mark.parametrize("text", ["2027", "2027.0", "2,027", "2 027"])
 def test_year_is_read_in_any_number_format(text):
     assert parse_year(text) == 2027
 

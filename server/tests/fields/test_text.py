@@ -30,6 +30,11 @@ def test_member_no_is_kept_as_written(member_no):
     assert parse_member_no(member_no) == member_no
 
 
+@pytest.mark.parametrize(("text", "expected_member_no"), [("'00123", "00123"), ("123.0", "123")])
+def test_member_no_loses_its_spreadsheet_formatting(text, expected_member_no):
+    assert parse_member_no(text) == expected_member_no
+
+
 @pytest.mark.parametrize(
     ("text", "expected_rule"),
     [("8.50423E+11", "exponent_notation"), ("ali@contoh.example", "invalid_member_no")],

@@ -21,6 +21,11 @@ ALLOCATION_COLUMNS = (
             had tahunan, had kelayakan, had peruntukan, had tuntutan
         """,
         generic_headings="amount, amaun, jumlah, rm",
+        # "Limit (sen)", "Had (Bulanan)" and "Jumlah (Dituntut)" are not yearly limits in ringgit.
+        heading_qualifiers="""
+            myr, ringgit, malaysia, in, dalam, per, year, annum, tahun, setahun, medical, perubatan,
+            required, wajib
+        """,
         is_required=True,
     ),
 )

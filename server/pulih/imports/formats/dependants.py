@@ -1,5 +1,6 @@
 """The columns of a dependants file."""
 
+import re
 from datetime import date
 from functools import partial
 
@@ -19,6 +20,12 @@ _RELATIONS = Vocabulary(
     },
     "imports.problems.invalid_relation",
 )
+# As in "Anak 2", "Anak ke-2" and "Isteri Kedua".
+_ORDINAL = re.compile(r"(ke-?)?\d+|\b(pertama|kedua|ketiga|keempat|kelima)\b", re.IGNORECASE)
+
+
+def parse_relation(text: str) -> Relation:
+    return _RELATIONS.parse(_ORDINAL.sub("", text))
 
 
 def create_dependant_columns(today: date) -> tuple[Column, ...]:
@@ -28,21 +35,28 @@ def create_dependant_columns(today: date) -> tuple[Column, ...]:
         Column(
             "name",
             parse_name,
-            headings="dependant, dependent, dependant name, dependent name, nama tanggungan",
+            headings="""
+                dependant, dependent, dependant name, dependent name, name of dependant,
+                name of dependent, family member, family member name, spouse name, child name,
+                nama tanggungan, nama penuh tanggungan, nama ahli keluarga, ahli keluarga,
+                nama pasangan, nama anak
+            """,
             # Beside "Nama Tanggungan", a plain "Nama" is the staff member's name.
             generic_headings="name, full name, nama, nama penuh, tanggungan",
             is_required=True,
         ),
         Column(
             "relation",
-            _RELATIONS.parse,
+            parse_relation,
             headings="relationship, hubungan, pertalian, hubungan keluarga",
             is_required=True,
         ),
         Column(
             "birth_date",
             partial(parse_birth_date, today=today),
-            headings="date of birth, dob, birthday, tarikh lahir, tkh lahir, tarikh kelahiran",
+            headings="""
+                date of birth, dob, birthday, tarikh lahir, tkh lahir, t lahir, tarikh kelahiran
+            """,
             is_date=True,
             is_required=True,
         ),

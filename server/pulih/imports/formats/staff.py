@@ -31,6 +31,12 @@ _ACTIVE_FLAGS = Vocabulary(
             {NO_SPELLINGS}, inactive, not active, resigned, retired, terminated, tidak aktif,
             berhenti, bersara, tamat perkhidmatan
         """,
+        # A "Status" column as often holds the type of appointment or the marital status.
+        KEEP_STORED_VALUE: """
+            permanent, contract, temporary, probation, confirmed, full time, part time, single,
+            married, divorced, widowed, tetap, kontrak, sementara, sambilan, percubaan, bujang,
+            berkahwin, kahwin, duda, janda, balu
+        """,
     },
     "imports.problems.invalid_flag",
 )

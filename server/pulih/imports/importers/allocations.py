@@ -77,7 +77,7 @@ class AllocationImporter(Importer[AllocationRecord]):
                     new_limit_sen=after.limit_sen,
                     committed_sen=self._committed_sen_by_id.get(record_id, 0),
                 )
-        return Change(before, after, f"{staff.subject}: {year}", staff.user_id)
+        return Change(before, after, f"{staff.subject} · {year}", staff.user_id)
 
     async def write_changes(
         self, session: AsyncSession, changes: Sequence[Change[AllocationRecord]]

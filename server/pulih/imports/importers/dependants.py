@@ -9,8 +9,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from pulih.audit.models import AuditAction
 from pulih.database import match_any_id
 from pulih.fields.dates import check_coverage_end_date
+from pulih.fields.errors import FieldError
 from pulih.imports.bulk import insert_rows, update_rows
-from pulih.imports.errors import attribute_errors_to
+from pulih.imports.errors import RowError, attribute_errors_to
 from pulih.imports.formats.dependants import create_dependant_columns
 from pulih.imports.importers.base import (
     Change,
@@ -61,6 +62,8 @@ class DependantImporter(Importer[DependantRecord]):
 
     def plan_row(self, row: ParsedRow) -> Change[DependantRecord]:
         staff = self._staff_lookup.get_staff(row)
+        if row.values["name"].lower() == staff.name.lower():
+            raise RowError("name", FieldError("imports.problems.staff_name"))
         key = (staff.member_id, row.values["name"].lower())
         self._keys.register_key(key, row)
         values = {name: value for name, value in row.values.items() if name != "member_no"}
@@ -71,7 +74,7 @@ class DependantImporter(Importer[DependantRecord]):
             after = replace(before, **values)
         with attribute_errors_to("coverage_end_date"):
             check_coverage_end_date(after.coverage_end_date, after.birth_date)
-        return Change(before, after, f"{staff.subject}: {after.name}", staff.user_id)
+        return Change(before, after, f"{staff.subject} · {after.name}", staff.user_id)
 
     async def write_changes(
         self, session: AsyncSession, changes: Sequence[Change[DependantRecord]]

@@ -16,7 +16,7 @@ from pulih.imports.importers.staff_records import StaffRecord, write_staff_chang
 from pulih.imports.progress import split_batches
 from pulih.imports.rows import ParsedRow
 from pulih.members.models import Member, User
-from pulih.staff.rules import check_active_change, check_roles_change
+from pulih.staff.rules import check_active_change, check_category_change, check_roles_change
 
 
 @dataclass(frozen=True, slots=True)
@@ -38,12 +38,15 @@ class StaffImporter(Importer[StaffRecord]):
         # Accounts without a staff record, such as an administrator's. A row can give them one.
         self._non_members_by_email: dict[str, User] = {}
         self._activated_user_ids: set[UUID] = set()
+        self._categories_by_key: dict[str, str] = {}
         self._member_numbers = DuplicateDetector("member_no", "imports.problems.repeated_member_no")
         self._emails = DuplicateDetector("email", "imports.problems.repeated_email")
 
     async def load_records(
         self, session: AsyncSession, rows: Sequence[ParsedRow], *, lock: bool
     ) -> None:
+        categories = select(Member.staff_category).distinct().order_by(Member.staff_category)
+        self._categories_by_key = {name.lower(): name for name in await session.exec(categories)}
         select_staff = select(User, Member).join(Member)
         select_accounts = select(User, Member).outerjoin(Member)
         if lock:
@@ -65,11 +68,16 @@ class StaffImporter(Importer[StaffRecord]):
         baseline = before or self._create_baseline(row)
         # The key matches in any letter case, and keeps the case that is printed on the card.
         values = {name: value for name, value in row.values.items() if name != "member_no"}
+        values["staff_category"] = self._normalize_category(values["staff_category"])
         after = replace(baseline, **values)
 
         self._check_email(baseline, after)
         with attribute_errors_to("roles"):
             check_roles_change(self._actor_user_id, after.user_id, baseline.roles, after.roles)
+        with attribute_errors_to("staff_category"):
+            check_category_change(
+                self._actor_user_id, after.user_id, baseline.staff_category, after.staff_category
+            )
         with attribute_errors_to("is_active"):
             check_active_change(self._actor_user_id, after.user_id, after.is_active)
         subject = format_staff_subject(after.name, after.member_no)
@@ -102,6 +110,10 @@ class StaffImporter(Importer[StaffRecord]):
         self._records_by_member_no[record.member_no.lower()] = record
         label = format_staff_subject(user.name, member.member_no)
         self._owners_by_email[user.email] = EmailOwner(user.id, label)
+
+    def _normalize_category(self, category: str) -> str:
+        """Return `category` in its stored letter case, or else in that of its first row."""
+        return self._categories_by_key.setdefault(category.lower(), category)
 
     def _create_baseline(self, row: ParsedRow) -> StaffRecord:
         """Return a new staff record with the values that absent optional columns leave."""

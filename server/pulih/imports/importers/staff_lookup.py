@@ -19,6 +19,7 @@ from pulih.members.models import Member, User
 class StaffReference:
     member_id: UUID
     user_id: UUID
+    name: str
     subject: str
 
 
@@ -40,7 +41,7 @@ class StaffLookup:
         )
         member_ids = []
         for member_id, member_no, user_id, name in await session.exec(statement):
-            staff = StaffReference(member_id, user_id, format_staff_subject(name, member_no))
+            staff = StaffReference(member_id, user_id, name, format_staff_subject(name, member_no))
             self._staff_by_member_no[member_no.lower()] = staff
             member_ids.append(member_id)
         return member_ids

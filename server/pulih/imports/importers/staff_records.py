@@ -74,11 +74,14 @@ async def write_staff_changes(
 async def _revoke_outdated_access(
     session: AsyncSession, changes: Sequence[Change[StaffRecord]]
 ) -> None:
-    """Sign out leavers, and withdraw the invitations that went to a replaced address."""
+    """Sign out leavers and accounts with a replaced address, and withdraw their invitations."""
     updates = [(change.before, change.after) for change in changes if change.before]
-    readdressed_ids = [new.user_id for old, new in updates if old.email != new.email]
-    deactivated_ids = [new.user_id for old, new in updates if old.is_active and not new.is_active]
-    uninvited_rows = [{"id": user_id, "invited_at": None} for user_id in readdressed_ids]
-    await update_rows(session, User, uninvited_rows)
-    if readdressed_ids or deactivated_ids:
-        await revoke_access(session, readdressed_ids + deactivated_ids)
+    user_ids = [
+        new.user_id
+        for old, new in updates
+        if old.email != new.email or (old.is_active and not new.is_active)
+    ]
+    if user_ids:
+        uninvited_rows = [{"id": user_id, "invited_at": None} for user_id in user_ids]
+        await update_rows(session, User, uninvited_rows)
+        await revoke_access(session, user_ids)

@@ -35,6 +35,7 @@ class Table:
     # Each heading as the file spells it, by column name.
     headings: dict[str, str]
     ignored_headings: list[str]
+    ignored_row_numbers: list[int]
     rows: list[TableRow]
 
 
@@ -64,6 +65,7 @@ def read_table(content: bytes, columns: Sequence[Column]) -> Table:
             )
         indexes[column_name] = index
 
+    rows, ignored_row_numbers = _read_data_rows(heading_row, indexes)
     return Table(
         sheet_name=heading_row.sheet.name,
         heading_row_number=heading_row.number,
@@ -73,7 +75,8 @@ def read_table(content: bytes, columns: Sequence[Column]) -> Table:
             for index, heading in enumerate(headings)
             if heading and index not in indexes.values()
         ],
-        rows=_read_data_rows(heading_row, indexes),
+        ignored_row_numbers=ignored_row_numbers,
+        rows=rows,
     )
 
 
@@ -114,31 +117,35 @@ def _select_heading_row(heading_rows: list[_HeadingRow]) -> _HeadingRow:
 
     best_row = min(heading_rows, key=_count_missing_columns)
     code = "missing_columns" if best_row.indexes_by_column else "no_headings"
-    column_names = ", ".join(best_row.missing_column_names)
-    raise ImportFileError(code, columns=column_names, row_number=best_row.number)
+    raise ImportFileError(code, best_row.missing_column_names, row_number=best_row.number)
 
 
 def _count_missing_columns(heading_row: _HeadingRow) -> int:
     return len(heading_row.missing_column_names)
 
 
-def _read_data_rows(heading_row: _HeadingRow, indexes: dict[str, int]) -> list[TableRow]:
+def _read_data_rows(
+    heading_row: _HeadingRow, indexes: dict[str, int]
+) -> tuple[list[TableRow], list[int]]:
+    """Return the rows that have data in the known columns, and the numbers of the others."""
     is_csv = heading_row.sheet.name is None
     heading_count = len(heading_row.cells)
     used_cell_count = max(indexes.values()) + 1
     rows: list[TableRow] = []
+    ignored_row_numbers = []
     for row_number, cells in heading_row.sheet.rows:
-        # A printed report repeats its headings on each page.
-        if cells == heading_row.cells:
+        cells.extend([""] * (used_cell_count - len(cells)))
+        # Section titles, signatures, pre-numbered rows, and headings repeated on each page.
+        if all(cells[index] in ("", heading_row.cells[index]) for index in indexes.values()):
+            ignored_row_numbers.append(row_number)
             continue
         if len(rows) == MAX_IMPORT_ROW_COUNT:
             raise ImportFileError("too_many_rows", maximum=MAX_IMPORT_ROW_COUNT)
         has_excess_cells = (
             is_csv and len(cells) > heading_count and any(map(str.strip, cells[used_cell_count:]))
         )
-        cells.extend([""] * (used_cell_count - len(cells)))
         cells_by_column = {column_name: cells[index] for column_name, index in indexes.items()}
         rows.append(TableRow(row_number, cells_by_column, has_excess_cells))
     if not rows:
         raise ImportFileError("no_rows", row_number=heading_row.number)
-    return rows
+    return rows, ignored_row_numbers

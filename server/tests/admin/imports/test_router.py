@@ -3,6 +3,8 @@ from sqlmodel import select
 
 from pulih.enums import Locale
 from pulih.imports.models import ImportKind
+from pulih.imports.reading.headings import HeadingMatcher
+from pulih.imports.service import list_columns
 from pulih.limits import MAX_IMPORT_BYTES
 from pulih.members.models import Member
 from tests.support.admin import get_field_errors, get_table_rows, get_texts, sign_in_administrator
@@ -36,14 +38,13 @@ async def list_member_numbers(session):
 
 @pytest.mark.parametrize("locale", Locale)
 @pytest.mark.parametrize("kind", ImportKind)
-async def test_upload_page_describes_every_column(admin_client, kind, locale):
-    url = f"/admin/imports?kind={kind}"
-    template = await admin_client.get(f"/admin/imports/templates/{kind}.csv")
+async def test_upload_page_shows_an_accepted_heading_per_column(admin_client, now, kind, locale):
+    columns = list_columns(kind, now)
 
-    response = await admin_client.post("/admin/language", {"locale": locale, "next": url})
+    response = await admin_client.get("/admin/imports", kind=kind.value, lang=locale.value)
 
-    expected_names = template.content.decode("utf-8-sig").splitlines()[0].split(",")
-    assert get_texts(response, "tbody strong") == expected_names
+    matches = HeadingMatcher(columns).match_row(get_texts(response, "td strong"))
+    assert matches == {column.name: [index] for index, column in enumerate(columns)}
 
 
 @pytest.mark.parametrize("extension", ["csv", "xlsx"])

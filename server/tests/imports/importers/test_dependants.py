@@ -10,7 +10,7 @@ HEADINGS = "member_no,name,relation,birth_date"
 
 @pytest.fixture(autouse=True)
 async def parent(accounts):
-    return await accounts.create_member(member_no="00123")
+    return await accounts.create_member(member_no="00123", name="Ali")
 
 
 async def test_malay_file_is_read_day_first(import_lines, select_rows):
@@ -18,7 +18,7 @@ async def test_malay_file_is_read_day_first(import_lines, select_rows):
         "dependants",
         "No. Staf,Nama,Nama Tanggungan,Hubungan,Tarikh Lahir",
         "00123,Ali,Adam,Anak,03/04/2015",
-        '="00123",Ali,Siti,ISTERI,05/06/65',
+        '="00123",Ali,Siti,ISTERI KEDUA,05/06/65',
     )
 
     assert await select_rows(Dependant.name, Dependant.relation, Dependant.birth_date) == [
@@ -44,6 +44,22 @@ async def test_month_first_file_makes_its_other_dates_ambiguous(import_lines):
         (2, "birth_date", "ambiguous_date"),
         (3, "birth_date", "invalid_date"),
     ]
+
+
+@pytest.mark.parametrize(
+    ("last_birth_date", "expected_row_numbers"),
+    [(date(2020, 5, 5), [3, 4]), (date(2020, 5, 25), [])],
+)
+async def test_date_cells_are_ambiguous_if_only_days_up_to_12_were_converted(
+    import_content, last_birth_date, expected_row_numbers
+):
+    birth_dates = ["23/04/2012", date(2015, 3, 4), date(2017, 11, 2), last_birth_date]
+    rows = [["00123", f"Child {value}", "child", value] for value in birth_dates]
+    workbook = create_workbook({"Data": [HEADINGS.split(","), *rows]})
+
+    report = await import_content("dependants", serialize_workbook(workbook))
+
+    assert [problem.row_number for problem in report.problems] == expected_row_numbers
 
 
 async def test_one_mistyped_date_does_not_affect_a_day_first_file(import_lines):
@@ -86,6 +102,7 @@ async def test_deactivated_dependant_stays_deactivated(accounts, parent, import_
     [
         ("123,Siti,spouse,1985-04-23", "member_no", "unknown_member"),
         ("00123,ADAM,child,2016-01-01", "name", "repeated_dependant"),
+        ("00123,ALI,child,2016-01-01", "name", "staff_name"),
         ("00123,Minah,ibu,1955-01-01", "relation", "invalid_relation"),
         ("00123,Hawa,anak,1/1/2017,1/1/2016", "coverage_end_date", "coverage_ends_before_birth"),
     ],

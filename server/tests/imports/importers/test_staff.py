@@ -174,3 +174,30 @@ async def test_administrator_cannot_change_their_own_access(
     report = await import_lines("staff", f"{HEADINGS},{heading}", f"{ALI},{cell}", actor=actor)
 
     assert list_problems(report) == [(2, heading, expected_cause)]
+
+
+async def test_administrator_cannot_change_their_own_category(create_ali, import_lines):
+    actor = await create_ali(is_administrator=True)
+
+    report = await import_lines("staff", HEADINGS, ALI.replace("Sokongan", "Jusa"), actor=actor)
+
+    assert list_problems(report) == [(2, "staff_category", "own_category")]
+
+
+@pytest.mark.parametrize("status", ["TETAP", "Berkahwin"])
+async def test_status_with_another_meaning_leaves_a_leaver_unchanged(
+    create_ali, import_lines, status
+):
+    await create_ali(is_active=False)
+
+    report = await import_lines("staff", f"{HEADINGS},Status", f"{ALI},{status}")
+
+    assert report.counts.unchanged_count == 1
+
+
+async def test_category_keeps_its_stored_letter_case(create_ali, import_lines, select_rows):
+    await create_ali()
+
+    await import_lines("staff", HEADINGS, "S2,Abu,abu@contoh.example,SOKONGAN")
+
+    assert await select_rows(Member.staff_category) == ["Sokongan", "Sokongan"]

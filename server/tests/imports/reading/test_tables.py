@@ -69,6 +69,22 @@ def test_row_numbers_match_a_spreadsheet():
     assert (table.heading_row_number, [row.number for row in table.rows]) == (3, [4, 6])
 
 
+def test_rows_without_data_in_known_columns_are_reported_as_ignored():
+    content = create_csv(f"Bil,{HEADINGS}", "KEWANGAN", "1,S1,2027,1", "2,,,", "Disediakan oleh")
+
+    table = read_table(content, ALLOCATION_COLUMNS)
+
+    assert ([row.number for row in table.rows], table.ignored_row_numbers) == ([3], [2, 4, 5])
+
+
+@pytest.mark.parametrize(
+    "heading", ["Had (Bulanan)", "Limit / Visit", "Jumlah (Dituntut)", "Limit (RM '000)"]
+)
+def test_other_amount_is_not_read_as_the_yearly_limit(heading):
+    with pytest.raises(ImportFileError, match="missing_columns"):
+        read_table(create_csv(f"member_no,year,{heading}", "S1,2027,100"), ALLOCATION_COLUMNS)
+
+
 def test_specific_heading_wins_over_a_generic_one():
     content = create_csv(
         "JENIS_FASILITI,KATEGORI_FASILITI,NAMA,LATITUD,LONGITUD", "KLINIK DESA,KLINIK,KD A,3,101"

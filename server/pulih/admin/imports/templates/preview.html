@@ -31,6 +31,9 @@
 {% if report.ignored_headings %}
 {{ ui.notice("neutral", report.ignored_headings | join(", ") | truncate(500), t("imports.preview.ignored_columns")) }}
 {% endif %}
+{% if report.ignored_row_numbers %}
+{{ ui.notice("neutral", report.ignored_row_numbers | join(", ") | truncate(200), t("imports.preview.ignored_rows")) }}
+{% endif %}
 
 {% if tabs %}
 <nav class="pills" aria-label="{{ t('imports.preview.tabs') }}">
@@ -43,7 +46,7 @@
 {% call tables.table(t("imports.counts.invalid"), [t("imports.preview.row"), t("imports.guide.column"), t("imports.preview.value"), t("imports.preview.problem")]) %}
 {% for problem in rows.items %}
 <tr>
-  <td class="nowrap">{{ problem.row_number | number }}</td>
+  <td class="nowrap row-number">{{ problem.row_number | number }}</td>
   <td>{{ problem.heading or t("imports.preview.whole_row") }}</td>
   <td class="wide"><strong>{{ problem.value }}</strong></td>
   <td class="wide">{{ t(problem.translation_key, **problem.parameters) }}</td>
@@ -54,7 +57,7 @@
 {% call tables.table(t("imports.counts." ~ selected_tab), [t("imports.preview.row"), t("imports.preview.record"), t("imports.preview.details." ~ selected_tab)]) %}
 {% for row in rows.items %}
 <tr>
-  <td class="nowrap">{{ row.row_number | number }}</td>
+  <td class="nowrap row-number">{{ row.row_number | number }}</td>
   <td class="wide"><strong>{{ row.subject }}</strong></td>
   <td class="wide">
     {% if selected_tab == "new" %}

@@ -13,21 +13,24 @@
   <div class="stack">
     <form class="card stack" method="post" action="{{ build_url(kind=kind) }}" enctype="multipart/form-data" novalidate>
       {{ csrf_input }}
-      {{ forms.text_field(
+      {{ forms.file_field(
         "file",
         t("imports.upload.labels." ~ kind),
-        type="file",
-        error=t(error.translation_key, **error.parameters) if error else none,
+        error=error.format_message(locale) if error else none,
         hint=t("imports.upload.hint", megabytes=max_megabytes, row_count=max_row_count),
         accept=".xlsx,.csv,.tsv,.txt",
       ) }}
-      <div class="actions">{{ forms.submit_button(t("imports.upload.submit"), icon_name="cloud-upload-outline") }}</div>
+      <div class="actions">{{ forms.submit_button(t("imports.upload.submit")) }}</div>
     </form>
 
     {% call tables.table(t("imports.guide.label"), [t("imports.guide.column"), t("imports.guide.content")]) %}
     {% for column in columns %}
     <tr>
-      <td class="nowrap"><strong>{{ column.name }}</strong>{% if not column.is_required %}<small>{{ t("common.optional") }}</small>{% endif %}</td>
+      <td class="nowrap">
+        <strong>{{ t("imports.headings." ~ column.name) }}</strong>
+        {% if not column.is_required %}<span class="muted">({{ t("common.optional") }})</span>{% endif %}
+        <small>{{ column.name }}</small>
+      </td>
       <td class="wide">{{ t("imports.guide." ~ kind ~ "." ~ column.name) }}</td>
     </tr>
     {% endfor %}
