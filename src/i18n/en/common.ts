@@ -6,7 +6,6 @@ export const common = {
   cancel: 'Cancel',
   choose: 'Choose',
   close: 'Close',
-  delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
   loading: 'Loading',

@@ -8,7 +8,6 @@ export const common: typeof en = {
   cancel: 'Batal',
   choose: 'Pilih',
   close: 'Tutup',
-  delete: 'Padam',
   done: 'Selesai',
   edit: 'Sunting',
   loading: 'Sedang dimuatkan',
