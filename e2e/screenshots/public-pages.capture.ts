@@ -1,11 +1,23 @@
 import assert from 'node:assert';
 import { text } from 'node:stream/consumers';
 
+import type { Page } from '@playwright/test';
+
 import { spawnPython } from '../../dev/scripts/toolchain';
+import { signInToBackOffice } from '../support/backOffice';
 import { captureScreenshot, LOCALES } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
 const NEW_PASSWORD = 'tiga ekor kucing oren';
+const ADMINISTRATOR = { isAdministrator: true, isMember: false };
+
+async function submitStaffForm(page: Page, valuesByFieldId: Record<string, string>) {
+  for (const [fieldId, value] of Object.entries(valuesByFieldId)) {
+    await page.locator(`#${fieldId}`).fill(value);
+  }
+  await page.locator('#name').press('Enter');
+  await page.waitForURL(/\/admin\/staff\/[\da-f-]+$/);
+}
 
 for (const locale of LOCALES) {
   test.describe(`public pages ${locale}`, () => {
@@ -28,6 +40,33 @@ for (const locale of LOCALES) {
       await captureScreenshot(page, `${directory}/card-not-recognised`);
       await expect.poll(async () => (await page.reload())?.status(), { intervals: [0] }).toBe(429);
       await captureScreenshot(page, `${directory}/card-rate-limited`);
+    });
+
+    test('expired card', async ({ api, page }) => {
+      const account = await api.createAccount();
+      const { member } = await api.sendRequest(account, 'GET', '/me');
+      await signInToBackOffice(page, await api.createAccount(ADMINISTRATOR));
+      await page.goto(`/admin/staff/${account.userId}/edit`);
+      await submitStaffForm(page, { card_valid_year: String(member.cardValidYear - 1) });
+
+      await page.goto(member.cardUrl);
+      await captureScreenshot(page, `${directory}/card-expired`, { fullPage: true });
+    });
+
+    test('first password', async ({ api, page }) => {
+      await signInToBackOffice(page, await api.createAccount(ADMINISTRATOR));
+      await page.goto('/admin/staff/new');
+      await page.locator('#locale').selectOption(locale);
+      await submitStaffForm(page, {
+        name: 'Kavitha a/p Subramaniam',
+        email: `kavitha.${locale}@example.org`,
+        member_no: `NEW-${locale}`,
+        staff_category: 'Academic',
+      });
+      await page.locator('form[action$="/invitation-link"] button').click();
+
+      await page.goto(await page.locator('input[readonly]').inputValue());
+      await captureScreenshot(page, `${directory}/password-first-form`);
     });
 
     test('set password', async ({ api, page, server }) => {
