@@ -1,6 +1,9 @@
-import pytest
+from uuid import uuid4
 
-from dev.databases import create_scratch_database
+import pytest
+from sqlalchemy import make_url
+
+from dev.databases import create_scratch_database, drop_scratch_database
 from pulih.migrator import check_database, open_connection
 from tests.support.commands import run_command
 from tests.support.live_server import find_free_port
@@ -13,6 +16,20 @@ def empty_database_url(command_environment, monkeypatch):
     with create_scratch_database() as database_url:
         monkeypatch.setenv("DATABASE_URL", database_url)
         yield database_url
+
+
+@pytest.fixture
+def sql_ascii_database_url(database_url):
+    """SQL_ASCII is the default encoding of a cluster that was created without a locale."""
+    name = f"pulih_test_{uuid4().hex}"
+    with open_connection(database_url) as connection:
+        connection.execution_options(isolation_level="AUTOCOMMIT").exec_driver_sql(
+            f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'SQL_ASCII' "
+            "LOCALE_PROVIDER libc LOCALE 'C'"
+        )
+    url = make_url(database_url).set(database=name).render_as_string(hide_password=False)
+    yield url
+    drop_scratch_database(url)
 
 
 def get_error_line(result):
@@ -54,6 +71,14 @@ async def test_migrate_can_be_repeated(empty_database_url):
 
     assert result.exit_code == 0
     check_database(empty_database_url)
+
+
+async def test_database_without_utf8_gives_one_message(sql_ascii_database_url, monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", sql_ascii_database_url)
+
+    result = await run_command("migrate")
+
+    assert "has encoding SQL_ASCII" in get_error_line(result)
 
 
 async def test_schema_of_newer_version_gives_one_message(empty_database_url):
