@@ -53,4 +53,4 @@ async def test_refused_file_prints_its_cause(run_import):
     result = await run_import(["No. Staf,Nama,Kategori", "S1,Ali,Sokongan"])
 
     assert result.exit_code == 1
-    assert "Error: Missing from the headings on row 1: email." in result.stderr
+    assert "Error: Missing from the headings on row 1: Email (email)." in result.stderr
