@@ -8,6 +8,7 @@
   <link rel="stylesheet" href="{{ get_static_url('css/base.css') }}">
   <link rel="stylesheet" href="{{ get_static_url('css/components.css') }}">
   <link rel="stylesheet" href="{{ get_static_url('css/forms.css') }}">
+  <script type="module" src="{{ get_static_url('forms.js') }}"></script>
   {% block head %}{% endblock %}
 </head>
 <body>

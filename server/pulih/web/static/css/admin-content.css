@@ -107,11 +107,6 @@
   padding-inline: 8px;
 }
 
-form[aria-busy] button[type='submit'] {
-  opacity: 0.6;
-  cursor: progress;
-}
-
 .dialog {
   width: min(28rem, 100%);
   margin: auto;

@@ -24,6 +24,11 @@
   cursor: not-allowed;
 }
 
+form[aria-busy] button[type='submit'] {
+  opacity: 0.6;
+  cursor: progress;
+}
+
 .button-primary {
   background: var(--brand);
   color: var(--surface);
