@@ -7,6 +7,8 @@ from typing import Final
 from pulih.fields.text import parse_member_no
 
 KEEP_STORED_VALUE: Final = object()
+# The keys of a template's example rows, which an import refuses.
+EXAMPLE_KEYS = ("EXAMPLE-1", "EXAMPLE-2")
 
 
 @dataclass(frozen=True)

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from pulih.fields.errors import FieldError
-from pulih.imports.columns import KEEP_STORED_VALUE, Column
+from pulih.imports.columns import EXAMPLE_KEYS, KEEP_STORED_VALUE, Column
 from pulih.imports.errors import RowError
 from pulih.imports.reading.tables import TableRow
 
@@ -55,4 +55,6 @@ def _parse_cell(cell: str, column: Column) -> object:
         return column.blank_value
     if _SPREADSHEET_ERROR.fullmatch(text):
         raise FieldError("imports.problems.spreadsheet_error")
+    if text in EXAMPLE_KEYS:
+        raise FieldError("imports.problems.example_row")
     return column.parse(text)

@@ -9,14 +9,14 @@ from openpyxl.styles import Font
 from openpyxl.styles.numbers import FORMAT_TEXT
 from openpyxl.utils import get_column_letter
 
-from pulih.imports.columns import Column
+from pulih.imports.columns import EXAMPLE_KEYS, Column
 from pulih.imports.models import ImportKind
 
 _COLUMN_PADDING = 4
 
 _EXAMPLES = {
     ImportKind.STAFF: {
-        "member_no": ("00123", "00124"),
+        "member_no": EXAMPLE_KEYS,
         "name": ("Aminah binti Contoh", "Ravi a/l Contoh"),
         "email": ("aminah@contoh.example", "ravi@contoh.example"),
         "staff_category": ("Sokongan", "Pengurusan"),
@@ -26,19 +26,19 @@ _EXAMPLES = {
         "is_active": ("yes", "yes"),
     },
     ImportKind.DEPENDANTS: {
-        "member_no": ("00123", "00123"),
+        "member_no": EXAMPLE_KEYS,
         "name": ("Hakim bin Contoh", "Sofia binti Hakim"),
         "relation": ("spouse", "child"),
         "birth_date": ("1985-04-23", "2015-04-03"),
         "coverage_end_date": ("", "2036-04-02"),
     },
     ImportKind.ALLOCATIONS: {
-        "member_no": ("00123", "00124"),
+        "member_no": EXAMPLE_KEYS,
         "year": ("{year}", "{year}"),
         "limit_rm": ("1500.00", "2500.00"),
     },
     ImportKind.CENTRES: {
-        "name": ("Klinik Contoh", "Klinik Pergigian Contoh"),
+        "name": EXAMPLE_KEYS,
         "type": ("clinic", "dental"),
         "lat": ("2.9931", "6.1248"),
         "lng": ("101.7889", "100.3678"),

@@ -48,14 +48,16 @@ async def test_upload_page_shows_an_accepted_heading_per_column(admin_client, no
 
 
 @pytest.mark.parametrize("extension", ["csv", "xlsx"])
-async def test_templates_import_unedited(admin_client, upload_file, extension):
-    counts = []
-    for kind in ImportKind:
-        template = await admin_client.get(f"/admin/imports/templates/{kind}.{extension}")
-        preview = await upload_file(template.content, kind)
-        counts.append(get_texts(await admin_client.post(preview.url), ".stat"))
+@pytest.mark.parametrize("kind", ImportKind)
+async def test_template_is_valid_except_for_its_example_keys(
+    admin_client, upload_file, kind, extension
+):
+    template = await admin_client.get(f"/admin/imports/templates/{kind}.{extension}")
 
-    assert counts == [["New 2", "Changed 0", "Unchanged 0", "Skipped 0"]] * len(ImportKind)
+    response = await upload_file(template.content, kind)
+
+    assert get_texts(response, "td strong") == ["EXAMPLE-1", "EXAMPLE-2"]
+    assert get_texts(response, ".stat")[-1] == "Need fixing 2"
 
 
 async def test_preview_lists_problems_first_and_saves_nothing(upload_staff, session):
