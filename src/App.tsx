@@ -51,10 +51,12 @@ function AppContent(): ReactNode {
 
   if (!isReady) return null;
   return (
-    <ErrorBoundary crashReporter={crashReporter}>
-      <RootNavigator />
+    <>
+      <ErrorBoundary crashReporter={crashReporter}>
+        <RootNavigator />
+      </ErrorBoundary>
       <ToastHost />
-    </ErrorBoundary>
+    </>
   );
 }
 

@@ -29,7 +29,7 @@ definePhoneScenario('member card', async ({ api, t, openApp, capture }) => {
   await capture(page, 'card-offline');
   await page.context().setOffline(false);
 
-  await page.evaluate(() => localStorage.removeItem('persist:readCache'));
+  await page.addInitScript(() => localStorage.removeItem('persist:readCache'));
   await page.route('**/me', () => undefined);
   await reopenCard();
   await capture(page, 'card-loading');
