@@ -17,6 +17,7 @@ from pulih.updates.listener import run_listener
 
 INVALID_TOKEN_CLOSE_CODE = 4401
 AUTHENTICATION_TIMEOUT_SECONDS = 10
+LISTENER_TIMEOUT_SECONDS = 10
 # Revocation is signalled at once. This interval only bounds how long an expired token works.
 ACCESS_CHECK_INTERVAL_SECONDS = 60
 
@@ -46,9 +47,11 @@ async def stream_updates(websocket: WebSocket) -> None:
     hub: UpdateHub = websocket.state.update_hub
     with suppress(WebSocketDisconnect):
         access_token = await _receive_access_token(websocket)
-        await hub.has_connected.wait()
+        await _wait_for_listener(hub)
         user = await _authenticate_socket(websocket, access_token)
         with hub.subscribe_user(user.user_id, user.roles) as subscription:
+            # A revocation between the first check and the subscription is not signalled.
+            await _recheck_access(websocket, access_token, user)
             await websocket.send_json({"type": "ready"})
             await _run_until_first_completes(
                 asyncio.create_task(_send_messages(websocket, subscription)),
@@ -68,6 +71,13 @@ async def _receive_access_token(websocket: WebSocket) -> str:
         raise WebSocketException(INVALID_TOKEN_CLOSE_CODE, reason) from error
 
 
+async def _wait_for_listener(hub: UpdateHub) -> None:
+    try:
+        await asyncio.wait_for(hub.has_connected.wait(), LISTENER_TIMEOUT_SECONDS)
+    except TimeoutError as error:
+        raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "no LISTEN connection") from error
+
+
 async def _authenticate_socket(websocket: WebSocket, access_token: str) -> AuthenticatedUser:
     context = get_app_context(websocket)
     now = context.clock.get_current_time()
@@ -80,6 +90,12 @@ async def _authenticate_socket(websocket: WebSocket, access_token: str) -> Authe
         raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "database unavailable") from error
 
 
+async def _recheck_access(websocket: WebSocket, access_token: str, user: AuthenticatedUser) -> None:
+    """Raise WebSocketException if the token is invalid or the roles of `user` are outdated."""
+    if (await _authenticate_socket(websocket, access_token)).roles != user.roles:
+        raise WebSocketException(status.WS_1012_SERVICE_RESTART, "roles changed; reconnect")
+
+
 async def _send_messages(websocket: WebSocket, subscription: Subscription) -> None:
     while True:
         message = await subscription.messages.get()
@@ -89,14 +105,12 @@ async def _send_messages(websocket: WebSocket, subscription: Subscription) -> No
 async def _monitor_access(
     websocket: WebSocket, subscription: Subscription, access_token: str, user: AuthenticatedUser
 ) -> None:
-    """Raise WebSocketException once the token is invalid or the subscribed roles are outdated."""
     while True:
         with suppress(TimeoutError):
             async with asyncio.timeout(ACCESS_CHECK_INTERVAL_SECONDS):
                 await subscription.access_changed.wait()
         subscription.access_changed.clear()
-        if (await _authenticate_socket(websocket, access_token)).roles != user.roles:
-            raise WebSocketException(status.WS_1012_SERVICE_RESTART, "roles changed; reconnect")
+        await _recheck_access(websocket, access_token, user)
 
 
 async def _wait_for_disconnect(websocket: WebSocket) -> None:

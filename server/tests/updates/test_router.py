@@ -3,11 +3,13 @@
 import asyncio
 import json
 from contextlib import AsyncExitStack
+from unittest.mock import AsyncMock
 
 import pytest
 from sqlalchemy import text
 from websockets.asyncio.client import connect
 
+from pulih.auth.authentication import authenticate_access_token
 from pulih.auth.sessions import ACCESS_TOKEN_LIFETIME
 from pulih.enums import Role
 from pulih.notifications.service import notify_claim_transition
@@ -118,6 +120,41 @@ async def test_sign_out_closes_the_socket(subscribe_account, client, member):
     await client.post("/auth/revoke", json={"refreshToken": member.tokens.refresh_token})
 
     assert await wait_for_close_code(socket) == 4401
+
+
+async def test_sign_out_during_authentication_closes_the_socket(
+    open_socket, subscribe_account, client, member, monkeypatch
+):
+    earlier_socket = await subscribe_account(member)
+
+    async def authenticate_then_sign_out(*arguments):
+        user = await authenticate_access_token(*arguments)
+        await client.post("/auth/revoke", json={"refreshToken": member.tokens.refresh_token})
+        # The close proves that the revocation was dispatched before the new socket subscribes.
+        await wait_for_close_code(earlier_socket)
+        return user
+
+    monkeypatch.setattr(router, "authenticate_access_token", authenticate_then_sign_out)
+    socket = await open_socket()
+
+    await socket.send(json.dumps({"accessToken": member.tokens.access_token}))
+
+    assert await wait_for_close_code(socket) == 4401
+
+
+@pytest.fixture
+def disable_listener(monkeypatch):
+    monkeypatch.setattr(router, "run_listener", AsyncMock())
+    monkeypatch.setattr(router, "LISTENER_TIMEOUT_SECONDS", 0.01)
+
+
+@pytest.mark.usefixtures("disable_listener")
+async def test_socket_closes_when_the_listener_cannot_connect(open_socket, member):
+    socket = await open_socket()
+
+    await socket.send(json.dumps({"accessToken": member.tokens.access_token}))
+
+    assert await wait_for_close_code(socket) == 1013
 
 
 @pytest.mark.parametrize(
