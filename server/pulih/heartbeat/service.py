@@ -1,7 +1,4 @@
-"""Lets the back office warn of a stopped worker.
-
-The heartbeat is a scheduled task, so it also stops when the broker or the scheduler does.
-"""
+"""Lets the back office warn of a stopped worker."""
 
 from datetime import datetime, timedelta
 

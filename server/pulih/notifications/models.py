@@ -79,9 +79,11 @@ class PushDelivery(SQLModel, table=True):
     """A push that one device has yet to be sent, with its own retry schedule."""
 
     __tablename__ = "push_deliveries"
+    __table_args__ = (Index("ix_push_deliveries_due", "is_low_priority", "next_attempt_at"),)
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     notification_id: UUID = Field(foreign_key="notifications.id")
     session_id: UUID = Field(foreign_key="push_tokens.session_id", ondelete="CASCADE", index=True)
+    is_low_priority: bool
     attempt_count: int = 0
-    next_attempt_at: datetime = Field(index=True)
+    next_attempt_at: datetime

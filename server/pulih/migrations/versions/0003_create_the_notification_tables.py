@@ -83,6 +83,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("notification_id", sa.Uuid(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("is_low_priority", sa.Boolean(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -99,9 +100,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_push_deliveries")),
     )
     op.create_index(
-        op.f("ix_push_deliveries_next_attempt_at"),
+        "ix_push_deliveries_due",
         "push_deliveries",
-        ["next_attempt_at"],
+        ["is_low_priority", "next_attempt_at"],
         unique=False,
     )
     op.create_index(

@@ -2,9 +2,11 @@
 
 import asyncio
 import logging
+from collections import Counter
 
 from pulih.clock import Clock
 from pulih.database import SessionFactory
+from pulih.notifications.models import PushPlatform
 from pulih.notifications.push.outbox import (
     LEASE_DURATION,
     LeasedPush,
@@ -15,6 +17,7 @@ from pulih.notifications.push.outbox import (
 )
 from pulih.notifications.push.sender import PushResult, PushSender, PushSenders, PushStatus
 
+# Each provider has its own limit, so that an outage of one does not delay the other.
 MAX_CONCURRENT_PUSH_COUNT = 50
 POLL_INTERVAL_SECONDS = 0.2
 # An attempt ends well before its lease does, so two workers never send it at the same time.
@@ -33,7 +36,7 @@ async def deliver_pending_pushes(
     """
 
     async def deliver_push(push: LeasedPush) -> None:
-        result = await _attempt_push(senders.get(push.platform), push)
+        result = await _attempt_push(senders[push.platform], push)
         _log_result(push, result)
         async with session_factory.begin() as session:
             await record_push_result(session, push, result, clock.get_current_time())
@@ -41,25 +44,28 @@ async def deliver_pending_pushes(
     async with session_factory.begin() as session:
         await delete_undeliverable_pushes(session, clock.get_current_time())
 
-    active_tasks: set[asyncio.Task[None]] = set()
+    active_tasks: dict[asyncio.Task[None], PushPlatform] = {}
     async with asyncio.TaskGroup() as task_group:
         while True:
-            free_slot_count = MAX_CONCURRENT_PUSH_COUNT - len(active_tasks)
+            now = clock.get_current_time()
+            active_counts = Counter(active_tasks.values())
+            pushes: list[LeasedPush] = []
             async with session_factory.begin() as session:
-                batch_size = await fan_out_notifications(
-                    session, list(senders), clock.get_current_time()
-                )
-                pushes = await lease_due_pushes(session, free_slot_count, clock.get_current_time())
-            active_tasks |= {task_group.create_task(deliver_push(push)) for push in pushes}
+                batch_size = await fan_out_notifications(session, list(senders), now)
+                for platform in senders:
+                    free_slot_count = MAX_CONCURRENT_PUSH_COUNT - active_counts[platform]
+                    pushes += await lease_due_pushes(session, platform, free_slot_count, now)
+            for push in pushes:
+                active_tasks[task_group.create_task(deliver_push(push))] = push.platform
             if active_tasks:
-                _, active_tasks = await asyncio.wait(active_tasks, timeout=POLL_INTERVAL_SECONDS)
+                done_tasks, _ = await asyncio.wait(active_tasks, timeout=POLL_INTERVAL_SECONDS)
+                for task in done_tasks:
+                    del active_tasks[task]
             elif batch_size == 0:
                 return
 
 
-async def _attempt_push(sender: PushSender | None, push: LeasedPush) -> PushResult:
-    if sender is None:
-        return PushResult(PushStatus.RETRYABLE_ERROR, "provider is no longer configured")
+async def _attempt_push(sender: PushSender, push: LeasedPush) -> PushResult:
     try:
         async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
             return await sender.send_push(push.device_token, push.message)

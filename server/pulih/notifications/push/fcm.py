@@ -40,17 +40,19 @@ class FcmSender:
 
 def _build_message(device_token: str, message: PushMessage, now: datetime) -> dict[str, object]:
     ttl_seconds = max(0, int((message.expires_at - now).total_seconds()))
+    # A repeated delivery replaces the first one with the same tag. Android reads the
+    # notification's tag; in the foreground, expo-notifications reads data.tag instead.
+    tag = str(message.notification_id)
     return {
         "token": device_token,
         # With a "notification" key, Android displays the push while the app is not running.
         "notification": {"title": message.title, "body": message.body},
         # expo-notifications parses the JSON in data.body into content.data.
-        "data": {"body": json.dumps(message.data)},
+        "data": {"body": json.dumps(message.data), "tag": tag},
         "android": {
             "priority": "HIGH",
             "ttl": f"{ttl_seconds}s",
-            # A repeated delivery replaces the first one with the same tag.
-            "notification": {"channel_id": ANDROID_CHANNEL_ID, "tag": str(message.notification_id)},
+            "notification": {"channel_id": ANDROID_CHANNEL_ID, "tag": tag},
         },
     }
 

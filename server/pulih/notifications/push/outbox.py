@@ -6,17 +6,25 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ColumnElement, and_, any_, or_
 from sqlmodel import col, delete, func, insert, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.auth.models import SignInSession
 from pulih.database import match_any_id
 from pulih.members.models import User
-from pulih.notifications.models import Notification, PushDelivery, PushPlatform, PushToken
+from pulih.notifications.models import (
+    Notification,
+    NotificationAudience,
+    NotificationType,
+    PushDelivery,
+    PushPlatform,
+    PushToken,
+)
 from pulih.notifications.push.content import PUSH_LIFETIME, build_push_message
 from pulih.notifications.push.sender import PushMessage, PushResult, PushStatus
 from pulih.notifications.push.tokens import delete_push_token
+from pulih.notifications.service import REVIEWER_ROLE_BY_STATUS
 
 FAN_OUT_BATCH_SIZE = 1000
 LEASE_DURATION = timedelta(seconds=30)
@@ -52,33 +60,37 @@ async def fan_out_notifications(
     is_in_batch = match_any_id(col(Notification.id), notification_ids)
     deliveries = (
         select(func.gen_random_uuid(), Notification.id, PushToken.session_id, Notification.at)
+        # A payment batch adds thousands of pushes at once, which must not delay a status change.
+        .add_columns(col(Notification.notification_type) == NotificationType.PAYMENT)
         .join_from(Notification, User)
         .join_from(User, SignInSession)
         .join_from(SignInSession, PushToken)
-        .where(
-            is_in_batch,
-            _match_deliverable(now),
-            SignInSession.expires_at > now,
-            col(PushToken.platform).in_(platforms),
-        )
+        .where(is_in_batch, _match_deliverable(now), col(PushToken.platform).in_(platforms))
         # Without the lock, a concurrent sign-out would fail the foreign key check.
         .with_for_update(of=PushToken, read=True, key_share=True)
     )
-    column_names = ["id", "notification_id", "session_id", "next_attempt_at"]
+    column_names = ["id", "notification_id", "session_id", "next_attempt_at", "is_low_priority"]
     await session.exec(insert(PushDelivery).from_select(column_names, deliveries))
     await session.exec(update(Notification).where(is_in_batch).values(is_push_pending=False))
     return len(notification_ids)
 
 
-async def lease_due_pushes(session: AsyncSession, limit: int, now: datetime) -> list[LeasedPush]:
+async def lease_due_pushes(
+    session: AsyncSession, platform: PushPlatform, limit: int, now: datetime
+) -> list[LeasedPush]:
     """Reserve due deliveries. One whose result is never recorded is due again after its lease."""
     rows = await session.exec(
         select(PushDelivery, Notification, PushToken, col(User.locale))
         .join_from(PushDelivery, PushToken)
+        .join_from(PushToken, SignInSession)
         .join_from(PushDelivery, Notification)
         .join_from(Notification, User)
-        .where(PushDelivery.next_attempt_at <= now, _match_deliverable(now))
-        .order_by(col(PushDelivery.next_attempt_at))
+        .where(
+            PushToken.platform == platform,
+            PushDelivery.next_attempt_at <= now,
+            _match_deliverable(now),
+        )
+        .order_by(col(PushDelivery.is_low_priority), col(PushDelivery.next_attempt_at))
         .limit(limit)
         .with_for_update(of=PushDelivery, skip_locked=True)
     )
@@ -94,9 +106,11 @@ async def lease_due_pushes(session: AsyncSession, limit: int, now: datetime) -> 
 
 
 async def delete_undeliverable_pushes(session: AsyncSession, now: datetime) -> None:
-    """Delete the retries that have expired, or whose recipient no longer accepts pushes."""
+    """Delete the retries that have expired, or that their device may no longer receive."""
     delivery_ids = (
         select(PushDelivery.id)
+        .join_from(PushDelivery, PushToken)
+        .join_from(PushToken, SignInSession)
         .join_from(PushDelivery, Notification)
         .join_from(Notification, User)
         .where(~_match_deliverable(now))
@@ -129,6 +143,14 @@ def compute_retry_delay(attempt_count: int, min_retry_delay: timedelta) -> timed
 
 
 def _match_deliverable(now: datetime) -> ColumnElement[bool]:
+    reviewer_role_matches = [
+        and_(col(Notification.to_status) == status, any_(col(User.roles)) == role)
+        for status, role in REVIEWER_ROLE_BY_STATUS.items()
+    ]
     return and_(
-        col(User.is_active), col(User.push_enabled), col(Notification.at) > now - PUSH_LIFETIME
+        col(User.is_active),
+        col(User.push_enabled),
+        col(SignInSession.expires_at) > now,
+        col(Notification.at) > now - PUSH_LIFETIME,
+        or_(col(Notification.audience) == NotificationAudience.MEMBER, *reviewer_role_matches),
     )

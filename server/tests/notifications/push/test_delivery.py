@@ -2,8 +2,11 @@ import asyncio
 from datetime import timedelta
 
 import pytest
+from sqlmodel import update
 
-from pulih.notifications.models import PushPlatform
+from pulih.enums import Role
+from pulih.notifications.models import Notification, NotificationType, PushPlatform
+from pulih.notifications.push import delivery
 from pulih.notifications.push.content import PUSH_LIFETIME
 from pulih.notifications.push.delivery import MAX_CONCURRENT_PUSH_COUNT, deliver_pending_pushes
 from pulih.notifications.push.outbox import LEASE_DURATION, compute_retry_delay
@@ -124,6 +127,39 @@ async def test_stalled_device_does_not_delay_a_later_push(
     await delivery_task
 
 
+async def test_stalled_provider_does_not_delay_the_other(
+    client, session_factory, member, verifier, sender, clock, monkeypatch
+):
+    monkeypatch.setattr(delivery, "MAX_CONCURRENT_PUSH_COUNT", 1)
+    sender.stalled_tokens["member"] = asyncio.Event()
+    await register_push_token(client, verifier, "verifier", platform="android")
+    await commit_transition(member)
+    senders = dict.fromkeys(PushPlatform, sender)
+    delivery_task = asyncio.create_task(deliver_pending_pushes(session_factory, senders, clock))
+    await wait_until(lambda: sender.attempts)
+
+    await commit_transition(verifier)
+
+    assert await wait_until(lambda: list(sender.completed_tokens), 10) == ["verifier"]
+    sender.stalled_tokens["member"].set()
+    await delivery_task
+
+
+async def test_status_change_is_sent_before_earlier_payments(
+    session, member, sender, deliver_pushes, clock, monkeypatch
+):
+    monkeypatch.setattr(delivery, "MAX_CONCURRENT_PUSH_COUNT", 1)
+    await commit_transition(member, "verified", "approved")
+    await session.exec(update(Notification).values(notification_type=NotificationType.PAYMENT))
+    await session.commit()
+    clock.advance_time(timedelta(seconds=1))
+    await commit_transition(member, "submitted", "verified")
+
+    await deliver_pushes()
+
+    assert [message.title for _, message in sender.attempts] == ["Claim verified", "Claim paid"]
+
+
 async def test_interrupted_attempt_is_repeated_after_its_lease(
     member, sender, deliver_pushes, clock
 ):
@@ -159,6 +195,31 @@ async def test_retries_end_when_the_push_expires(member, sender, deliver_pushes,
     await deliver_pushes()
 
     assert len(sender.attempts) == 1
+
+
+async def test_retries_end_when_the_session_expires(member, sender, deliver_pushes, clock):
+    sender.outcomes["member"] = ConnectionError()
+    clock.advance_time(SESSION_LIFETIME - timedelta(minutes=1))
+    await commit_transition(member)
+    await deliver_pushes()
+    clock.advance_time(timedelta(minutes=1))
+
+    await deliver_pushes()
+
+    assert len(sender.attempts) == 1
+
+
+async def test_reviewer_who_lost_the_role_receives_no_push(
+    client, session, member, approver, sender, deliver_pushes
+):
+    await register_push_token(client, approver, "approver")
+    await commit_transition(member, "submitted", "verified")
+    session.add(approver.user.sqlmodel_update({"roles": [Role.MEMBER, Role.VERIFIER]}))
+    await session.commit()
+
+    await deliver_pushes()
+
+    assert sender.completed_tokens == ["member"]
 
 
 async def test_unconfigured_platform_is_skipped(client, member, sender, deliver_pushes):

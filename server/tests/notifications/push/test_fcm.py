@@ -36,7 +36,7 @@ async def test_message_is_a_high_priority_notification(sender, push_server, push
     assert json.loads(request.body)["message"] == {
         "token": DEVICE_TOKEN,
         "notification": {"title": "Title", "body": "Body"},
-        "data": {"body": json.dumps(push_message.data)},
+        "data": {"body": json.dumps(push_message.data), "tag": str(push_message.notification_id)},
         "android": {
             "priority": "HIGH",
             "ttl": "3600s",
