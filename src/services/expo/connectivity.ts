@@ -2,27 +2,18 @@ import NetInfo from '@react-native-community/netinfo';
 
 import type { Connectivity } from '~/services/Connectivity';
 
-/** A captive portal also answers 200, but with HTML. */
-async function isApiResponse(response: Response): Promise<boolean> {
-  return response.headers.get('Content-Type')?.startsWith('application/json') ?? false;
-}
-
-export function createConnectivity(apiUrl: string): Connectivity {
-  NetInfo.configure({
-    // The default URL belongs to a third party.
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: isApiResponse,
-    // Android's own check fails on an intranet that reaches the server but not the internet.
-    useNativeReachability: false,
-  });
+/**
+ * Reports only whether the device has a network; the app's own requests show whether the server
+ * answers. NetInfo's `isInternetReachable` polls a third party on iOS, and on Android it is false
+ * on an intranet that reaches the server, whatever `useNativeReachability` is set to.
+ */
+export function createConnectivity(): Connectivity {
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
     subscribe: (listener) =>
-      // Both fields are null until they are known.
-      NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-        listener(isConnected !== false && isInternetReachable !== false),
-      ),
+      // `isConnected` is null until it is known.
+      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
 
     async refresh() {
       await NetInfo.refresh();

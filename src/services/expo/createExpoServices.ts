@@ -29,18 +29,17 @@ interface ExpoServicesOptions {
 }
 
 export function createExpoServices(options: ExpoServicesOptions): AppServices {
-  const apiUrl = options.apiUrl.replace(/\/+$/, '');
   const appVersion = Constants.expoConfig?.version ?? '';
 
   return {
-    apiUrl,
+    apiUrl: options.apiUrl.replace(/\/+$/, ''),
     appVersion,
     deviceLanguageCode: getLocales()[0].languageCode,
     createUuid: randomUUID,
     appLifecycle,
     biometrics,
     camera,
-    connectivity: createConnectivity(apiUrl),
+    connectivity: createConnectivity(),
     crashReporter: createCrashReporter(options.sentryDsn, appVersion),
     datePicker,
     filePicker,

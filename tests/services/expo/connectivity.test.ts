@@ -1,38 +1,29 @@
-import NetInfo from '@react-native-community/netinfo';
+import { NativeModules } from 'react-native';
 
 import { createConnectivity } from '~/services/expo/connectivity';
 
-jest.mock('@react-native-community/netinfo', () => ({
-  configure: jest.fn(),
-  addEventListener: jest.fn(),
-}));
+// NetInfo's own JavaScript, which decides what is requested, runs on jest-expo's native mock.
+const nativeModule = NativeModules.RNCNetInfo;
+const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Unexpected request'));
 
-const connectivity = createConnectivity('http://127.0.0.1:9');
-const [configuration] = jest.mocked(NetInfo.configure).mock.lastCall;
+async function readIsOnline(nativeState: object) {
+  nativeModule.getCurrentState.mockResolvedValue(nativeState);
+  const connectivity = createConnectivity();
+  await connectivity.refresh();
+  return new Promise((resolve) => connectivity.subscribe(resolve));
+}
 
-test("reachability is checked against the app's own server", () => {
-  expect(configuration.reachabilityUrl).toBe('http://127.0.0.1:9/health');
+test('a state without native reachability causes no request', async () => {
+  await readIsOnline({ isConnected: true });
+
+  expect(fetchSpy).not.toHaveBeenCalled();
 });
 
 test.each([
-  ['application/json', true],
-  ['text/html', false],
-])('a 200 response of type %s has isReachable=%s', async (contentType, isReachable) => {
-  const response = new Response('', { headers: { 'Content-Type': contentType } });
-
-  expect(await configuration.reachabilityTest(response)).toBe(isReachable);
-});
-
-test.each([
-  [{ isConnected: true, isInternetReachable: true }, true],
-  [{ isConnected: true, isInternetReachable: null }, true],
-  [{ isConnected: true, isInternetReachable: false }, false],
-  [{ isConnected: false, isInternetReachable: null }, false],
-])('the state %j has isOnline=%s', (state, isOnline) => {
-  const listener = jest.fn();
-  jest.mocked(NetInfo.addEventListener).mockImplementation((emitState) => emitState(state));
-
-  connectivity.subscribe(listener);
-
-  expect(listener).toHaveBeenCalledWith(isOnline);
+  [{ isConnected: true }, true],
+  [{ isConnected: null }, true],
+  [{ isConnected: true, isInternetReachable: false }, true],
+  [{ isConnected: false, isInternetReachable: false }, false],
+])('the native state %j has isOnline=%s', async (nativeState, isOnline) => {
+  expect(await readIsOnline(nativeState)).toBe(isOnline);
 });
