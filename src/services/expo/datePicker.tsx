@@ -52,6 +52,7 @@ function DialogCalendar(props: CalendarProps): null {
       ...getNativeDateProps(props),
       mode: 'date',
       onDismiss: props.onDismiss,
+      onError: props.onDismiss,
     }),
   );
 

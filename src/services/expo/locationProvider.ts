@@ -13,6 +13,9 @@ import { createPermissionRequester } from './permissions';
 
 const POSITION_TIMEOUT_MS = 12_000;
 const LAST_POSITION_MAX_AGE_MS = 60_000;
+// Android's accuracy dialog pauses the app, and each resume reads the position again, so a user
+// who declines the dialog would get it again without end.
+const POSITION_OPTIONS = { accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false };
 
 /** Three decimals are about 110 m: enough to sort centres, too coarse to identify a house. */
 function roundCoordinate(degrees: number): number {
@@ -23,7 +26,7 @@ async function readPosition(): Promise<PositionResult> {
   if (!(await hasServicesEnabledAsync())) return { status: 'servicesOff' };
   const { coords } =
     (await getLastKnownPositionAsync({ maxAge: LAST_POSITION_MAX_AGE_MS })) ??
-    (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced }));
+    (await getCurrentPositionAsync(POSITION_OPTIONS));
   return {
     status: 'found',
     coordinates: { lat: roundCoordinate(coords.latitude), lng: roundCoordinate(coords.longitude) },

@@ -18,15 +18,15 @@ export function createScreenBrightness(): ScreenBrightness {
   }
 
   async function maximizeBrightness(): Promise<void> {
-    originalBrightness ??= await getBrightnessAsync();
+    // Android needs no saved value, and its read throws when a system setting is absent.
+    if (Platform.OS !== 'android') originalBrightness ??= await getBrightnessAsync();
     await setBrightnessAsync(1);
   }
 
   async function restoreBrightness(): Promise<void> {
-    if (originalBrightness === null) return;
     // On Android, setting a value would keep overriding the system's adaptive brightness.
     if (Platform.OS === 'android') await restoreSystemBrightnessAsync();
-    else await setBrightnessAsync(originalBrightness);
+    else if (originalBrightness !== null) await setBrightnessAsync(originalBrightness);
     originalBrightness = null;
   }
 

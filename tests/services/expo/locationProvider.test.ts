@@ -25,6 +25,14 @@ test('coordinates are rounded to three decimals', async () => {
   });
 });
 
+test("reading the position does not open Android's accuracy dialog", async () => {
+  await locationProvider.getPosition();
+
+  expect(native.getCurrentPositionAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
+});
+
 test('disabled location services are reported', async () => {
   native.hasServicesEnabledAsync.mockResolvedValueOnce(false);
 

@@ -29,6 +29,12 @@ test('maximize sets full brightness', async () => {
   expect(brightness).toBe(1);
 });
 
+test('maximize reads the original brightness on iOS only', async () => {
+  await createScreenBrightness().maximize();
+
+  expect(Brightness.getBrightnessAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+});
+
 test('restore returns to the original brightness after overlapping calls to maximize', async () => {
   const screenBrightness = createScreenBrightness();
 
