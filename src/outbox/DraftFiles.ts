@@ -2,8 +2,14 @@ import type { FileStorage } from '~/services/FileStorage';
 
 import { type DeviceDocument, documentKindSchema } from './draft';
 
-export const JPEG_MIME = 'image/jpeg';
 export const PDF_MIME = 'application/pdf';
+
+const JPEG_FILE_TYPE = { mime: 'image/jpeg', extension: 'jpg' };
+const FILE_TYPES = [
+  JPEG_FILE_TYPE,
+  { mime: 'image/webp', extension: 'webp' },
+  { mime: PDF_MIME, extension: 'pdf' },
+];
 
 export type NewDocument = Pick<DeviceDocument, 'id' | 'kind' | 'mime' | 'fileName'>;
 
@@ -23,7 +29,7 @@ export class DraftFiles {
     temporaryUri: string,
     document: NewDocument,
   ): Promise<DeviceDocument> {
-    const extension = document.mime === PDF_MIME ? 'pdf' : 'jpg';
+    const { extension } = FILE_TYPES.find(({ mime }) => mime === document.mime) ?? JPEG_FILE_TYPE;
     const path = `${this.rootPath}/${claimId}/${document.id}.${document.kind}.${extension}`;
     const bytes = await this.fileStorage.importFile(temporaryUri, path);
     return { ...document, source: 'device', path, bytes };
@@ -35,11 +41,12 @@ export class DraftFiles {
     const names = await this.fileStorage.listDirectory(directoryPath);
     return names.map((name) => {
       const [id = name, kind, extension] = name.split('.');
+      const { mime } = FILE_TYPES.find((type) => type.extension === extension) ?? JPEG_FILE_TYPE;
       return {
         source: 'device',
         id,
         kind: documentKindSchema.catch('receipt').parse(kind),
-        mime: extension === 'pdf' ? PDF_MIME : JPEG_MIME,
+        mime,
         bytes: 0,
         fileName: null,
         path: `${directoryPath}/${name}`,

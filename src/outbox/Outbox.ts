@@ -16,7 +16,7 @@ import {
   MAX_DOCUMENT_BYTES,
   MAX_DOCUMENT_COUNT,
 } from './draft';
-import { DraftFiles, JPEG_MIME, type NewDocument, PDF_MIME } from './DraftFiles';
+import { DraftFiles, type NewDocument, PDF_MIME } from './DraftFiles';
 import { DraftStorage } from './DraftStorage';
 import { OutboxError } from './OutboxError';
 import { SendQueue, type SendQueueOptions } from './SendQueue';
@@ -89,10 +89,10 @@ export class Outbox {
   }
 
   async attachImage(claimId: string, kind: DocumentKind, sourceUri: string): Promise<void> {
-    const jpegUri = await this.services.imageEncoder.encodeJpeg(sourceUri).catch(() => {
+    const { uri, mime } = await this.services.imageEncoder.encodeImage(sourceUri).catch(() => {
       throw new OutboxError({ code: 'unreadable_image' });
     });
-    await this.attachFile(claimId, jpegUri, { kind, mime: JPEG_MIME, fileName: null });
+    await this.attachFile(claimId, uri, { kind, mime, fileName: null });
   }
 
   async attachPdf(claimId: string, kind: DocumentKind, pdf: PickedPdf): Promise<void> {

@@ -1,7 +1,11 @@
+export interface EncodedImage {
+  /** Names a temporary file. */
+  uri: string;
+  /** An image with transparent pixels is WebP, which the server converts to a JPEG on white. */
+  mime: 'image/jpeg' | 'image/webp';
+}
+
 export interface ImageEncoder {
-  /**
-   * Re-encodes an image for upload and resolves to the URI of a temporary JPEG file.
-   * Rejects when the image cannot be decoded.
-   */
-  encodeJpeg(sourceUri: string): Promise<string>;
+  /** Re-encodes an image for upload. Rejects when the image cannot be decoded. */
+  encodeImage(sourceUri: string): Promise<EncodedImage>;
 }

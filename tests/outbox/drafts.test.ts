@@ -65,8 +65,19 @@ describe('a draft', () => {
 });
 
 describe('an attachment', () => {
+  test('is stored in the format that the encoder chose', async () => {
+    const uri = harness.services.fileStorage.createTemporaryFile('WebP');
+    harness.services.imageEncoder.encodeImage.mockResolvedValue({ uri, mime: 'image/webp' });
+
+    await attachPhoto();
+
+    expect(harness.drafts).toMatchObject([
+      { documents: [{ mime: 'image/webp', path: expect.stringMatching(/\.webp$/) }] },
+    ]);
+  });
+
   test('that the encoder cannot read is refused, and the original is not stored', async () => {
-    harness.services.imageEncoder.encodeJpeg.mockRejectedValue(new Error('unsupported HEIC'));
+    harness.services.imageEncoder.encodeImage.mockRejectedValue(new Error('unsupported HEIC'));
 
     await expectErrorCode(attachPhoto(), 'unreadable_image');
 

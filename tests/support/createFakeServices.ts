@@ -56,9 +56,10 @@ export function createFakeServices() {
     fileUploader: new FakeFileUploader(fileStorage),
     imageCache: { clear: jest.fn(async () => {}) },
     imageEncoder: {
-      encodeJpeg: jest.fn(async (sourceUri: string) =>
-        fileStorage.createTemporaryFile(`JPEG of ${fileStorage.readTemporaryFile(sourceUri)}`),
-      ),
+      encodeImage: jest.fn(async (sourceUri: string) => ({
+        uri: fileStorage.createTemporaryFile(`JPEG of ${fileStorage.readTemporaryFile(sourceUri)}`),
+        mime: 'image/jpeg',
+      })),
     },
     keyValueStorage: new FakeKeyValueStorage(),
     linkOpener: {
