@@ -1,4 +1,7 @@
-const { expo } = require('../app.json');
+const buildRootConfig = require('../app.config');
+const appJson = require('../app.json');
+
+const expo = buildRootConfig({ config: appJson.expo });
 
 // Only JavaScript is served from here. Native settings and plugins apply when the root is built.
 module.exports = {

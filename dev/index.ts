@@ -2,10 +2,9 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
+import { App } from '~/App';
 import type { AppServices } from '~/services/AppServices';
 import { createExpoServices } from '~/services/expo/createExpoServices';
-
-import { App } from '~/App';
 
 import { createBrowserStandIns } from './browser/createBrowserStandIns';
 import { FakePushGateway } from './FakePushGateway';
