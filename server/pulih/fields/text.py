@@ -83,6 +83,8 @@ def parse_email(text: str) -> str:
 @lru_cache(maxsize=256)
 def _parse_email_domain(domain: str) -> str:
     try:
-        return validate_email(f"user@{domain}", check_deliverability=False).domain
+        # `test_environment` admits the .test domains of a trial installation.
+        email = validate_email(f"user@{domain}", check_deliverability=False, test_environment=True)
     except EmailNotValidError as error:
         raise FieldError("validation.invalid_email") from error
+    return email.domain

@@ -44,6 +44,10 @@ def test_invalid_member_no_is_refused(text, expected_rule):
         parse_member_no(text)
 
 
+def test_email_in_a_test_domain_is_accepted():
+    assert parse_email("hr@contoh.test") == "hr@contoh.test"
+
+
 def test_email_is_lowercased():
     assert parse_email(" Faiz@Contoh.Example ") == "faiz@contoh.example"
 
