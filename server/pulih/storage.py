@@ -4,6 +4,7 @@ import asyncio
 import os
 import re
 from collections.abc import AsyncIterator
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from pathlib import Path
@@ -125,15 +126,17 @@ def _sync_directory(directory: Path) -> None:
 
 
 def _scan_directory(directory: Path, directory_key: str) -> list[StoredFile]:
+    if not directory.is_dir():
+        return []
     files = []
-    for path in directory.glob("*"):
-        key = f"{directory_key}/{path.name}"
-        if not _KEY_PATTERN.fullmatch(key) or not path.is_file():
-            continue
-        try:
-            status = path.stat()
-        except FileNotFoundError:
+    with os.scandir(directory) as entries:
+        for entry in entries:
+            key = f"{directory_key}/{entry.name}"
+            if not _KEY_PATTERN.fullmatch(key) or not entry.is_file():
+                continue
             # A concurrent request can delete or rename a file during the scan.
-            continue
-        files.append(StoredFile(key, status.st_size, datetime.fromtimestamp(status.st_mtime, UTC)))
+            with suppress(FileNotFoundError):
+                status = entry.stat()
+                modified_at = datetime.fromtimestamp(status.st_mtime, UTC)
+                files.append(StoredFile(key, status.st_size, modified_at))
     return files
