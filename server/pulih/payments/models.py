@@ -56,7 +56,8 @@ class PaymentItem(SQLModel, table=True):
     __table_args__ = (
         # A claim is in at most one batch that is unpaid or paid.
         Index("uq_payment_items_live", "claim_id", unique=True, postgresql_where=text("is_live")),
-        Index("ix_payment_items_discarded", "claim_id", postgresql_where=text("NOT is_live")),
+        # Deleting a draft checks this foreign key.
+        Index("ix_payment_items_claim_id", "claim_id"),
     )
 
     batch_id: UUID = Field(foreign_key="payment_batches.id", primary_key=True)

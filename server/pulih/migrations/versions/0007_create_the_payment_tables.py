@@ -64,13 +64,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("batch_id", "claim_id", name=op.f("pk_payment_items")),
     )
-    op.create_index(
-        "ix_payment_items_discarded",
-        "payment_items",
-        ["claim_id"],
-        unique=False,
-        postgresql_where=sa.text("NOT is_live"),
-    )
+    op.create_index("ix_payment_items_claim_id", "payment_items", ["claim_id"])
     op.create_index(
         "uq_payment_items_live",
         "payment_items",
