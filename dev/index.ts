@@ -22,10 +22,9 @@ function registerApp(services: AppServices): void {
 }
 
 const pushGateway = new FakePushGateway();
-// Lets the debugger's console and the browser tests call `pushGateway.emitMessage`.
-Object.assign(globalThis, { pushGateway });
-
 const deviceServices = createExpoServices({ apiUrl: getApiUrl(), pushGateway });
+// Lets the debugger's console and the browser tests emit a push or override a location result.
+Object.assign(globalThis, { pushGateway, locationProvider: deviceServices.locationProvider });
 
 if (isBrowser) {
   void createBrowserStandIns().then((standIns) => registerApp({ ...deviceServices, ...standIns }));
