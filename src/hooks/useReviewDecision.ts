@@ -1,15 +1,25 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReviewDecision } from '~/components/review/reviewTypes';
 import { showToast } from '~/components/toast';
-import { type Claim, toApiError, useApplyClaimActionMutation } from '~/store/api';
+import {
+  type ApiError,
+  type Claim,
+  isOfflineError,
+  toApiError,
+  useApplyClaimActionMutation,
+} from '~/store/api';
+import { getErrorMessage } from '~/utils/claims/refusal';
 
 import { useIsOnline } from './useIsOnline';
 
 interface ReviewDecisionSender {
   status: 'idle' | 'sending' | 'decided';
-  /** Reports the outcome in a toast, and resolves to whether the server applied the decision. */
+  /** Why the last decision failed. It stays until the next decision or `clearError`. */
+  errorMessage: string | null;
+  clearError: () => void;
+  /** Resolves to whether the server confirmed the decision. */
   sendDecision: (decision: ReviewDecision) => Promise<boolean>;
 }
 
@@ -22,30 +32,46 @@ export function useReviewDecision(
   const isOnline = useIsOnline();
   const [applyClaimAction] = useApplyClaimActionMutation();
   const [status, setStatus] = useState<ReviewDecisionSender['status']>('idle');
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { id: claimId, referenceNo, version } = claim;
+
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  async function reportFailure(error: ApiError): Promise<void> {
+    // Without a response, the server may or may not have applied the decision.
+    const message = isOfflineError(error)
+      ? t('review.failure.unconfirmed')
+      : getErrorMessage(error, t);
+    if (!isMountedRef.current) {
+      showToast('error', t('review.failure.withReference', { referenceNo, message }));
+      return;
+    }
+    setErrorMessage(message);
+    if (error.code === 'stale_version') await onConflict();
+  }
 
   async function sendDecision(decision: ReviewDecision): Promise<boolean> {
-    if (!isOnline) {
-      showToast('error', t('review.detail.offline'));
-      return false;
-    }
+    setErrorMessage(isOnline ? null : t('review.failure.offline'));
+    if (!isOnline) return false;
+
     setStatus('sending');
     try {
-      const claimActionRequest = { ...decision, version: claim.version };
-      await applyClaimAction({ claimId: claim.id, claimActionRequest }).unwrap();
+      await applyClaimAction({ claimId, claimActionRequest: { ...decision, version } }).unwrap();
     } catch (error) {
-      const { code } = toApiError(error);
-      if (code === 'stale_version') await onConflict();
-      else showToast('error', t(`errors.${code}`));
+      await reportFailure(toApiError(error));
       setStatus('idle');
       return false;
     }
-    showToast(
-      'success',
-      t(`review.results.${decision.action}`, { referenceNo: claim.referenceNo }),
-    );
+    showToast('success', t(`review.results.${decision.action}`, { referenceNo }));
     setStatus('decided');
     return true;
   }
 
-  return { status, sendDecision };
+  return { status, errorMessage, clearError: () => setErrorMessage(null), sendDecision };
 }

@@ -10,11 +10,13 @@ import { TextField } from '~/components/form/TextField';
 import { formatAmount, formatAmountInput } from '~/utils/amount';
 import { getShortName } from '~/utils/names';
 
+import { DecisionError } from './DecisionError';
 import { createApprovalSchema, MAX_COMMENT_LENGTH } from './decisionSchemas';
 import type { DecisionSheetProps } from './reviewTypes';
 
 export function ApproveSheet({
   claim,
+  errorMessage,
   isSending,
   onConfirm,
   ...sheetProps
@@ -58,6 +60,7 @@ export function ApproveSheet({
         maxLength={MAX_COMMENT_LENGTH}
         multiline
       />
+      <DecisionError message={errorMessage} />
       <Button
         label={
           approvedSen

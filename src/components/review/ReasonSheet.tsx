@@ -11,6 +11,7 @@ import { Pill } from '~/components/Pill';
 import { spacing } from '~/theme';
 import { getShortName } from '~/utils/names';
 
+import { DecisionError } from './DecisionError';
 import { createReasonSchema, MAX_COMMENT_LENGTH } from './decisionSchemas';
 import type { DecisionSheetProps } from './reviewTypes';
 
@@ -35,6 +36,7 @@ function toggleSentence(comment: string, sentence: string): string {
 export function ReasonSheet({
   action,
   claim,
+  errorMessage,
   isSending,
   onConfirm,
   ...sheetProps
@@ -83,6 +85,7 @@ export function ReasonSheet({
         maxLength={MAX_COMMENT_LENGTH}
         multiline
       />
+      <DecisionError message={errorMessage} />
       <Button
         label={t(`review.${action}.confirm`)}
         variant={action === 'reject' ? 'danger' : 'primary'}

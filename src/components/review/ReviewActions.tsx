@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +10,7 @@ import { useReviewDecision } from '~/hooks/useReviewDecision';
 import type { Claim } from '~/store/api';
 
 import { ApproveSheet } from './ApproveSheet';
+import { DecisionError } from './DecisionError';
 import { ReasonSheet } from './ReasonSheet';
 import type { DecisionSheetProps, ReviewAction, ReviewDecision } from './reviewTypes';
 
@@ -28,69 +30,68 @@ interface ReviewActionsProps {
 /** The buttons of `claim.allowedActions` with their sheets, or the reason that one is missing. */
 export function ReviewActions({ claim, onConflict, onDecided }: ReviewActionsProps): ReactNode {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<ReviewAction | null>(null);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const { status, sendDecision } = useReviewDecision(claim, () => {
-    setOpenSheet(null);
+  const isFocused = useIsFocused();
+  const [selectedAction, setSelectedAction] = useState<ReviewAction | null>(null);
+  const [sheetPhase, setSheetPhase] = useState<'open' | 'closing' | 'closed'>('closed');
+  const closeSheet = () => setSheetPhase((phase) => (phase === 'open' ? 'closing' : phase));
+  const { status, errorMessage, clearError, sendDecision } = useReviewDecision(claim, () => {
+    closeSheet();
     return onConflict();
   });
 
-  // iOS cannot pop a screen while a sheet above it is still closing.
-  const isFinished = status === 'decided' && !isSheetVisible;
+  // iOS cannot pop a screen under a closing sheet, and a screen opened meanwhile must stay open.
+  const canLeave = status === 'decided' && sheetPhase === 'closed' && isFocused;
+  const leaveScreen = useEffectEvent(onDecided);
   useEffect(() => {
-    if (isFinished) onDecided();
-  }, [isFinished, onDecided]);
+    if (canLeave) leaveScreen();
+  }, [canLeave]);
 
   async function confirmDecision(decision: ReviewDecision): Promise<void> {
-    if (await sendDecision(decision)) setOpenSheet(null);
+    if (await sendDecision(decision)) closeSheet();
   }
 
   function startAction(action: ReviewAction): void {
-    if (action === 'verify') {
-      void confirmDecision({ action });
-    } else {
-      setOpenSheet(action);
-      setIsSheetVisible(true);
-    }
+    clearError();
+    setSelectedAction(action);
+    if (action === 'verify') void confirmDecision({ action });
+    else setSheetPhase('open');
   }
 
   function getSheetProps(action: ReviewAction): DecisionSheetProps {
     return {
       claim,
-      isOpen: openSheet === action,
+      errorMessage,
+      isOpen: sheetPhase === 'open' && selectedAction === action,
       isSending: status !== 'idle',
       onConfirm: confirmDecision,
-      onClose: () => setOpenSheet(null),
-      onClosed: () => setIsSheetVisible(false),
+      onClose: closeSheet,
+      onClosed: () => setSheetPhase((phase) => (phase === 'closing' ? 'closed' : phase)),
     };
   }
 
   const buttons = BUTTONS.filter(({ action }) => claim.allowedActions.includes(action));
-  const { reviewRestriction } = claim;
+
+  function renderNotice(): ReactNode {
+    if (errorMessage && sheetPhase === 'closed') return <DecisionError message={errorMessage} />;
+    if (claim.reviewRestriction === null && buttons.length > 0) return null;
+    const message = claim.reviewRestriction
+      ? t(`review.restrictions.${claim.reviewRestriction}.reason`)
+      : t('review.detail.noAction');
+    return <Notice tone="neutral" icon="information-circle-outline" message={message} />;
+  }
+  const notice = renderNotice();
 
   return (
     <>
       <ActionBar>
-        {(reviewRestriction !== null || buttons.length === 0) && (
-          <View style={styles.explanation}>
-            <Notice
-              tone="neutral"
-              icon="information-circle-outline"
-              message={t(
-                reviewRestriction
-                  ? `review.restrictions.${reviewRestriction}.reason`
-                  : 'review.detail.noAction',
-              )}
-            />
-          </View>
-        )}
+        {notice && <View style={styles.notice}>{notice}</View>}
         {buttons.map(({ action, variant }) => (
           <Button
             key={action}
             label={t(`review.actions.${action}`)}
             variant={variant}
-            isLoading={status !== 'idle' && action === 'verify' && !isSheetVisible}
-            isDisabled={status !== 'idle'}
+            isLoading={status !== 'idle' && action === selectedAction}
+            isDisabled={status !== 'idle' && action !== selectedAction}
             onPress={() => startAction(action)}
             style={variant === 'primary' && styles.mainButton}
           />
@@ -104,6 +105,6 @@ export function ReviewActions({ claim, onConflict, onDecided }: ReviewActionsPro
 }
 
 const styles = StyleSheet.create({
-  explanation: { width: '100%' },
+  notice: { width: '100%' },
   mainButton: { flexGrow: 4 },
 });

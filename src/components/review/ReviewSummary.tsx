@@ -41,7 +41,9 @@ export function ReviewSummary({ claim }: { claim: Claim }): ReactNode {
         <DetailRow label={t('review.approve.amount')} value={formatAmount(claim.approvedSen)} />
       )}
       <DetailRow label={t('review.detail.provider')} value={claim.providerName} />
-      <DetailRow label={t('review.detail.address')} value={claim.providerAddress} />
+      {claim.providerAddress ? (
+        <DetailRow label={t('review.detail.address')} value={claim.providerAddress} />
+      ) : null}
       <DetailRow label={t('review.detail.treatment')} value={treatment} />
       <DetailRow label={t('review.detail.patient')} value={patientDescription} />
       {claim.availableSen !== null && (

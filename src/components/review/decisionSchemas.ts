@@ -28,5 +28,13 @@ export function createApprovalSchema(claimedSen: number, t: TFunction): Approval
 }
 
 export function createReasonSchema(t: TFunction): ReasonSchema {
-  return z.object({ comment: z.string().trim().min(1, t('errors.comment_required')) });
+  // A common reason is appended without typing, so the input's `maxLength` does not bound it.
+  const tooLong = t('claimForm.validation.tooLong', { maxLength: MAX_COMMENT_LENGTH });
+  return z.object({
+    comment: z
+      .string()
+      .trim()
+      .min(1, t('errors.comment_required'))
+      .max(MAX_COMMENT_LENGTH, tooLong),
+  });
 }

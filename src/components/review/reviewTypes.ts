@@ -10,6 +10,7 @@ export interface ReviewDecision {
 
 export interface DecisionSheetProps {
   claim: Claim;
+  errorMessage: string | null;
   isOpen: boolean;
   isSending: boolean;
   onConfirm: (decision: ReviewDecision) => void;

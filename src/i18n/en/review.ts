@@ -2,6 +2,7 @@ export const review = {
   title: 'Review',
   steps: { verify: 'To verify', approve: 'To approve' },
   queueError: 'We couldn’t load the queue',
+  connectionRequired: 'Reviewing needs an internet connection.',
   empty: {
     title: 'All caught up',
     verify: 'Newly submitted claims will appear here.',
@@ -45,7 +46,6 @@ export const review = {
     notes: 'Notes',
     available: 'Available balance',
     openDocuments: 'View documents',
-    offline: 'You are offline. Connect to decide this claim.',
     noAction: 'This claim is not waiting for your decision.',
   },
   duplicates: {
@@ -72,6 +72,11 @@ export const review = {
     },
   },
   actions: { verify: 'Verify', approve: 'Approve', return: 'Return', reject: 'Reject' },
+  failure: {
+    offline: 'You are offline. Connect to decide this claim.',
+    unconfirmed: 'We couldn’t confirm your decision. Check your connection and try again.',
+    withReference: '{{referenceNo}}: {{message}}',
+  },
   results: {
     verify: '{{referenceNo}} verified',
     approve: '{{referenceNo}} approved',

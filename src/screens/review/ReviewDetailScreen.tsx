@@ -1,11 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ClaimTimeline } from '~/components/claims/ClaimTimeline';
+import { DetailCardSkeleton } from '~/components/claims/DetailCardSkeleton';
 import { DocumentGallery } from '~/components/documents/DocumentGallery';
 import { toViewableDocuments } from '~/components/documents/ViewableDocument';
-import { Notice } from '~/components/Notice';
 import { ResourceView } from '~/components/ResourceView';
 import { DocumentPreview } from '~/components/review/DocumentPreview';
 import { DuplicateNotices } from '~/components/review/DuplicateNotices';
@@ -14,11 +13,21 @@ import { ReviewActions } from '~/components/review/ReviewActions';
 import { ReviewSummary } from '~/components/review/ReviewSummary';
 import { Screen } from '~/components/Screen';
 import { ScreenHeader } from '~/components/ScreenHeader';
+import { Skeleton } from '~/components/Skeleton';
+import { SkeletonGroup } from '~/components/SkeletonGroup';
 import { StatusChip } from '~/components/StatusChip';
+import { useIsShortWindow } from '~/hooks/useIsShortWindow';
 import { useReviewClaim } from '~/hooks/useReviewClaim';
 import type { RootStackScreenProps } from '~/navigation/types';
 import type { Claim } from '~/store/api';
-import { spacing } from '~/theme';
+import { radii } from '~/theme';
+
+const skeleton = (
+  <SkeletonGroup>
+    <Skeleton height={200} radius={radii.card} />
+    <DetailCardSkeleton rowCount={6} />
+  </SkeletonGroup>
+);
 
 export function ReviewDetailScreen({
   navigation,
@@ -26,26 +35,40 @@ export function ReviewDetailScreen({
 }: RootStackScreenProps<'ReviewDetail'>): ReactNode {
   const { t } = useTranslation();
   const resource = useReviewClaim(route.params.claimId);
-  const [hasConflict, setHasConflict] = useState(false);
+  const isShortWindow = useIsShortWindow();
 
-  function reloadAfterConflict(): Promise<void> {
-    setHasConflict(true);
-    return resource.refresh();
+  /** A claim opened from another review, or from a push over a form, returns to that work. */
+  function returnToQueue(): void {
+    const routesBelow = navigation.getState().routes.slice(0, -1);
+    if (routesBelow.every(({ name }) => name === 'Tabs' || name === 'Notifications')) {
+      navigation.popTo('Tabs', { screen: 'ReviewQueue' });
+    } else {
+      navigation.goBack();
+    }
   }
 
   function renderClaim(claim: Claim): ReactNode {
     const documents = toViewableDocuments(claim.documents, { isCacheable: false });
+    const duplicateNotices = (
+      <DuplicateNotices
+        duplicates={claim.possibleDuplicates}
+        onOpenClaim={(claimId) => navigation.push('ReviewDetail', { claimId })}
+      />
+    );
     return (
       <>
+        {/* Verify takes one tap, so a duplicate must show without scrolling. */}
+        {isShortWindow && duplicateNotices}
         <DocumentPreview documents={documents} />
         <ReviewSummary claim={claim} />
-        <DuplicateNotices
-          duplicates={claim.possibleDuplicates}
-          onOpenClaim={(claimId) => navigation.push('ReviewDetail', { claimId })}
-        />
+        {!isShortWindow && duplicateNotices}
         {claim.resubmission && <ResubmissionCard resubmission={claim.resubmission} />}
         {documents.length > 1 && <DocumentGallery documents={documents} />}
-        <ClaimTimeline events={claim.events} isOwner={claim.reviewRestriction === 'own_claim'} />
+        <ClaimTimeline
+          events={claim.events}
+          paidOn={claim.paidOn}
+          isOwner={claim.reviewRestriction === 'own_claim'}
+        />
       </>
     );
   }
@@ -55,25 +78,21 @@ export function ReviewDetailScreen({
       <ScreenHeader hasBackButton title={resource.data?.referenceNo ?? t('review.detail.title')}>
         {resource.data && <StatusChip status={resource.data.status} />}
       </ScreenHeader>
-      {hasConflict && (
-        <View style={styles.conflict}>
-          <Notice tone="error" icon="alert-circle" title={t('errors.stale_version')} />
-        </View>
-      )}
-      <ResourceView resource={resource} errorTitle={t('review.detail.error')}>
+      <ResourceView
+        resource={resource}
+        errorTitle={t('review.detail.error')}
+        offlineMessage={t('review.connectionRequired')}
+        skeleton={skeleton}
+      >
         {renderClaim}
       </ResourceView>
       {resource.data && (
         <ReviewActions
           claim={resource.data}
-          onConflict={reloadAfterConflict}
-          onDecided={navigation.goBack}
+          onConflict={resource.refresh}
+          onDecided={returnToQueue}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  conflict: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});

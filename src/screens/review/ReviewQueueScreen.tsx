@@ -73,6 +73,7 @@ export function ReviewQueueScreen(): ReactNode {
         key={JSON.stringify(query)}
         resource={{ ...queue, refresh: refreshQueue }}
         errorTitle={t('review.queueError')}
+        offlineMessage={t('review.connectionRequired')}
         emptyState={emptyState}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ReviewQueueRow claim={item} />}

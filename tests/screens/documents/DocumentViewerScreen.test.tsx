@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { buildClaimDocument } from '../../support/cannedApi';
+import { pressControl } from '../../support/claimScreens';
 import { API_URL } from '../../support/createFakeServices';
-import { openReviewDetail, pressButton } from '../review/renderReview';
+import { openReviewDetail } from '../review/renderReview';
 
 async function openViewer() {
   await openReviewDetail({
@@ -12,8 +13,8 @@ async function openViewer() {
       buildClaimDocument({ id: 'letter', kind: 'support', mime: 'application/pdf', pageCount: 3 }),
     ],
   });
-  await pressButton('View documents');
-  await screen.findByRole('button', { name: 'Rotate' });
+  await pressControl('View documents');
+  await screen.findByLabelText('Rotate');
 }
 
 function getReceiptImageProps() {
@@ -25,8 +26,8 @@ function getReceiptImageProps() {
 test('Next steps through the pages of a PDF', async () => {
   await openViewer();
 
-  await pressButton('Next');
-  await pressButton('Next');
+  await pressControl('Next');
+  await pressControl('Next');
 
   expect(await screen.findByText('Page 2 of 3')).toBeOnTheScreen();
 });
@@ -52,5 +53,5 @@ test('an image that fails to load offers a retry', async () => {
 
   await act(getReceiptImageProps().onError);
 
-  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Try again')).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addDays, getMalaysiaDate } from '~/utils/dates';
 
-import { mockQueue, openQueue, pressButton } from './renderReview';
+import { mockQueue, openQueue } from './renderReview';
 import { buildErrorResponse, buildReviewQueueItem, mockApi } from '../../support/cannedApi';
+import { pressControl } from '../../support/claimScreens';
 
 test('a row shows the amount and every flag', async () => {
   mockQueue([
@@ -16,7 +17,8 @@ test('a row shows the amount and every flag', async () => {
 
   await openQueue();
 
-  expect(await screen.findByRole('button', { name: /Tan Wei Ming/ })).toHaveTextContent(
+  await screen.findByText('Tan Wei Ming');
+  expect(screen.getByRole('button', { name: /Tan Wei Ming/ })).toHaveTextContent(
     /RM150\.00.*Outpatient.*Possible duplicate.*Resubmitted.*Your claim/,
   );
 });
@@ -35,8 +37,8 @@ test('choosing a category filters the queue', async () => {
   const requests = mockQueue([]);
   await openQueue();
 
-  await pressButton('All categories');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Dental' }));
+  await pressControl('All categories');
+  await pressControl('Dental');
 
   expect(await screen.findByText('No claims match these filters')).toBeOnTheScreen();
   expect(requests.at(-1).query.category).toBe('dental');
@@ -46,8 +48,8 @@ test('the last 7 days include today', async () => {
   const requests = mockQueue([]);
   await openQueue();
 
-  await pressButton('Any date');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Last 7 days' }));
+  await pressControl('Any date');
+  await pressControl('Last 7 days');
 
   await waitFor(() =>
     expect(requests.at(-1).query.treatmentDateFrom).toBe(addDays(getMalaysiaDate(), -6)),
@@ -60,7 +62,7 @@ test('a queue that failed to load can be retried', async () => {
   await screen.findByText('We couldn’t load the queue');
   mockQueue([buildReviewQueueItem()]);
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Tan Wei Ming')).toBeOnTheScreen();
 });

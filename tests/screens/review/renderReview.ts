@@ -9,11 +9,8 @@ import {
   buildReviewQueueItem,
   mockApi,
 } from '../../support/cannedApi';
+import { pressControl } from '../../support/claimScreens';
 import { renderApp } from '../../support/renderApp';
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** A submitted RM150 claim, as a verifier reads it. */
 export function buildReviewClaim(overrides: Partial<Claim> = {}) {
@@ -28,7 +25,7 @@ export function buildReviewClaim(overrides: Partial<Claim> = {}) {
 
 export async function openQueue(roles: Role[] = ['verifier', 'approver']) {
   const app = await renderApp({ profile: buildProfile({ roles: ['member', ...roles] }) });
-  fireEvent.press(await screen.findByLabelText(/^Review/));
+  await pressControl(/^Review/);
   return app;
 }
 
@@ -42,7 +39,7 @@ export async function openReviewDetail(overrides: Partial<Claim> = {}) {
   mockApi('get', '/claims/:claimId', claim);
   const actionRequests = mockApi('post', '/claims/:claimId/actions', claim);
   const { services } = await openQueue();
-  await pressButton(/Tan Wei Ming/);
+  fireEvent.press(await screen.findByText('Tan Wei Ming'));
   await screen.findByText('Klinik Seri Mawar');
   return { services, actionRequests };
 }

@@ -1,10 +1,19 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 
-import { buildReviewClaim, openReviewDetail, pressButton } from './renderReview';
+import { buildReviewClaim, openReviewDetail } from './renderReview';
 import { buildClaimDocument, buildErrorResponse, mockApi } from '../../support/cannedApi';
+import { pressControl } from '../../support/claimScreens';
+import { createDeferred } from '../../support/createDeferred';
 import { setOnline } from '../../support/renderApp';
 
+const ACTIONS_PATH = '/claims/:claimId/actions';
 const verifiedClaim = { status: 'verified', allowedActions: ['approve', 'return', 'reject'] };
+
+/** A sheet may have the same label as its button. */
+function pressSheetButton(label: string) {
+  fireEvent.press(screen.getAllByLabelText(label).at(-1));
+}
 
 test("the member's notes and balance are shown", async () => {
   await openReviewDetail({ notes: 'Demam 3 hari' });
@@ -13,10 +22,16 @@ test("the member's notes and balance are shown", async () => {
   expect(screen.getByText('RM850.00')).toBeOnTheScreen();
 });
 
+test('an empty provider address leaves no row', async () => {
+  await openReviewDetail({ providerAddress: '' });
+
+  expect(screen.queryByText('Address')).toBeNull();
+});
+
 test('Verify sends the version on screen', async () => {
   const { actionRequests } = await openReviewDetail({ version: 7 });
 
-  await pressButton('Verify');
+  await pressControl('Verify');
 
   await screen.findByText('MC-2027-000148 verified');
   expect(actionRequests.map(({ body }) => body)).toEqual([{ action: 'verify', version: 7 }]);
@@ -25,9 +40,9 @@ test('Verify sends the version on screen', async () => {
 test('approving a lower amount sends it and returns to the queue', async () => {
   const { actionRequests } = await openReviewDetail(verifiedClaim);
 
-  await pressButton('Approve');
+  await pressControl('Approve');
   fireEvent.changeText(await screen.findByLabelText('Approved amount'), '120');
-  await pressButton('Approve RM120.00');
+  await pressControl('Approve RM120.00');
 
   await waitFor(() => expect(screen.queryByText('Klinik Seri Mawar')).not.toBeOnTheScreen());
   expect(actionRequests[0].body).toEqual({ action: 'approve', approvedSen: 12_000, version: 2 });
@@ -39,9 +54,9 @@ test.each([
 ])('an approved amount of %s is refused at its field', async (amount, expectedError) => {
   const { actionRequests } = await openReviewDetail(verifiedClaim);
 
-  await pressButton('Approve');
+  await pressControl('Approve');
   fireEvent.changeText(await screen.findByLabelText('Approved amount'), amount);
-  await pressButton('Approve claim');
+  pressSheetButton('Approve claim');
 
   expect(await screen.findByText(expectedError)).toBeOnTheScreen();
   expect(actionRequests).toEqual([]);
@@ -50,8 +65,8 @@ test.each([
 test.each(['Return', 'Reject'])('%s requires a comment', async (action) => {
   const { actionRequests } = await openReviewDetail();
 
-  await pressButton(action);
-  await pressButton(`${action} claim`);
+  await pressControl(action);
+  pressSheetButton(`${action} claim`);
 
   expect(await screen.findByText('Tell the member why.')).toBeOnTheScreen();
   expect(actionRequests).toEqual([]);
@@ -59,20 +74,20 @@ test.each(['Return', 'Reject'])('%s requires a comment', async (action) => {
 
 test("a common reason is appended in the member's language", async () => {
   await openReviewDetail({ member: { ...buildReviewClaim().member, locale: 'ms' } });
-  await pressButton('Reject');
+  await pressControl('Reject');
   fireEvent.changeText(await screen.findByLabelText('Reason'), 'Maaf.');
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Not covered' }));
+  await pressControl('Not covered');
 
-  expect(await screen.findByDisplayValue('Maaf. Rawatan ini tidak dilindungi.')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('Maaf. Rawatan ini tidak ditanggung.')).toBeOnTheScreen();
 });
 
 test('a stale version shows the conflict message and reloads the claim', async () => {
   await openReviewDetail();
-  mockApi('post', '/claims/:claimId/actions', buildErrorResponse(409, 'stale_version'));
+  mockApi('post', ACTIONS_PATH, buildErrorResponse(409, 'stale_version'));
   mockApi('get', '/claims/:claimId', buildReviewClaim({ status: 'cancelled', allowedActions: [] }));
 
-  await pressButton('Verify');
+  await pressControl('Verify');
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
   expect(screen.getByText('This claim was updated by someone else')).toBeOnTheScreen();
@@ -82,11 +97,63 @@ test('an action fails at once when offline', async () => {
   const { services } = await openReviewDetail();
   await setOnline(services, false);
 
-  await pressButton('Verify');
+  await pressControl('Verify');
 
   expect(
     await screen.findByText('You are offline. Connect to decide this claim.'),
   ).toBeOnTheScreen();
+});
+
+test('a lost response is explained in the sheet, which keeps the comment', async () => {
+  await openReviewDetail();
+  mockApi('post', ACTIONS_PATH, () => HttpResponse.error());
+  await pressControl('Reject');
+  await pressControl('Not covered');
+
+  pressSheetButton('Reject claim');
+
+  expect(await screen.findByText(/^We couldn’t confirm your decision/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('This treatment is not covered.');
+});
+
+test('a conflict that arrives after the reviewer has left names the claim', async () => {
+  const response = createDeferred<Response>();
+  await openReviewDetail();
+  mockApi('post', ACTIONS_PATH, () => response.promise);
+  await pressControl('Verify');
+  await pressControl('Back');
+
+  response.resolve(buildErrorResponse(409, 'stale_version'));
+
+  expect(
+    await screen.findByText('MC-2027-000148: This claim was updated by someone else'),
+  ).toBeOnTheScreen();
+});
+
+test('a decision confirmed under the viewer returns to the queue once the viewer closes', async () => {
+  const response = createDeferred();
+  await openReviewDetail();
+  mockApi('post', ACTIONS_PATH, () => response.promise);
+  await pressControl('Verify');
+  await pressControl('View documents');
+  response.resolve();
+  await screen.findByText('MC-2027-000148 verified');
+
+  await pressControl('Close');
+
+  expect(await screen.findByLabelText('All categories')).toBeOnTheScreen();
+});
+
+test('a claim opened from a push on Home returns to the queue', async () => {
+  const { services } = await openReviewDetail();
+  await pressControl('Back');
+  await pressControl('Home');
+  const message = { claimId: buildReviewClaim().id, audience: 'reviewer', isOpened: true };
+  await act(async () => services.pushGateway.emitMessage(message));
+
+  await pressControl('Verify');
+
+  expect(await screen.findByLabelText('All categories')).toBeOnTheScreen();
 });
 
 test('an approver who verified the claim sees the reason instead of Approve', async () => {
@@ -97,7 +164,7 @@ test('an approver who verified the claim sees the reason instead of Approve', as
   });
 
   expect(screen.getByText(/another approver has to approve it/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+  expect(screen.queryByLabelText('Approve')).toBeNull();
 });
 
 test('only a duplicate that the reviewer may read is a link', async () => {
@@ -109,9 +176,7 @@ test('only a duplicate that the reviewer may read is a link', async () => {
   });
 
   expect(screen.getByText('Same receipt file as another claim')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Possible duplicate/ })).toHaveTextContent(
-    /MC-2027-000131/,
-  );
+  expect(screen.getByLabelText(/Possible duplicate/)).toHaveTextContent(/MC-2027-000131/);
 });
 
 test('a resubmitted claim shows the return comment and each change', async () => {
