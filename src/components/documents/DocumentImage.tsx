@@ -10,12 +10,17 @@ import { isPdf, type ViewableDocument } from './ViewableDocument';
 
 interface DocumentImageProps extends Pick<
   ImageProps,
-  'allowDownscaling' | 'accessibilityLabel' | 'contentFit' | 'contentPosition'
+  'allowDownscaling' | 'accessibilityLabel' | 'contentFit' | 'onLoad'
 > {
   document: ViewableDocument;
   /** The page to show at full size. Without it, the thumbnail is shown. */
   pageNumber?: number;
   renderError: (retry: () => void) => ReactNode;
+}
+
+/** A photo of a till receipt starts with blank paper, whereas a PDF starts with its letterhead. */
+function getCropPosition(document: ViewableDocument): ImageProps['contentPosition'] {
+  return isPdf(document) ? 'top' : { top: '40%', left: '50%' };
 }
 
 function getImagePath(document: ViewableDocument, pageNumber: number | undefined): string {
@@ -26,7 +31,7 @@ function getImagePath(document: ViewableDocument, pageNumber: number | undefined
 
 /** Fills its parent with a document's image, and renews the access token when it has expired. */
 export function DocumentImage(props: DocumentImageProps): ReactNode {
-  const { document, pageNumber, renderError, ...imageProps } = props;
+  const { document, pageNumber, renderError, onLoad, ...imageProps } = props;
   const { apiUrl } = useServices();
   const { headers, renewHeaders } = useAuthorizationHeaders();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
@@ -52,12 +57,18 @@ export function DocumentImage(props: DocumentImageProps): ReactNode {
         <ActivityIndicator testID="image-loading" aria-hidden color={colors.brandTintStrong} />
       )}
       <Image
+        accessible={imageProps.accessibilityLabel !== undefined}
         accessibilityLabel=""
         {...imageProps}
         source={source}
+        contentPosition={imageProps.contentFit === 'contain' ? 'center' : getCropPosition(document)}
+        draggable={false}
         loading="eager"
         cachePolicy={isOnServer && document.isCacheable ? 'memory-disk' : 'memory'}
-        onLoad={() => setStatus('loaded')}
+        onLoad={(event) => {
+          setStatus('loaded');
+          onLoad?.(event);
+        }}
         onError={handleError}
         style={StyleSheet.absoluteFill}
       />

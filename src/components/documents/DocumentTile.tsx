@@ -45,11 +45,7 @@ export function DocumentTile(props: DocumentTileProps): ReactNode {
         {isUnsentPdf(document) ? (
           placeholder
         ) : (
-          <DocumentImage
-            document={document}
-            contentPosition="top"
-            renderError={() => placeholder}
-          />
+          <DocumentImage document={document} renderError={() => placeholder} />
         )}
         {footer ?? (
           <View style={styles.strip}>

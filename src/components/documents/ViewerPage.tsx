@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { DocumentImage } from './DocumentImage';
 import { isPdf, type ViewableDocument } from './ViewableDocument';
 import { ViewerMessage } from './ViewerMessage';
 import { ZoomableView } from './ZoomableView';
-import type { Size } from './zoomTransform';
+import { getContainedSize, type Size } from './zoomTransform';
 
 interface ViewerPageProps {
   document: ViewableDocument;
@@ -25,6 +25,7 @@ export function ViewerPage(props: ViewerPageProps): ReactNode {
   const { document, pageNumber, viewport, rotationDegrees, isZoomed, onZoomChange } = props;
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
+  const [aspectRatio, setAspectRatio] = useState(1);
   const kindName = t(`documents.kind.${document.kind}`);
 
   if (document.source === 'device' && isPdf(document)) {
@@ -46,9 +47,10 @@ export function ViewerPage(props: ViewerPageProps): ReactNode {
   // A quarter turn swaps the frame's sides, so that the rotated image still fits the viewport.
   const isSideways = rotationDegrees % 180 !== 0;
   const frame = isSideways ? { width: viewport.height, height: viewport.width } : viewport;
+  const content = getContainedSize(isSideways ? 1 / aspectRatio : aspectRatio, viewport);
 
   return (
-    <ZoomableView viewport={viewport} isZoomed={isZoomed} onZoomChange={onZoomChange}>
+    <ZoomableView bounds={{ viewport, content }} isZoomed={isZoomed} onZoomChange={onZoomChange}>
       <View style={[frame, { transform: [{ rotate: `${rotationDegrees}deg` }] }]}>
         <DocumentImage
           document={document}
@@ -56,6 +58,7 @@ export function ViewerPage(props: ViewerPageProps): ReactNode {
           accessibilityLabel={kindName}
           contentFit="contain"
           allowDownscaling={false}
+          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           renderError={(retry) => (
             <ViewerMessage
               icon="cloud-offline-outline"

@@ -4,12 +4,16 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { IDENTITY_TRANSFORM, scaleContent, type Size, translateContent } from './zoomTransform';
-
-const TAP_ZOOM_SCALE = 2.5;
+import {
+  getTapScale,
+  IDENTITY_TRANSFORM,
+  scaleContent,
+  translateContent,
+  type ZoomBounds,
+} from './zoomTransform';
 
 interface ZoomableViewProps {
-  viewport: Size;
+  bounds: ZoomBounds;
   isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
   children: ReactNode;
@@ -17,17 +21,18 @@ interface ZoomableViewProps {
 
 /** Pinch or double-tap to zoom. It pans only while zoomed, which leaves swipes to its parent. */
 export function ZoomableView(props: ZoomableViewProps): ReactNode {
-  const { viewport, isZoomed, onZoomChange, children } = props;
+  const { bounds, isZoomed, onZoomChange, children } = props;
   const transform = useSharedValue(IDENTITY_TRANSFORM);
+  const tapScale = getTapScale(bounds);
 
   useEffect(() => {
     if (!isZoomed) transform.set(IDENTITY_TRANSFORM);
-    else if (transform.get().scale === 1) transform.set({ scale: TAP_ZOOM_SCALE, x: 0, y: 0 });
-  }, [isZoomed, transform]);
+    else if (transform.get().scale === 1) transform.set({ scale: tapScale, x: 0, y: 0 });
+  }, [isZoomed, tapScale, transform]);
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
-      transform.set(scaleContent(transform.get(), scaleChange, { x: focalX, y: focalY }, viewport));
+      transform.set(scaleContent(transform.get(), scaleChange, { x: focalX, y: focalY }, bounds));
     })
     .onEnd(() => scheduleOnRN(onZoomChange, transform.get().scale > 1));
 
@@ -35,7 +40,7 @@ export function ZoomableView(props: ZoomableViewProps): ReactNode {
     .enabled(isZoomed)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
-      transform.set(translateContent(transform.get(), { x: changeX, y: changeY }, viewport));
+      transform.set(translateContent(transform.get(), { x: changeX, y: changeY }, bounds));
     });
 
   const doubleTap = Gesture.Tap()
@@ -43,7 +48,7 @@ export function ZoomableView(props: ZoomableViewProps): ReactNode {
     .maxDistance(16)
     .onStart(({ x, y }) => {
       if (!isZoomed) {
-        transform.set(scaleContent(IDENTITY_TRANSFORM, TAP_ZOOM_SCALE, { x, y }, viewport));
+        transform.set(scaleContent(IDENTITY_TRANSFORM, tapScale, { x, y }, bounds));
       }
       scheduleOnRN(onZoomChange, !isZoomed);
     });
@@ -55,7 +60,7 @@ export function ZoomableView(props: ZoomableViewProps): ReactNode {
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
-      <View collapsable={false} style={[styles.viewport, viewport]}>
+      <View collapsable={false} style={[styles.viewport, bounds.viewport]}>
         <Animated.View style={[styles.content, contentStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>

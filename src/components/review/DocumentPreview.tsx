@@ -4,18 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { DocumentImage } from '~/components/documents/DocumentImage';
+import { listDocumentPages } from '~/components/documents/documentPages';
 import type { ViewableDocument } from '~/components/documents/ViewableDocument';
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
 import { colors, pressedStyle, radii, spacing } from '~/theme';
 
-/** The top of the first receipt, large enough to read. It opens the viewer. */
+/** Part of the first receipt, large enough to read. It opens the viewer. */
 export function DocumentPreview({ documents }: { documents: ViewableDocument[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const initialIndex = documents.findIndex(({ kind }) => kind === 'receipt');
-  const receipt = documents[initialIndex];
-  if (!receipt) return null;
+  // A returned claim may be left with supporting documents only.
+  const initialIndex = Math.max(
+    documents.findIndex(({ kind }) => kind === 'receipt'),
+    0,
+  );
+  const document = documents[initialIndex];
+  if (!document) return null;
+
+  const badgeLabel =
+    documents.length > 1
+      ? t('documents.position', { position: initialIndex + 1, total: documents.length })
+      : t('documents.pageCount', { count: listDocumentPages(documents).length });
 
   return (
     <Pressable
@@ -25,10 +35,9 @@ export function DocumentPreview({ documents }: { documents: ViewableDocument[] }
       style={({ pressed }) => [styles.preview, pressed && pressedStyle]}
     >
       <DocumentImage
-        key={receipt.id}
-        document={receipt}
+        key={document.id}
+        document={document}
         pageNumber={1}
-        contentPosition="top"
         renderError={() => (
           <Text variant="label" color="textSecondary">
             {t('documents.loadFailed')}
@@ -38,7 +47,7 @@ export function DocumentPreview({ documents }: { documents: ViewableDocument[] }
       <View style={styles.badge}>
         <Icon name="expand" size={14} color="onBrand" />
         <Text variant="captionStrong" color="onBrand">
-          {t('documents.position', { position: initialIndex + 1, total: documents.length })}
+          {badgeLabel}
         </Text>
       </View>
     </Pressable>

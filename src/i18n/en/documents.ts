@@ -5,6 +5,8 @@ export const documents = {
   remove: { receipt: 'Remove receipt', support: 'Remove supporting document' },
   position: '{{position}} of {{total}}',
   page: 'Page {{pageNumber}} of {{pageCount}}',
+  pageCount_one: '{{count}} page',
+  pageCount_other: '{{count}} pages',
   previous: 'Previous',
   next: 'Next',
   rotate: 'Rotate',

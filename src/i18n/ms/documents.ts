@@ -7,6 +7,8 @@ export const documents: typeof en = {
   remove: { receipt: 'Buang resit', support: 'Buang dokumen sokongan' },
   position: '{{position}} daripada {{total}}',
   page: 'Halaman {{pageNumber}} daripada {{pageCount}}',
+  pageCount_one: '{{count}} halaman',
+  pageCount_other: '{{count}} halaman',
   previous: 'Sebelumnya',
   next: 'Seterusnya',
   rotate: 'Putar',

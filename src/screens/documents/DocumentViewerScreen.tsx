@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,9 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type DocumentPage, listDocumentPages } from '~/components/documents/documentPages';
 import { isUnsentPdf } from '~/components/documents/ViewableDocument';
+import { ViewerHeader } from '~/components/documents/ViewerHeader';
 import { ViewerPage } from '~/components/documents/ViewerPage';
 import { IconButton } from '~/components/IconButton';
-import { Text } from '~/components/Text';
+import { LightStatusBar } from '~/components/LightStatusBar';
 import type { RootStackScreenProps } from '~/navigation/types';
 import { colors, spacing } from '~/theme';
 
@@ -46,33 +46,14 @@ export function DocumentViewerScreen({
   }
 
   function rotatePage(key: string): void {
+    setIsZoomed(false);
     setRotationsByKey((rotations) => ({ ...rotations, [key]: ((rotations[key] ?? 0) + 90) % 360 }));
   }
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <StatusBar style="light" />
-      <View style={styles.header}>
-        <IconButton
-          icon="close"
-          label={t('common.close')}
-          color="onBrand"
-          onPress={navigation.goBack}
-        />
-        <View style={styles.title} aria-live="polite">
-          <Text role="heading" variant="bodyBold" color="onBrand">
-            {t(`documents.kind.${page.document.kind}`)}
-          </Text>
-          {page.pageCount > 1 && (
-            <Text variant="caption" color="brandTintStrong">
-              {t('documents.page', { pageNumber: page.pageNumber, pageCount: page.pageCount })}
-            </Text>
-          )}
-        </View>
-        <Text variant="label" color="brandTintStrong">
-          {t('documents.position', { position: page.documentIndex + 1, total: documents.length })}
-        </Text>
-      </View>
+      <LightStatusBar />
+      <ViewerHeader page={page} documentCount={documents.length} onClose={navigation.goBack} />
 
       <FlatList
         ref={listRef}
@@ -139,14 +120,6 @@ export function DocumentViewerScreen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.brandDark },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-    paddingRight: spacing.lg,
-  },
-  title: { flex: 1 },
   pager: { flex: 1 },
   toolbar: { flexDirection: 'row', justifyContent: 'space-evenly', padding: spacing.sm },
 });
