@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp } from './renderApp';
+import { renderApp, setOnline } from './renderApp';
 
 type RenderOptions = Parameters<typeof renderApp>[0];
 
@@ -42,5 +42,15 @@ export async function openCompletedClaim(options?: RenderOptions) {
   typeText('Provider name', 'Klinik Seri Mawar');
   typeText('Provider address', '12 Jalan Reko');
   await attachReceipt();
+  return app;
+}
+
+/** Submits a claim offline, and opens its detail. */
+export async function openWaitingClaim() {
+  const app = await openCompletedClaim();
+  await setOnline(app.services, false);
+  await pressControl('Submit');
+  await pressControl('View claim');
+  await waitFor(() => expect(screen.getByLabelText('Send now')).toBeEnabled());
   return app;
 }

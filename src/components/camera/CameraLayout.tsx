@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '~/components/IconButton';
+import { LightStatusBar } from '~/components/LightStatusBar';
 import { Text } from '~/components/Text';
 import { colors, radii, sizes, spacing } from '~/theme';
 
@@ -33,7 +33,7 @@ export function CameraLayout({
 
   return (
     <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <View style={styles.header}>
         <IconButton
           icon="close"

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { ActionBar } from '~/components/ActionBar';
 import { EmptyState } from '~/components/EmptyState';
 import { Screen } from '~/components/Screen';
 import { ScreenHeader } from '~/components/ScreenHeader';
@@ -18,15 +20,18 @@ export function CameraUnavailable({ title, cause, children }: CameraUnavailableP
   return (
     <Screen>
       <ScreenHeader title={title} hasBackButton />
-      <ScrollBody>
+      <ScrollBody contentContainerStyle={styles.content}>
         <EmptyState
           icon="camera-outline"
           title={t(`claimForm.camera.${cause}Title`)}
           message={t(`claimForm.camera.${cause}Message`)}
-        >
-          {children}
-        </EmptyState>
+        />
       </ScrollBody>
+      <ActionBar>{children}</ActionBar>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});

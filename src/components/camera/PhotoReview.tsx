@@ -46,6 +46,7 @@ export function PhotoReview({
     >
       <Image
         source={{ uri: photoUri }}
+        accessible
         accessibilityLabel={t('claimForm.camera.photo')}
         contentFit="contain"
         cachePolicy="none"

@@ -22,6 +22,8 @@ export function ProviderSuggestions({ form }: { form: ClaimFormHandle }): ReactN
   function applySuggestion(suggestion: ProviderSuggestion) {
     Keyboard.dismiss();
     for (const name of SUGGESTED_FIELD_NAMES) {
+      // The server accepts a claim without an address, which must not erase a typed one.
+      if (suggestion[name] === '') continue;
       form.setValue(name, suggestion[name], { shouldDirty: true, shouldValidate: true });
     }
   }

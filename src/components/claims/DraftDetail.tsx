@@ -6,9 +6,7 @@ import { ActionBar } from '~/components/ActionBar';
 import { Button } from '~/components/Button';
 import { ScrollBody } from '~/components/ScrollBody';
 import { useViewableDocuments } from '~/hooks/claims/useViewableDocuments';
-import { useOutbox } from '~/hooks/useOutbox';
 import { useProfile } from '~/hooks/useProfile';
-import { useSendProgress } from '~/hooks/useSendProgress';
 import type { Draft } from '~/outbox/draft';
 import type { Claim } from '~/store/api';
 import { createDraftOverview } from '~/utils/claims/claimOverview';
@@ -17,6 +15,7 @@ import { ClaimDetailBody } from './ClaimDetailBody';
 import { DeleteDraftButton } from './DeleteDraftButton';
 import { DraftNotice } from './DraftNotice';
 import { EditClaimButton } from './EditClaimButton';
+import { SendNowButton } from './SendNowButton';
 
 interface DraftDetailProps {
   draft: Draft;
@@ -27,8 +26,6 @@ interface DraftDetailProps {
 function DraftActionBar({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const outbox = useOutbox();
-  const { isSending } = useSendProgress(draft.id);
   // The server may already have accepted the claim, so it cannot change until that is known.
   const isLocked = draft.state === 'submitting';
 
@@ -45,11 +42,7 @@ function DraftActionBar({ draft }: { draft: Draft }): ReactNode {
             isDisabled={isLocked}
             onPress={() => navigation.navigate('ClaimForm', { claimId: draft.id })}
           />
-          <Button
-            label={t('claims.actions.sendNow')}
-            isLoading={isSending}
-            onPress={() => outbox.flush()}
-          />
+          <SendNowButton claimId={draft.id} />
         </>
       )}
     </ActionBar>

@@ -12,7 +12,7 @@ import type { DocumentKind } from '~/store/api';
 export type DocumentSource = 'camera' | 'library' | 'pdf';
 
 export interface DocumentPicker {
-  /** Picked files that are still being encoded or copied. */
+  /** Files that are still being picked, encoded or copied. */
   pendingFileCount: number;
   addDocuments: (source: DocumentSource, kind: DocumentKind) => Promise<void>;
 }
@@ -23,6 +23,12 @@ export function useDocumentPicker(draft: Draft, saveDraft: () => Promise<boolean
   const { filePicker } = useServices();
   const outbox = useOutbox();
   const [pendingFileCount, setPendingFileCount] = useState(0);
+
+  /** A picker closes before it has downloaded a cloud file, so the form waits for its result. */
+  function waitForPicker<Result>(result: Promise<Result>): Promise<Result> {
+    setPendingFileCount((count) => count + 1);
+    return result.finally(() => setPendingFileCount((count) => count - 1));
+  }
 
   /** Files are attached one at a time to bound memory use, and one failure stops no other. */
   async function attachFiles<File>(files: File[], attachFile: (file: File) => Promise<void>) {
@@ -38,10 +44,10 @@ export function useDocumentPicker(draft: Draft, saveDraft: () => Promise<boolean
       navigation.navigate('Camera', { claimId: draft.id, kind });
     } else if (source === 'library') {
       const selectionLimit = MAX_DOCUMENT_COUNT - draft.documents.length - pendingFileCount;
-      const uris = await filePicker.pickImages(selectionLimit);
+      const uris = await waitForPicker(filePicker.pickImages(selectionLimit));
       await attachFiles(uris, (uri) => outbox.attachImage(draft.id, kind, uri));
     } else {
-      const pdf = await filePicker.pickPdf();
+      const pdf = await waitForPicker(filePicker.pickPdf());
       if (pdf) await attachFiles([pdf], (file) => outbox.attachPdf(draft.id, kind, file));
     }
   }

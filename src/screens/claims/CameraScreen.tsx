@@ -8,6 +8,7 @@ import { PhotoReview } from '~/components/camera/PhotoReview';
 import { Viewfinder } from '~/components/camera/Viewfinder';
 import { showErrorToast } from '~/components/claims/showErrorToast';
 import { useCameraPermission } from '~/hooks/claims/useCameraPermission';
+import { useIsScreenVisible } from '~/hooks/useIsScreenVisible';
 import { useOutbox } from '~/hooks/useOutbox';
 import { useServices } from '~/hooks/useServices';
 import type { RootStackScreenProps } from '~/navigation/types';
@@ -18,6 +19,7 @@ export function CameraScreen({ navigation, route }: RootStackScreenProps<'Camera
   const { linkOpener } = useServices();
   const outbox = useOutbox();
   const { permission, requestPermission } = useCameraPermission();
+  const isScreenVisible = useIsScreenVisible();
   const [photoUri, setPhotoUri] = useState<string | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isAttaching, setIsAttaching] = useState(false);
@@ -54,9 +56,12 @@ export function CameraScreen({ navigation, route }: RootStackScreenProps<'Camera
     );
   }
 
+  // A mounted preview keeps the camera and the torch on, also under another screen or the lock.
+  if (permission === 'undetermined' || (permission === 'granted' && !isScreenVisible)) {
+    return <CameraLayout title={title} hint={t('claimForm.camera.hint')} />;
+  }
+
   switch (permission) {
-    case 'undetermined':
-      return <CameraLayout title={title} hint={t('claimForm.camera.hint')} />;
     case 'denied':
       return (
         <CameraUnavailable title={title} cause="denied">

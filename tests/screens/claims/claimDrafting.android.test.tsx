@@ -155,6 +155,16 @@ describe('documents', () => {
     expect(await screen.findByText('Add at least one receipt')).toBeOnTheScreen();
   });
 
+  test('disables Submit until the picker has delivered its files', async () => {
+    const { services } = await openNewClaim();
+    services.filePicker.pickImages.mockReturnValue(createDeferred<string[]>().promise);
+
+    await selectDocumentSource(/^Choose from photos/);
+
+    expect(await screen.findByLabelText('Preparing file')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Submit')).toBeDisabled();
+  });
+
   test('offers no ninth document', async () => {
     const { services } = await openNewClaim();
     const uris = Array.from({ length: 8 }, () => services.fileStorage.createTemporaryFile('photo'));
@@ -199,6 +209,15 @@ describe('camera', () => {
     await pressControl('Turn torch on');
 
     expect(screen.getByTestId('camera-preview')).toHaveProp('aria-checked', true);
+  });
+
+  test('releases the camera when the app leaves the foreground', async () => {
+    const services = await openCamera();
+    await screen.findByTestId('camera-preview');
+
+    await act(async () => services.appLifecycle.setState('background'));
+
+    expect(screen.queryByTestId('camera-preview')).toBeNull();
   });
 
   test('starts once a blocked permission is granted in the phone’s settings', async () => {

@@ -16,10 +16,11 @@ import {
 import {
   openCompletedClaim,
   openNewClaim,
+  openWaitingClaim,
   pressControl,
   typeText,
 } from '../../support/claimScreens';
-import { renderApp, setOnline } from '../../support/renderApp';
+import { renderApp } from '../../support/renderApp';
 
 const CLAIM_ROW_LABEL = /^Klinik Seri Mawar,/;
 
@@ -227,12 +228,16 @@ describe('device draft detail', () => {
     expect(screen.getByLabelText('Delete')).toBeDisabled();
   });
 
+  test('says why a waiting claim could not be sent on request', async () => {
+    await openWaitingClaim();
+
+    await pressControl('Send now');
+
+    expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
+  });
+
   test('sends a waiting claim on request although the phone reports no connection', async () => {
-    const { services } = await openCompletedClaim();
-    await setOnline(services, false);
-    await pressControl('Submit');
-    await pressControl('View claim');
-    await waitFor(() => expect(screen.getByLabelText('Send now')).toBeEnabled());
+    await openWaitingClaim();
     network.isReachable = true;
 
     await pressControl('Send now');

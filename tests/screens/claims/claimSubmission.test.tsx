@@ -20,6 +20,7 @@ import {
   attachReceipt,
   openCompletedClaim,
   openNewClaim,
+  openWaitingClaim,
   pickTreatmentDate,
   pressControl,
   selectDocumentSource,
@@ -208,10 +209,7 @@ describe('offline', () => {
 
   test('makes a claim refused after reconnecting editable, with the reason', async () => {
     mockApi('post', ACTIONS_PATH, buildErrorResponse(422, 'no_allocation'));
-    const { services } = await openCompletedClaim();
-    await setOnline(services, false);
-    await pressControl('Submit');
-    await pressControl('View claim');
+    const { services } = await openWaitingClaim();
 
     await setOnline(services, true);
 
@@ -220,10 +218,7 @@ describe('offline', () => {
   });
 
   test('closes the form of a waiting claim that is sent while it is open', async () => {
-    const { services } = await openCompletedClaim();
-    await setOnline(services, false);
-    await pressControl('Submit');
-    await pressControl('View claim');
+    const { services } = await openWaitingClaim();
     await pressControl('Edit');
 
     await setOnline(services, true);
