@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { CategoryIcon } from '~/components/CategoryIcon';
 import { Text } from '~/components/Text';
+import { useIsNarrowWindow } from '~/hooks/useIsNarrowWindow';
 import { useFormatters } from '~/i18n/useFormatters';
 import { pressedStyle, spacing } from '~/theme';
 import { formatAmount } from '~/utils/amount';
@@ -13,10 +14,12 @@ import { getShortName } from '~/utils/names';
 
 import { ClaimStatusChip } from './ClaimStatusChip';
 
-export const ClaimRow = memo(function ClaimRow({ claim }: { claim: ClaimOverview }) {
+/** Every autosave rebuilds all overviews, so their fields are the props that `memo` compares. */
+export const ClaimRow = memo(function ClaimRow(claim: ClaimOverview) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
 
   const title = claim.providerName.trim() || t('claims.untitled');
   const amountSen = claim.approvedSen ?? claim.claimedSen;
@@ -34,7 +37,7 @@ export const ClaimRow = memo(function ClaimRow({ claim }: { claim: ClaimOverview
       onPress={() => navigation.navigate('ClaimDetail', { claimId: claim.id })}
       style={({ pressed }) => [styles.row, pressed && pressedStyle]}
     >
-      <CategoryIcon category={claim.category} />
+      {!isNarrowWindow && <CategoryIcon category={claim.category} />}
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text variant="bodyStrong" numberOfLines={2} style={styles.leadingText}>

@@ -8,19 +8,19 @@ import { Skeleton } from '~/components/Skeleton';
 import { SkeletonGroup } from '~/components/SkeletonGroup';
 import type { Resource } from '~/hooks/resource';
 import type { Claim } from '~/store/api';
-import { radii } from '~/theme';
 import { createClaimOverview } from '~/utils/claims/claimOverview';
 
 import { CancelClaimButton } from './CancelClaimButton';
 import { ClaimDetailBody } from './ClaimDetailBody';
 import { DeleteDraftButton } from './DeleteDraftButton';
+import { DetailCardSkeleton } from './DetailCardSkeleton';
 import { EditClaimButton } from './EditClaimButton';
 
 const skeleton = (
   <SkeletonGroup>
-    <Skeleton height={196} radius={radii.card} />
+    <DetailCardSkeleton rowCount={4} />
     <Skeleton width={96} height={20} />
-    <Skeleton height={176} radius={radii.card} />
+    <DetailCardSkeleton rowCount={3} />
   </SkeletonGroup>
 );
 
@@ -44,6 +44,7 @@ export function ServerClaimDetail({ resource }: { resource: Resource<Claim> }): 
       <ResourceView
         resource={resource}
         errorTitle={t('claims.detail.errorTitle')}
+        offlineMessage={t('claims.detail.offlineMessage')}
         skeleton={skeleton}
       >
         {(claim) => (

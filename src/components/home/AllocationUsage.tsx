@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '~/components/Text';
+import { useIsNarrowWindow } from '~/hooks/useIsNarrowWindow';
 import type { Allocation } from '~/store/api';
 import { colors, createCircleStyle, radii, spacing } from '~/theme';
 import { formatAmount } from '~/utils/amount';
 
 const BAR_HEIGHT = 8;
-/** On a narrower screen, the three amounts fit in one row only at a smaller size. */
-const MIN_REGULAR_SCREEN_WIDTH = 375;
 
 /** A bar of the spent and pending shares of the limit, with its legend. */
 export function AllocationUsage({ allocation }: { allocation: Allocation }): ReactNode {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
+  const isNarrowWindow = useIsNarrowWindow();
   const { spentSen, pendingSen, limitSen } = allocation;
   const segments = [
     { label: t('home.allocation.spent'), amountSen: spentSen, color: colors.onBrand },
@@ -40,13 +39,14 @@ export function AllocationUsage({ allocation }: { allocation: Allocation }): Rea
             />
           ))}
       </View>
-      <View style={styles.legend}>
+      <View style={!isNarrowWindow && styles.legendColumns}>
         {legendItems.map(({ label, amountSen, color }) => (
           <View
             key={label}
             accessible
             role="group"
             aria-label={`${label} ${formatAmount(amountSen)}`}
+            style={isNarrowWindow && styles.legendRow}
           >
             <View style={styles.legendLabel}>
               <View style={createCircleStyle(BAR_HEIGHT, color)} />
@@ -54,7 +54,7 @@ export function AllocationUsage({ allocation }: { allocation: Allocation }): Rea
                 {label}
               </Text>
             </View>
-            <Text variant={isNarrow ? 'label' : 'bodyStrong'} color="onBrand">
+            <Text variant="bodyStrong" color="onBrand">
               {formatAmount(amountSen)}
             </Text>
           </View>
@@ -75,7 +75,8 @@ const styles = StyleSheet.create({
   },
   segment: { minWidth: spacing.xs, flexShrink: 1 },
   legendLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  legend: {
+  legendRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  legendColumns: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -30,7 +30,7 @@ export function RecentClaims({ claims }: { claims: ClaimOverview[] }): ReactNode
       </View>
       <ListCard>
         {claims.slice(0, RECENT_CLAIM_COUNT).map((claim) => (
-          <ClaimRow key={claim.id} claim={claim} />
+          <ClaimRow key={claim.id} {...claim} />
         ))}
       </ListCard>
     </View>

@@ -8,6 +8,7 @@ import { Card } from '~/components/Card';
 import { Chip } from '~/components/Chip';
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
+import { useIsNarrowWindow } from '~/hooks/useIsNarrowWindow';
 import { useFormatters } from '~/i18n/useFormatters';
 import type { ReviewQueueItem } from '~/store/api';
 import { spacing } from '~/theme';
@@ -20,6 +21,7 @@ export const ReviewQueueRow = memo(function ReviewQueueRow({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   const { formatElapsedTime, formatShortDate } = useFormatters();
   const { isPossibleDuplicate, isResubmitted, reviewRestriction } = claim;
 
@@ -28,7 +30,7 @@ export const ReviewQueueRow = memo(function ReviewQueueRow({
       style={styles.card}
       onPress={() => navigation.navigate('ReviewDetail', { claimId: claim.id })}
     >
-      <Avatar name={claim.memberName} size={44} />
+      {!isNarrowWindow && <Avatar name={claim.memberName} size={44} />}
       <View style={styles.content}>
         <View style={styles.line}>
           <Text variant="bodyStrong" numberOfLines={2} style={styles.leadingText}>

@@ -21,6 +21,7 @@ export const claims = {
   detail: {
     title: 'Claim',
     errorTitle: 'We couldn’t load this claim',
+    offlineMessage: 'Its details are not on this phone yet. Check your connection.',
     ofClaimedAmount: 'of {{amount}}',
     patient: 'Patient',
     dependant: '{{name}} ({{relation}})',

@@ -49,17 +49,17 @@ export const claimForm: typeof en = {
     sheetTitle: 'Tambah dokumen',
     kindLabel: 'Jenis dokumen',
     sources: {
-      camera: { title: 'Ambil gambar', subtitle: 'Letakkan rata di tempat terang' },
-      library: { title: 'Pilih daripada foto', subtitle: 'Pilih satu atau beberapa' },
+      camera: { title: 'Ambil gambar', subtitle: 'Pastikan rata dan terang' },
+      library: { title: 'Pilih daripada galeri', subtitle: 'Satu atau beberapa gambar' },
       pdf: { title: 'Lampirkan PDF', subtitle: 'Sehingga 10 MB' },
     },
     removeTitle: 'Buang fail ini?',
     removeMessage:
-      'Fail dibuang daripada tuntutan ini. Gambar yang diambil dalam Pulih tidak disimpan di tempat lain.',
+      'Fail ini akan dibuang daripada tuntutan ini. Gambar yang diambil dalam Pulih tidak disimpan di tempat lain.',
     remove: 'Buang fail',
     uploadProgress: 'Memuat naik, {{percentage}}%',
     uploadPercentage: '{{percentage}}%',
-    retryUpload: 'Cuba lagi muat naik',
+    retryUpload: 'Muat naik semula',
     refused: 'Ditolak',
     openRefused: 'Lihat fail yang ditolak',
     uploadFailedTitle: 'Fail gagal dimuat naik',
@@ -68,7 +68,7 @@ export const claimForm: typeof en = {
   duplicate: {
     title: 'Sudah pernah dituntut?',
     message:
-      'Anda ada tuntutan lain dengan pesakit, tarikh dan jumlah yang sama: {{amount}} di {{providerName}} pada {{date}}.',
+      'Anda mempunyai tuntutan lain dengan pesakit, tarikh dan jumlah yang sama: {{amount}} di {{providerName}} pada {{date}}.',
     confirm: 'Hantar juga',
     dismiss: 'Semak semula',
   },
@@ -79,8 +79,8 @@ export const claimForm: typeof en = {
     dismiss: 'Terus menyunting',
   },
   camera: {
-    hint: 'Pastikan seluruh halaman di dalam bingkai',
-    reviewHint: 'Adakah tarikh dan jumlah jelas dibaca?',
+    hint: 'Muatkan seluruh halaman dalam bingkai',
+    reviewHint: 'Adakah tarikh dan jumlahnya dapat dibaca?',
     takePhoto: 'Tangkap gambar',
     torchOn: 'Hidupkan lampu',
     torchOff: 'Matikan lampu',
@@ -90,11 +90,11 @@ export const claimForm: typeof en = {
     captureFailed: 'Gambar tidak berjaya diambil. Cuba lagi.',
     deniedTitle: 'Pulih tidak dapat menggunakan kamera',
     deniedMessage:
-      'Benarkan kamera untuk mengambil gambar resit, atau kembali dan pilih daripada foto anda.',
+      'Benarkan kamera untuk mengambil gambar resit, atau kembali dan pilih daripada galeri.',
     allow: 'Benarkan kamera',
     failedTitle: 'Kamera tidak dapat dimulakan',
     failedMessage:
-      'Tutup aplikasi lain yang menggunakannya, atau kembali dan pilih daripada foto anda.',
+      'Tutup aplikasi lain yang menggunakannya, atau kembali dan pilih daripada galeri.',
   },
   confirmation: {
     submittedTitle: 'Tuntutan dihantar',
