@@ -1,5 +1,6 @@
 import { openTab, signIn } from '../support/app';
 import { definePhoneScenario } from '../support/screenshots';
+import { suspendRequests } from '../support/suspendRequests';
 import { expect } from '../support/test';
 
 const REVIEWER_ROLES = ['member', 'verifier', 'approver'];
@@ -7,13 +8,12 @@ const REVIEWER_ROLES = ['member', 'verifier', 'approver'];
 definePhoneScenario('review queue', async ({ api, capture, locale, openApp, t }) => {
   const page = await openApp();
   const isQueueUrl = ({ pathname }: URL) => pathname === '/review-queue';
-  const queueRoute = new Promise((resolve) => page.route(isQueueUrl, resolve, { times: 1 }));
+  const abortQueueRequests = await suspendRequests(page, isQueueUrl);
   await signIn(page, await api.createAccount({ roles: REVIEWER_ROLES, locale }));
 
   await openTab(page, t('review.title'));
   await capture(page, 'review-queue-loading');
-  await page.route(isQueueUrl, (route) => route.abort());
-  await (await queueRoute).abort();
+  await abortQueueRequests();
   await expect(page.getByText(t('review.queueError'))).toBeVisible();
   await capture(page, 'review-queue-error');
   await page.unrouteAll();
@@ -44,7 +44,13 @@ definePhoneScenario('review detail', async ({ api, capture, locale, openApp, t }
   await signIn(page, reviewer);
   await openTab(page, t('review.title'));
 
+  const abortDetailRequests = await suspendRequests(page, '**/claims/*');
   await openRow(t('review.duplicates.title'));
+  await capture(page, 'review-detail-loading');
+  await abortDetailRequests();
+  await capture(page, 'review-detail-error');
+  await page.unrouteAll();
+  await clickButton(t('common.tryAgain'));
   await expect(page.getByText(t('review.detail.available'), { exact: true })).toBeVisible();
   await capture(page, 'review-detail-duplicate');
   await clickButton(t('review.actions.return'));
@@ -55,6 +61,9 @@ definePhoneScenario('review detail', async ({ api, capture, locale, openApp, t }
   await clickButton(t('review.reject.confirm'));
   await capture(page, 'review-reject-sheet-error');
   await page.keyboard.press('Escape');
+  await page.route('**/actions', (route) => route.abort());
+  await clickButton(t('review.actions.verify'));
+  await capture(page, 'review-detail-unconfirmed');
   await page.route('**/actions', (route) =>
     route.fulfill({
       status: 409,

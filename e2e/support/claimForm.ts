@@ -29,6 +29,14 @@ export async function attachReceipt(page: Page, photo: PickedFiles = createPhoto
   await expect(page.getByRole('button', { name: text.documents.open.receipt })).toBeVisible();
 }
 
+/** The form must already hold a document. */
+export async function attachSupportingPdf(page: Page, pdf: PickedFiles, text = en) {
+  await pressButton(page, text.claimForm.documents.sheetTitle);
+  await page.getByRole('radio', { name: text.documents.kind.support }).click();
+  await pickFiles(page, text.claimForm.documents.sources.pdf.title, pdf);
+  await expect(page.getByRole('button', { name: text.documents.open.support })).toBeVisible();
+}
+
 export async function fillClaimFields(
   page: Page,
   { amount = '150', providerName = 'Klinik Seri Mawar' } = {},
