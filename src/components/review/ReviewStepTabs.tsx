@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Text } from '~/components/Text';
 import type { ReviewQueueCounts, ReviewStep } from '~/store/api';
-import { colors, pressedStyle, sizes, spacing } from '~/theme';
+import { colors, pressedStyle, sizes } from '~/theme';
 
 interface ReviewStepTabsProps {
   steps: ReviewStep[];

@@ -117,7 +117,7 @@ describe('documents', () => {
 
   test('keeps the draft and stores no original when the image encoder fails', async () => {
     const { services } = await openNewClaim();
-    services.imageEncoder.encodeJpeg.mockRejectedValue(new Error('Unsupported HEIC image'));
+    services.imageEncoder.encodeImage.mockRejectedValue(new Error('Unsupported HEIC image'));
     typeText('Provider name', 'Farmasi Cahaya');
 
     await selectDocumentSource(/^Choose from photos/);
