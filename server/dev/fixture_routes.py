@@ -2,11 +2,14 @@
 
 from datetime import date
 from functools import cache
+from http import HTTPStatus
 from uuid import UUID, uuid4
 
 from fastapi import APIRouter
+from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from dev.sample_centres import add_sample_centres
 from dev.sample_data.accounts import SampleAccount, create_account, impersonate_user
 from dev.sample_data.claims import ACTIONS_BY_STATUS, attach_document, build_bill
 from dev.sample_data.scenario import load_logins
@@ -14,6 +17,7 @@ from dev.sample_documents.receipt_photo import draw_receipt_photo
 from pulih.auth.authentication import AuthenticatedUser
 from pulih.auth.passwords import password_context
 from pulih.auth.sessions import REFRESH_TOKEN_LIFETIME, create_sign_in_session, issue_token_pair
+from pulih.centres.models import TreatmentCentre
 from pulih.claims.actions import apply_claim_action
 from pulih.claims.drafts import create_draft
 from pulih.claims.enums import ClaimAction, ClaimCategory, DocumentKind
@@ -105,6 +109,15 @@ async def create_claim_fixture(
         await apply_claim_action(session, actor, claim.id, request, now)
     await session.commit()
     return await get_claim_detail(session, owner, claim.id)
+
+
+@router.post("/centres", status_code=HTTPStatus.NO_CONTENT)
+async def create_centre_fixtures(session: DatabaseSession) -> None:
+    # Parallel test workers call this at the same time.
+    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext("dev.centres"))))
+    if await session.scalar(select(TreatmentCentre.id).limit(1)) is None:
+        add_sample_centres(session)
+        await session.commit()
 
 
 @cache
