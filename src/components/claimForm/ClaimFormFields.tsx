@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { memo, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
@@ -23,7 +23,8 @@ interface ClaimFormFieldsProps {
 /** Below this width at the default text size, the date and the category stack. */
 const MIN_COLUMN_WIDTH = 156;
 
-export function ClaimFormFields({ form, context }: ClaimFormFieldsProps): ReactNode {
+/** Memoized, because the form renders again for every autosave and upload progress event. */
+export const ClaimFormFields = memo(function ClaimFormFields({ form, context }: ClaimFormFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const addressInputRef = useRef<TextInput>(null);
@@ -93,7 +94,7 @@ export function ClaimFormFields({ form, context }: ClaimFormFieldsProps): ReactN
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,19 +20,26 @@ export type ClaimFormHandle = UseFormReturn<ClaimFormValues, unknown, ClaimField
 export function useClaimForm(draft: Draft): { form: ClaimFormHandle; context: ClaimFormContext } {
   const { t } = useTranslation();
   const allocations = useAllocations();
-  const context: ClaimFormContext = {
-    today: useMalaysiaDate(),
-    firstSubmittedAt: draft.submittedAt,
-    allocations: allocations.data ?? [],
-    areAllocationsCurrent:
-      Boolean(allocations.data) && !allocations.isOffline && !allocations.error,
-    dependants: useProfile().data?.dependants,
-  };
+  const today = useMalaysiaDate();
+  const dependants = useProfile().data?.dependants;
+  const areAllocationsCurrent =
+    Boolean(allocations.data) && !allocations.isOffline && !allocations.error;
+  const context = useMemo<ClaimFormContext>(
+    () => ({
+      today,
+      firstSubmittedAt: draft.submittedAt,
+      allocations: allocations.data ?? [],
+      areAllocationsCurrent,
+      dependants,
+    }),
+    [today, draft.submittedAt, allocations.data, areAllocationsCurrent, dependants],
+  );
+  const resolver = useMemo(() => zodResolver(createClaimFormSchema(context, t)), [context, t]);
 
   const receiptCount = draft.documents.filter(({ kind }) => kind === 'receipt').length;
   const form = useForm<ClaimFormValues, unknown, ClaimFields>({
     defaultValues: { ...draft.values, receiptCount },
-    resolver: zodResolver(createClaimFormSchema(context, t)),
+    resolver,
   });
   const { getValues, setError, setValue, subscribe, trigger } = form;
   const { isSubmitted } = form.formState;
