@@ -20,7 +20,7 @@ interface DocumentImageProps extends Pick<
 
 /** A photo of a till receipt starts with blank paper, whereas a PDF starts with its letterhead. */
 function getCropPosition(document: ViewableDocument): ImageProps['contentPosition'] {
-  return isPdf(document) ? 'top' : { top: '40%', left: '50%' };
+  return isPdf(document) ? 'top' : { top: '33%', left: '50%' };
 }
 
 function getImagePath(document: ViewableDocument, pageNumber: number | undefined): string {

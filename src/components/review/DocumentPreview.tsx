@@ -22,10 +22,11 @@ export function DocumentPreview({ documents }: { documents: ViewableDocument[] }
   const document = documents[initialIndex];
   if (!document) return null;
 
+  const pageCount = listDocumentPages(documents).length;
   const badgeLabel =
     documents.length > 1
       ? t('documents.position', { position: initialIndex + 1, total: documents.length })
-      : t('documents.pageCount', { count: listDocumentPages(documents).length });
+      : t('documents.pageCount', { count: pageCount });
 
   return (
     <Pressable
@@ -46,9 +47,11 @@ export function DocumentPreview({ documents }: { documents: ViewableDocument[] }
       />
       <View style={styles.badge}>
         <Icon name="expand" size={14} color="onBrand" />
-        <Text variant="captionStrong" color="onBrand">
-          {badgeLabel}
-        </Text>
+        {pageCount > 1 && (
+          <Text variant="captionStrong" color="onBrand">
+            {badgeLabel}
+          </Text>
+        )}
       </View>
     </Pressable>
   );
@@ -58,7 +61,6 @@ const styles = StyleSheet.create({
   preview: {
     aspectRatio: 1.65,
     alignItems: 'flex-end',
-    justifyContent: 'flex-end',
     overflow: 'hidden',
     padding: spacing.sm,
     borderWidth: 1,
@@ -70,8 +72,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    minHeight: 30,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.brandDark,
   },
