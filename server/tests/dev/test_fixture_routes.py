@@ -38,7 +38,7 @@ async def test_production_app_has_no_fixture_routes(client):
     assert response.status_code == 404
 
 
-async def test_centre_fixtures_can_be_repeated(client):
-    responses = [await client.post("/dev/centres") for _ in range(2)]
+async def test_centre_fixtures_can_be_repeated(fixture_client):
+    responses = [await fixture_client.post("/dev/centres") for _ in range(2)]
 
     assert [response.status_code for response in responses] == [204, 204]
