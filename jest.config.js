@@ -18,17 +18,36 @@ const untranspiledPackages = [
   '@open-draft',
 ];
 
+// Transpiling is most of a first run, and these files of the packages above are CommonJS already.
+const precompiledFiles = [
+  '/lib/commonjs/.+\\.js$',
+  '/msw/lib/.+\\.js$',
+  '/react-native/Libraries/Renderer/implementations/',
+];
+
+function createBabelOptions(platform) {
+  return {
+    // Reanimated is mocked, so no worklet runs.
+    presets: [['babel-preset-expo', { reanimated: false, worklets: false }]],
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
+    babelrc: false,
+    browserslistConfigFile: false,
+    configFile: false,
+  };
+}
+
 function createProject(platform, testMatch) {
+  const transformer = ['babel-jest', createBabelOptions(platform)];
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testMatch,
     moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
-    transform: {
-      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
-      '\\.mjs$': 'babel-jest',
-    },
-    transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join('|')})`],
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${untranspiledPackages.join('|')})`,
+      ...precompiledFiles,
+    ],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   };
 }

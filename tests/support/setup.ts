@@ -5,10 +5,7 @@ import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
+jest.mock('react-native-reanimated', () => jest.requireActual('./mockReanimated').mockReanimated);
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -25,8 +22,14 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
+// 250 files that msw and the QR code library import for features that the app does not use.
+jest.mock('graphql', () => ({}));
+jest.mock('react-native-svg/css', () => ({}));
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// React's development build captures a stack for every element, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
 
 // Any console warning or error fails its test. A test that expects one spies on the console.
 const consoleMessages: string[] = [];
