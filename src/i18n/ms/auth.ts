@@ -29,7 +29,7 @@ export const auth: typeof en = {
     sentMessage:
       'Jika {{username}} mempunyai akaun, pautan sedang dihantar. Buka pautan itu, pilih kata laluan, kemudian log masuk di sini.',
     notReceived:
-      'Belum terima selepas beberapa minit? Semak folder spam, atau sahkan alamat e-mel anda dengan Bahagian Sumber Manusia.',
+      'Belum diterima selepas beberapa minit? Semak folder spam, atau sahkan alamat e-mel anda dengan Bahagian Sumber Manusia.',
     backToSignIn: 'Kembali ke log masuk',
   },
   unlock: {

@@ -16,10 +16,10 @@ export const centres: typeof en = {
   directions: 'Arah',
   directionsToCentre: 'Arah ke {{name}}',
   directionsFailed: 'Tiada aplikasi peta yang dapat dibuka.',
-  nearbySummary_one: '{{count}} pusat rawatan dalam 25 km, ikut jarak lurus',
-  nearbySummary_other: '{{count}} pusat rawatan dalam 25 km, ikut jarak lurus',
-  searchSummary_one: '{{count}} pusat rawatan berhampiran {{origin}}, ikut jarak lurus',
-  searchSummary_other: '{{count}} pusat rawatan berhampiran {{origin}}, ikut jarak lurus',
+  nearbySummary_one: '{{count}} pusat rawatan dalam 25 km, mengikut jarak lurus',
+  nearbySummary_other: '{{count}} pusat rawatan dalam 25 km, mengikut jarak lurus',
+  searchSummary_one: '{{count}} pusat rawatan berhampiran {{origin}}, mengikut jarak lurus',
+  searchSummary_other: '{{count}} pusat rawatan berhampiran {{origin}}, mengikut jarak lurus',
   errorTitle: 'Pusat rawatan tidak dapat dimuatkan',
   offlineMessage: 'Carian pusat rawatan memerlukan sambungan internet.',
   empty: {
@@ -40,7 +40,7 @@ export const centres: typeof en = {
     denied: {
       title: 'Cari mengikut bandar atau poskod',
       message:
-        'Pulih tiada akses kepada lokasi anda. Taip nama tempat di atas, atau benarkan lokasi untuk melihat yang terdekat.',
+        'Pulih tidak mempunyai akses kepada lokasi anda. Taip nama tempat di atas, atau benarkan lokasi untuk melihat yang terdekat.',
     },
     blocked: {
       title: 'Cari mengikut bandar atau poskod',

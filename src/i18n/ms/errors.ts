@@ -16,7 +16,7 @@ export const errors: typeof en = {
   invalid_credentials: 'E-mel, nombor staf atau kata laluan tidak betul.',
   invalid_token: 'Sesi anda telah tamat. Sila log masuk semula.',
   not_registered: 'Akaun tidak berdaftar; hubungi Bahagian Sumber Manusia',
-  role_required: 'Akaun anda tiada peranan untuk tindakan ini.',
+  role_required: 'Akaun anda tidak dibenarkan melakukan tindakan ini.',
   separation_of_duties: 'Tuntutan ini perlu diputuskan oleh penyemak lain.',
   not_found: 'Maklumat ini tidak lagi tersedia.',
   stale_version: 'Tuntutan ini telah dikemas kini oleh pengguna lain',

@@ -3,7 +3,7 @@ import type { notifications as en } from '~/i18n/en/notifications';
 export const notifications: typeof en = {
   title: 'Pemberitahuan',
   bellWithUnread: 'Pemberitahuan, {{unreadCount}} belum dibaca',
-  markAllRead: 'Baca semua',
+  markAllRead: 'Tanda dibaca',
   unread: 'Belum dibaca',
   today: 'Hari ini',
   earlier: 'Sebelum ini',
@@ -20,7 +20,10 @@ export const notifications: typeof en = {
   },
   messages: {
     submitted: { title: 'Tuntutan dihantar', body: '{{claimed}} di {{provider}}' },
-    verified: { title: 'Tuntutan disahkan', body: '{{provider}} kini menunggu kelulusan' },
+    verified: {
+      title: 'Tuntutan disahkan',
+      body: 'Tuntutan di {{provider}} kini menunggu kelulusan',
+    },
     approved: { title: 'Tuntutan diluluskan', body: '{{approved}} di {{provider}}' },
     partlyApproved: {
       title: 'Tuntutan diluluskan',

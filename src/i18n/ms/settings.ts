@@ -17,7 +17,7 @@ export const settings: typeof en = {
     action: 'Log keluar',
     title: 'Log keluar?',
     message:
-      'Kad ahli dan tuntutan anda akan dikeluarkan daripada telefon ini sehingga anda log masuk semula.',
+      'Kad ahli dan tuntutan anda akan dipadam daripada telefon ini. Log masuk semula untuk melihatnya.',
     draftsMessage_one: draftsMessage,
     draftsMessage_other: draftsMessage,
     keepDrafts: 'Simpan dan log keluar',
@@ -66,7 +66,7 @@ export const settings: typeof en = {
       location: {
         title: 'Lokasi',
         description:
-          'Digunakan dalam Berdekatan sahaja, dibundarkan kepada kira-kira 100 m, dan tidak disimpan.',
+          'Digunakan pada skrin Berdekatan sahaja, dibundarkan kepada kira-kira 100 m, dan tidak disimpan.',
       },
       notifications: {
         title: 'Pemberitahuan',
