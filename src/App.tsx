@@ -55,7 +55,8 @@ function AppContent(): ReactNode {
       <ErrorBoundary crashReporter={crashReporter}>
         <RootNavigator />
       </ErrorBoundary>
-      <ToastHost />
+      {/* A toast can name a claim, so it must not outlive a sign-out or show over the lock. */}
+      <ToastHost key={status} />
     </>
   );
 }

@@ -5,12 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '~/theme';
 
 import { ButtonRow } from './ButtonRow';
+import { FontScaleLimit } from './FontScaleLimit';
 
 export function ActionBar({ children }: PropsWithChildren): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingBottom: bottom + spacing.md }]}>
-      <ButtonRow>{children}</ButtonRow>
+      <FontScaleLimit>
+        <ButtonRow>{children}</ButtonRow>
+      </FontScaleLimit>
     </View>
   );
 }

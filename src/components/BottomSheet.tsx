@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '~/theme';
@@ -28,7 +28,8 @@ export function BottomSheet({ onClosed, ...panelProps }: BottomSheetProps): Reac
 
   function handleBackdropPress() {
     // The first press only hides the keyboard, so that text typed in the sheet is kept.
-    if (Keyboard.isVisible()) Keyboard.dismiss();
+    // On Android, `Keyboard.isVisible` tracks the activity's window and not the modal's.
+    if (KeyboardController.isVisible()) Keyboard.dismiss();
     else onClose();
   }
 

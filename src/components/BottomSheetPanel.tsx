@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -8,10 +8,11 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '~/theme';
 
+import { BottomSheetBody, SHEET_GUTTER } from './BottomSheetBody';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -27,7 +28,6 @@ export interface BottomSheetPanelProps {
 const CLOSED_OFFSET = 320;
 const DISMISS_DRAG_DISTANCE = 80;
 const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
-const SHEET_GUTTER = 20;
 
 export function BottomSheetPanel({
   isOpen,
@@ -37,7 +37,6 @@ export function BottomSheetPanel({
   children,
 }: BottomSheetPanelProps): ReactNode {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
   const offset = useSharedValue(CLOSED_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -62,14 +61,16 @@ export function BottomSheetPanel({
           <View style={styles.handle} />
           <View style={styles.header}>
             <View style={styles.titles}>
-              <Text variant="heading" role="heading">
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="small" color="textSecondary">
-                  {subtitle}
+              <FontScaleLimit>
+                <Text variant="heading" role="heading">
+                  {title}
                 </Text>
-              ) : null}
+                {subtitle ? (
+                  <Text variant="small" color="textSecondary">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </FontScaleLimit>
             </View>
             <IconButton
               icon="close"
@@ -80,13 +81,7 @@ export function BottomSheetPanel({
           </View>
         </View>
       </GestureDetector>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
-      >
-        {children}
-      </ScrollView>
+      <BottomSheetBody>{children}</BottomSheetBody>
     </Animated.View>
   );
 }
@@ -113,5 +108,4 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   titles: { flex: 1, paddingVertical: spacing.sm },
-  content: { gap: spacing.lg, paddingTop: spacing.xs, paddingHorizontal: SHEET_GUTTER },
 });

@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 import { spacing } from '~/theme';
 
 import { Text } from './Text';
 
 export function DetailRow({ label, value }: { label: string; value: string }): ReactNode {
+  const isSideBySide = !useHasLargeText();
   return (
-    <View style={styles.row} accessible>
-      <Text variant="small" color="textMuted" style={styles.label}>
+    <View style={isSideBySide && styles.row} accessible>
+      <Text variant="small" color="textMuted" style={isSideBySide && styles.label}>
         {label}
       </Text>
-      <Text variant="label" style={styles.value}>
+      <Text variant="label" style={isSideBySide && styles.value}>
         {value}
       </Text>
     </View>

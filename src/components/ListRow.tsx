@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 import { type ColorName, pressedStyle, spacing } from '~/theme';
 
 import { Icon } from './Icon';
@@ -10,6 +11,7 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
+  /** A decoration, omitted when the text is large. */
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`; `null` removes it. */
   trailing?: ReactNode;
@@ -28,9 +30,11 @@ export function ListRow({
   role = 'button',
   isChecked,
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const rowStyle = [styles.row, hasLargeText && role === 'switch' && styles.stackedRow];
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       <View style={styles.text}>
         <Text variant="bodyStrong" color={titleColor}>
           {title}
@@ -45,14 +49,14 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Pressable
       role={role}
       aria-label={subtitle ? `${title}, ${subtitle}` : title}
       aria-checked={isChecked}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, pressed && pressedStyle]}
+      style={({ pressed }) => [rowStyle, pressed && pressedStyle]}
     >
       {content}
     </Pressable>
@@ -67,5 +71,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch' },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

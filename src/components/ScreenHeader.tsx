@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '~/theme';
 
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -33,10 +34,12 @@ export function ScreenHeader({
         />
       )}
       <View style={styles.content}>
-        <Text variant={hasBackButton ? 'heading' : 'title'} role="heading" style={styles.title}>
-          {title}
-        </Text>
-        {children}
+        <FontScaleLimit>
+          <Text variant={hasBackButton ? 'heading' : 'title'} role="heading" style={styles.title}>
+            {title}
+          </Text>
+          {children}
+        </FontScaleLimit>
       </View>
     </View>
   );

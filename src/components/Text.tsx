@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { type ColorName, colors, type TextVariant, typography } from '~/theme';
+
+import { MaxFontScaleContext } from './FontScaleLimit';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -9,10 +11,8 @@ export interface TextProps extends NativeTextProps {
   isCentred?: boolean;
 }
 
-export const MAX_FONT_SCALE = 2;
-
 // Text that is already large scales less, so that an amount still fits on one line.
-const maxFontScales: Partial<Record<TextVariant, number>> = { display: 1.15, title: 1.5 };
+const maxVariantScales: Partial<Record<TextVariant, number>> = { display: 1.15, title: 1.5 };
 
 export function Text({
   variant = 'body',
@@ -21,9 +21,10 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactNode {
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(maxFontScale, maxVariantScales[variant] ?? maxFontScale)}
       style={[typography[variant], { color: colors[color] }, isCentred && styles.centred, style]}
       {...textProps}
     />

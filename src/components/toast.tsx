@@ -8,30 +8,26 @@ import { colors, pressedStyle, radii, raisedStyle, spacing } from '~/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-type ToastTone = 'success' | 'error' | 'info';
+type ToastTone = 'success' | 'error';
 
 const VISIBLE_DURATION_MS = 5000;
 
 const toastIcons: Record<ToastTone, IconName> = {
   success: 'checkmark-circle',
   error: 'alert-circle',
-  info: 'information-circle',
 };
 
 let visibleToast: ToastShowParams | null = null;
 /** One state setter per mounted host, in mounting order. */
 let hostActivators: ((isActive: boolean) => void)[] = [];
 
-export function showToast(tone: ToastTone, message: string, onPress?: () => void): void {
+export function showToast(tone: ToastTone, message: string): void {
   visibleToast = {
     type: 'message',
     text1: message,
     props: { tone },
     onHide: () => (visibleToast = null),
-    onPress: () => {
-      Toast.hide();
-      onPress?.();
-    },
+    onPress: () => Toast.hide(),
   };
   Toast.show(visibleToast);
   AccessibilityInfo.announceForAccessibility(message);

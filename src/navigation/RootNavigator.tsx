@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { useSession } from '~/hooks/useSession';
 import { PasswordResetScreen } from '~/screens/auth/PasswordResetScreen';
@@ -18,7 +17,7 @@ import { PrivacyScreen } from '~/screens/settings/PrivacyScreen';
 import { SettingsScreen } from '~/screens/settings/SettingsScreen';
 import { colors } from '~/theme';
 
-import { LockOverlay } from './LockOverlay';
+import { AppLock } from './AppLock';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -29,26 +28,12 @@ const navigationTheme: Theme = {
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.background },
 };
 
-interface ClaimLayoutProps {
-  route: { params: { claimId: string } };
-  children: ReactNode;
-}
-
-/**
- * Navigating to the open route only replaces its params, so a push for another claim would inherit
- * the open sheet and typed comment. `getId` also prevents that, but reorders the native stack.
- */
-function renderKeyedByClaim({ route, children }: ClaimLayoutProps): ReactElement {
-  return <Fragment key={route.params.claimId}>{children}</Fragment>;
-}
-
 export function RootNavigator(): ReactNode {
   const { status } = useSession();
-  const isLocked = status === 'locked';
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <View aria-hidden={isLocked} collapsable={false} style={StyleSheet.absoluteFill}>
+      <AppLock isLocked={status === 'locked'}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {status === 'signedOut' ? (
             <Stack.Group>
@@ -73,21 +58,13 @@ export function RootNavigator(): ReactNode {
                 component={ClaimConfirmationScreen}
                 options={{ animation: 'fade' }}
               />
-              <Stack.Screen
-                name="ClaimDetail"
-                component={ClaimDetailScreen}
-                layout={renderKeyedByClaim}
-              />
+              <Stack.Screen name="ClaimDetail" component={ClaimDetailScreen} />
               <Stack.Screen
                 name="DocumentViewer"
                 component={DocumentViewerScreen}
                 options={{ animation: 'fade', gestureEnabled: false }}
               />
-              <Stack.Screen
-                name="ReviewDetail"
-                component={ReviewDetailScreen}
-                layout={renderKeyedByClaim}
-              />
+              <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} />
               <Stack.Screen name="Notifications" component={NotificationsScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
@@ -95,8 +72,7 @@ export function RootNavigator(): ReactNode {
             </Stack.Group>
           )}
         </Stack.Navigator>
-      </View>
-      {isLocked && <LockOverlay />}
+      </AppLock>
     </NavigationContainer>
   );
 }

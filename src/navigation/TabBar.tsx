@@ -3,6 +3,7 @@ import type { Route } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { tabRoles } from '~/components/tabRoles';
 import { colors, spacing } from '~/theme';
 
 import { TabButton } from './TabButton';
@@ -16,7 +17,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View {...tabRoles.list} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}

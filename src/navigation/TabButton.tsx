@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { CountBadge } from '~/components/CountBadge';
 import { Icon } from '~/components/Icon';
+import { tabRoles } from '~/components/tabRoles';
 import { Text } from '~/components/Text';
 import { colors, pressedStyle, radii, spacing } from '~/theme';
 
@@ -25,7 +26,7 @@ const tabIcons = {
 } as const;
 
 /** Five labels fit side by side only up to this scale; iOS enlarges one on a long press. */
-const MAX_LABEL_FONT_SCALE = 1.2;
+const MAX_LABEL_FONT_SCALE = 1.1;
 
 export function TabButton({
   routeName,
@@ -40,7 +41,7 @@ export function TabButton({
 
   return (
     <Pressable
-      role="tab"
+      {...tabRoles.tab}
       aria-label={
         badgeCount > 0 ? t('common.tabWithCount', { label, waitingCount: badgeCount }) : label
       }

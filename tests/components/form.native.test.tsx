@@ -8,6 +8,7 @@ import { SelectField } from '~/components/form/SelectField';
 import { useServices } from '~/hooks/useServices';
 import '~/i18n';
 
+import { pressControl } from '../support/controls';
 import { FakeCalendar } from '../support/services/fakeViews';
 
 jest.mock('~/hooks/useServices', () => ({ useServices: jest.fn() }));
@@ -17,33 +18,29 @@ function SingleFieldForm({ component: FieldComponent, ...fieldProps }) {
   return <FieldComponent control={control} name="value" label="Field" {...fieldProps} />;
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('DateField', () => {
-  function openCalendar(presentation: string, fieldProps = {}) {
+  async function openCalendar(presentation: string, fieldProps = {}) {
     jest
       .mocked(useServices)
       .mockReturnValue({ datePicker: { presentation, Calendar: FakeCalendar } });
     render(<SingleFieldForm component={DateField} {...fieldProps} />);
-    pressButton('Field, Choose');
+    await pressControl('Field, Choose');
     return screen.getByTestId('calendar');
   }
 
   it.each([
     ['Done', 'Field, 1 Jan 2027'],
     ['Close', 'Field, Choose'],
-  ])('with an inline calendar, %s results in %p', (buttonLabel, expectedName) => {
-    fireEvent.changeText(openCalendar('inline'), '2027-01-01');
+  ])('with an inline calendar, %s results in %p', async (buttonLabel, expectedName) => {
+    fireEvent.changeText(await openCalendar('inline'), '2027-01-01');
 
-    pressButton(buttonLabel);
+    await pressControl(buttonLabel);
 
     expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
   });
 
-  it('applies the date of a dialog calendar and closes it', () => {
-    const calendar = openCalendar('dialog');
+  it('applies the date of a dialog calendar and closes it', async () => {
+    const calendar = await openCalendar('dialog');
 
     fireEvent.changeText(calendar, '2027-01-01');
 
@@ -51,8 +48,8 @@ describe('DateField', () => {
     expect(screen.queryByTestId('calendar')).toBeNull();
   });
 
-  it('opens inside the allowed range when today is outside it', () => {
-    const calendar = openCalendar('inline', { maximumDate: '2020-06-30' });
+  it('opens inside the allowed range when today is outside it', async () => {
+    const calendar = await openCalendar('inline', { maximumDate: '2020-06-30' });
 
     expect(calendar).toHaveDisplayValue('2020-06-30');
   });
@@ -67,10 +64,10 @@ describe('SelectField', () => {
   beforeEach(() => void render(<SingleFieldForm component={SelectField} options={options} />));
 
   if (Platform.OS === 'ios') {
-    it('applies the first option when the wheel is not turned', () => {
-      pressButton('Field, Choose');
+    it('applies the first option when the wheel is not turned', async () => {
+      await pressControl('Field, Choose');
 
-      pressButton('Done');
+      await pressControl('Done');
 
       expect(screen.getByText('Outpatient')).toBeOnTheScreen();
     });
@@ -78,13 +75,13 @@ describe('SelectField', () => {
     it.each([
       ['Done', 'Dental'],
       ['Close', 'Choose'],
-    ])('after a turn of the wheel, %s results in %p', (buttonLabel, expectedText) => {
-      pressButton('Field, Choose');
+    ])('after a turn of the wheel, %s results in %p', async (buttonLabel, expectedText) => {
+      await pressControl('Field, Choose');
       fireEvent(screen.getByTestId('picker'), 'change', {
         nativeEvent: { newValue: 'dental', newIndex: 1 },
       });
 
-      pressButton(buttonLabel);
+      await pressControl(buttonLabel);
 
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
     });
@@ -108,8 +105,8 @@ describe('PasswordField', () => {
     expect(screen.getByLabelText('Field')).toHaveProp('secureTextEntry', true);
   });
 
-  it('reveals its text on request', () => {
-    pressButton('Show password');
+  it('reveals its text on request', async () => {
+    await pressControl('Show password');
 
     expect(screen.getByLabelText('Field')).toHaveProp('secureTextEntry', false);
   });

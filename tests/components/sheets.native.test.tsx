@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { ScrollView, TextInput, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { ConfirmSheet } from '~/components/ConfirmSheet';
 import { showToast, ToastHost } from '~/components/toast';
@@ -64,6 +65,21 @@ it('ignores a press on a loading button', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Delete', busy: true }));
 
   expect(onConfirm).not.toHaveBeenCalled();
+});
+
+it('scrolls to the focused input when the keyboard shrinks the sheet', () => {
+  renderOpenSheet();
+  const inputFrame = { left: 0, top: 200, width: 280, height: 96 };
+  jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(true);
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({
+    measureLayout: (_ancestor, onSuccess) => onSuccess(...Object.values(inputFrame)),
+  });
+
+  fireEvent(screen.getByText('It is permanent.'), 'layout', {
+    nativeEvent: { layout: { height: 180 } },
+  });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 132, animated: false });
 });
 
 it('shows a toast above the open sheet', () => {

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse, buildProfile, FIXTURE_PASSWORD, mockApi } from '../support/cannedApi';
+import { pressControl } from '../support/controls';
 import { createFakeServices } from '../support/createFakeServices';
 import { renderApp, setOnline } from '../support/renderApp';
-import { pressButton, submitCredentials } from '../support/sessionActions';
+import { submitCredentials } from '../support/sessionActions';
 
 describe('Sign-in', () => {
   it('opens Home for correct credentials', async () => {
@@ -28,7 +29,7 @@ describe('Sign-in', () => {
   it('shows an error at each empty field', async () => {
     await renderApp({ isSignedIn: false });
 
-    await pressButton('Sign in');
+    await pressControl('Sign in');
 
     expect(await screen.findByText('Enter your email or staff number.')).toBeOnTheScreen();
     expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
@@ -103,7 +104,7 @@ describe.each(['Forgot password?', 'Set up your account'])('%s', (linkLabel) => 
   async function openPasswordReset() {
     const app = await renderApp({ isSignedIn: false });
     fireEvent.changeText(await screen.findByLabelText('Email or staff number'), 'S10482');
-    await pressButton(linkLabel);
+    await pressControl(linkLabel);
     return app;
   }
 
@@ -111,7 +112,7 @@ describe.each(['Forgot password?', 'Set up your account'])('%s', (linkLabel) => 
     const requests = mockApi('post', '/auth/password-reset');
     await openPasswordReset();
 
-    await pressButton('Email me a link');
+    await pressControl('Email me a link');
 
     await screen.findByText('Check your email');
     expect(requests).toMatchObject([{ body: { username: 'S10482' } }]);
@@ -121,7 +122,7 @@ describe.each(['Forgot password?', 'Set up your account'])('%s', (linkLabel) => 
     const { services } = await openPasswordReset();
     await setOnline(services, false);
 
-    await pressButton('Email me a link');
+    await pressControl('Email me a link');
 
     expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
   });

@@ -11,10 +11,11 @@ import {
   cannedData,
   mockApi,
 } from '../support/cannedApi';
+import { pressControl } from '../support/controls';
 import { createFakeServices } from '../support/createFakeServices';
 import { readStoredText } from '../support/readStoredText';
 import { renderApp, restartApp, setOnline } from '../support/renderApp';
-import { openTab, pressButton, signOut, submitCredentials } from '../support/sessionActions';
+import { signOut, submitCredentials } from '../support/sessionActions';
 
 jest.mock('expo-brightness', () => {
   let brightness = 0;
@@ -29,7 +30,7 @@ const { member } = buildProfile();
 
 async function openCard(options = {}) {
   const app = await renderApp(options);
-  await openTab('Card');
+  await pressControl('Card');
   await screen.findByText(VERIFICATION_CODE);
   return app;
 }
@@ -78,11 +79,11 @@ describe('content', () => {
   it('loads on retry after a failure', async () => {
     mockApi('get', '/me', buildErrorResponse(500, 'server_error'));
     await renderApp();
-    await openTab('Card');
+    await pressControl('Card');
     await screen.findByText('We couldn’t load your card');
     mockApi('get', '/me', buildProfile());
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText(VERIFICATION_CODE)).toBeOnTheScreen();
   });
@@ -94,7 +95,7 @@ describe('cache', () => {
     await setOnline(services, false);
 
     await restartApp(services);
-    await openTab('Card');
+    await pressControl('Card');
 
     expect(await screen.findByText(VERIFICATION_CODE)).toBeOnTheScreen();
     expect(screen.getByText(/Offline\. Last updated/)).toBeOnTheScreen();
@@ -102,8 +103,8 @@ describe('cache', () => {
 
   it('holds only the new card after a change of user', async () => {
     const { services } = await openCard();
-    await openTab('Home');
-    await pressButton('Settings');
+    await pressControl('Home');
+    await pressControl('Settings');
     await signOut();
     cannedData.profile = buildProfile({
       id: 'user-daniel',
@@ -114,7 +115,7 @@ describe('cache', () => {
     await setOnline(services, false);
 
     await restartApp(services);
-    await openTab('Card');
+    await pressControl('Card');
 
     expect(await screen.findByText('AAAA BBBB CCCC')).toBeOnTheScreen();
     expect(readStoredText(services)).not.toContain(member.cardVerificationCode);
@@ -138,7 +139,7 @@ describe('brightness', () => {
   it('is restored when the tab is left', async () => {
     await openCardAtFullBrightness();
 
-    await openTab('Home');
+    await pressControl('Home');
 
     await waitForBrightness(0.3);
   });

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCentre, buildPage, mockApi } from '../support/cannedApi';
+import { pressControl } from '../support/controls';
 import { createFakeServices, type FakeServices } from '../support/createFakeServices';
 import { readStoredText } from '../support/readStoredText';
 import { renderApp, restartApp, setOnline } from '../support/renderApp';
-import { openTab, pressButton } from '../support/sessionActions';
 
 function mockCentres(centres = [buildCentre()]) {
   return mockApi('get', '/centres', {
@@ -21,7 +21,7 @@ async function openNearby({ permission = 'granted', positionStatus = 'found' } =
     services.locationProvider.getPosition.mockResolvedValue({ status: positionStatus });
   }
   await renderApp({ services });
-  await openTab('Nearby');
+  await pressControl('Nearby');
   return services;
 }
 
@@ -43,7 +43,7 @@ describe('location', () => {
     const requests = mockCentres();
     await openNearby({ permission: 'undetermined' });
 
-    await pressButton('Allow location');
+    await pressControl('Allow location');
 
     await screen.findByText('1 centre within 25 km, in a straight line');
     expect(requests[0].query).toMatchObject({ lat: '3.158', lng: '101.712', radius: '25' });
@@ -65,7 +65,7 @@ describe('location', () => {
   it('uses a permission granted in the phone settings', async () => {
     mockCentres();
     const services = await openNearby({ permission: 'blocked' });
-    await pressButton('Open phone settings');
+    await pressControl('Open phone settings');
     services.locationProvider.getPermission.mockResolvedValue('granted');
 
     await leaveAndReturn(services);
@@ -114,7 +114,7 @@ describe('search', () => {
     fireEvent(searchField, 'submitEditing');
     await screen.findByText('No centres found for “Atlantis”');
 
-    await pressButton('Clear search');
+    await pressControl('Clear search');
 
     expect(await screen.findByText('No centres within 25 km')).toBeOnTheScreen();
   });
@@ -135,7 +135,7 @@ describe('search', () => {
     const services = await openNearby({ permission: 'undetermined' });
     await setOnline(services, false);
 
-    await pressButton('Allow location');
+    await pressControl('Allow location');
 
     expect(await screen.findByText('We couldn’t load the centres')).toBeOnTheScreen();
   });
@@ -146,7 +146,7 @@ describe('a centre', () => {
     mockCentres([buildCentre({ phone: '03-0000 0103 / 03-0000 0104' })]);
     const { linkOpener } = await openNearby();
 
-    await pressButton('Call Poliklinik Aman');
+    await pressControl('Call Poliklinik Aman');
 
     expect(linkOpener.openDialler).toHaveBeenCalledWith('0300000103');
   });
@@ -156,7 +156,7 @@ describe('a centre', () => {
     const { linkOpener } = await openNearby();
     linkOpener.openDialler.mockRejectedValue(new Error('No activity handles tel:'));
 
-    await pressButton('Call Poliklinik Aman');
+    await pressControl('Call Poliklinik Aman');
 
     expect(await screen.findByText(/The number is 03-8000 0000/)).toBeOnTheScreen();
   });
@@ -165,7 +165,7 @@ describe('a centre', () => {
     mockCentres();
     const { linkOpener } = await openNearby();
 
-    await pressButton('Directions to Poliklinik Aman');
+    await pressControl('Directions to Poliklinik Aman');
 
     expect(linkOpener.openDirections).toHaveBeenCalledWith({
       name: 'Poliklinik Aman',

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { PushMessage } from '~/services/PushGateway';
 import type { Notification } from '~/store/api';
@@ -11,13 +11,14 @@ import {
   buildPage,
   buildProfile,
   cannedData,
-  FIXTURE_PASSWORD,
   FIXTURE_REFERENCE_NO,
   mockApi,
 } from '../support/cannedApi';
+import { pressControl } from '../support/controls';
 import { createFakeServices, type FakeServices } from '../support/createFakeServices';
 import { FakeWebSocket } from '../support/FakeWebSocket';
 import { renderApp, restartApp, setOnline } from '../support/renderApp';
+import { submitCredentials } from '../support/sessionActions';
 
 const CLAIM = buildClaim({ id: 'claim-a' });
 const TAP: PushMessage = { claimId: CLAIM.id, audience: 'member', isOpened: true };
@@ -34,17 +35,9 @@ const REVIEWER_DATA = {
   ],
 };
 
-async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
-}
-
-async function pressBell() {
-  fireEvent.press(await screen.findByLabelText(/^Notifications/));
-}
-
 async function openNotifications(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp(options);
-  await pressBell();
+  await pressControl(/^Notifications/);
   return app;
 }
 
@@ -84,7 +77,7 @@ describe('the Notifications screen', () => {
     await screen.findByText('We couldn’t load your notifications');
     mockApi('get', '/notifications', { ...buildPage([]), unreadCount: 0 });
 
-    await pressText('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('No notifications yet')).toBeOnTheScreen();
   });
@@ -97,7 +90,7 @@ describe('the Notifications screen', () => {
     );
     await openNotifications();
 
-    await pressText('Load more');
+    await pressControl('Load more');
 
     expect(await screen.findByText('Earlier')).toBeOnTheScreen();
     expect(screen.getByText('2 Mar 2020')).toBeOnTheScreen();
@@ -109,7 +102,7 @@ describe('the Notifications screen', () => {
     await setOnline(services, false);
     await restartApp(services);
 
-    await pressBell();
+    await pressControl(/^Notifications/);
 
     expect(await screen.findByText('Claim submitted')).toBeOnTheScreen();
     expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
@@ -123,7 +116,7 @@ describe('the Notifications screen', () => {
       notifications: [notification, buildNotification()],
     });
 
-    await pressText('Claim verified');
+    await pressControl(/Claim verified/);
 
     expect(await findClaimHeading()).toBeOnTheScreen();
     expect(requests).toMatchObject([{ body: { notificationIds: [notification.id] } }]);
@@ -132,7 +125,7 @@ describe('the Notifications screen', () => {
   test('marks all read', async () => {
     await openNotifications({ notifications: [buildNotification(), buildNotification()] });
 
-    await pressText('Mark all read');
+    await pressControl('Mark all read');
 
     await waitFor(() => expect(cannedData.notifications.every(({ read }) => read)).toBe(true));
     expect(screen.queryByLabelText(/^Unread, /)).toBeNull();
@@ -143,7 +136,7 @@ describe('the Notifications screen', () => {
     await screen.findByText('Claim submitted');
     await setOnline(services, false);
 
-    await pressText('Mark all read');
+    await pressControl('Mark all read');
 
     expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Unread, /)).toBeOnTheScreen();
@@ -161,7 +154,7 @@ describe('push registration', () => {
     const requests = mockApi('put', '/me/push-token');
     const { services } = await renderBeforePermissionRequest();
 
-    await pressText('Turn on notifications');
+    await pressControl('Turn on notifications');
 
     const expectedBody = { token: services.pushGateway.token, platform: 'android' };
     await waitFor(() => expect(requests).toMatchObject([{ body: expectedBody }]));
@@ -169,7 +162,7 @@ describe('push registration', () => {
 
   test('is not offered again, or requested, after "Not now"', async () => {
     const { services } = await renderBeforePermissionRequest();
-    await pressText('Not now');
+    await pressControl('Not now');
 
     await restartApp(services);
 
@@ -191,10 +184,9 @@ describe('push registration', () => {
 
 describe('a tapped push', () => {
   async function signInAfterExpiry() {
-    fireEvent.changeText(await screen.findByLabelText('Email or staff number'), 'S10482');
-    fireEvent.changeText(screen.getByLabelText('Password'), FIXTURE_PASSWORD);
+    await screen.findByText(/session has expired/);
     mockApi('get', '/me', () => cannedData.profile);
-    fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+    await submitCredentials();
   }
 
   function launchFromTap(options: Parameters<typeof renderApp>[0] = {}) {

@@ -7,7 +7,8 @@ import {
   cannedData,
   mockApi,
 } from '../support/cannedApi';
-import { openNewClaim, pressControl, typeText } from '../support/claimScreens';
+import { openNewClaim } from '../support/claimScreens';
+import { pressControl, typeText } from '../support/controls';
 import { createDeferred } from '../support/createDeferred';
 import { FakeWebSocket } from '../support/FakeWebSocket';
 import { renderApp, restartApp, setOnline } from '../support/renderApp';

@@ -1,15 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse, mockApi } from '../support/cannedApi';
+import { pressControl } from '../support/controls';
 import { createFakeServices } from '../support/createFakeServices';
 import { renderApp } from '../support/renderApp';
-import { pressButton, signOut, submitCredentials } from '../support/sessionActions';
+import { signOut, submitCredentials } from '../support/sessionActions';
 
 const BIOMETRIC_SWITCH = { name: 'Unlock with fingerprint' };
 
 async function openSettings(services = createFakeServices()) {
   await renderApp({ services });
-  await pressButton('Settings');
+  await pressControl('Settings');
 }
 
 describe('preferences', () => {
@@ -35,7 +36,7 @@ describe('preferences', () => {
     jest.spyOn(services.pushGateway, 'getPermission').mockResolvedValue('blocked');
     await openSettings(services);
 
-    await pressButton(/blocking notifications/);
+    await pressControl(/blocking notifications/);
 
     expect(services.linkOpener.openAppSettings).toHaveBeenCalled();
   });
@@ -70,11 +71,11 @@ describe('preferences', () => {
 describe('Change password', () => {
   async function submitPasswords(newPassword: string, confirmation = newPassword) {
     await openSettings();
-    await pressButton('Change password');
+    await pressControl('Change password');
     fireEvent.changeText(await screen.findByLabelText('Current password'), 'old password');
     fireEvent.changeText(screen.getByLabelText('New password'), newPassword);
     fireEvent.changeText(screen.getByLabelText('Repeat new password'), confirmation);
-    await pressButton('Save password');
+    await pressControl('Save password');
   }
 
   it('sends both passwords and confirms', async () => {
@@ -112,7 +113,7 @@ describe('Change password', () => {
 it('says on the Privacy screen what HR cannot see', async () => {
   await openSettings();
 
-  await pressButton('Privacy');
+  await pressControl('Privacy');
 
   expect(await screen.findByText(/never the patient, provider/)).toBeOnTheScreen();
 });
@@ -131,10 +132,10 @@ describe('sign-out', () => {
     ['Delete and sign out', 'No claims yet'],
   ])('with a draft, %p shows %p at the next sign-in', async (confirmLabel, expectedText) => {
     await renderApp();
-    await pressButton('New claim');
+    await pressControl('New claim');
     fireEvent.changeText(await screen.findByLabelText('Provider name'), 'Klinik Draf');
-    await pressButton('Save draft');
-    await pressButton('Settings');
+    await pressControl('Save draft');
+    await pressControl('Settings');
 
     await signOut(confirmLabel);
     await submitCredentials();

@@ -1,16 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressControl, typeText } from './controls';
 import { renderApp, setOnline } from './renderApp';
 
 type RenderOptions = Parameters<typeof renderApp>[0];
 
-export async function pressControl(label: string | RegExp) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
-
-export function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
+export { pressControl, typeText };
 
 export async function pickTreatmentDate(date: string) {
   await pressControl(/^Treatment date/);

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '~/components/Card';
 import { IconCircle } from '~/components/IconCircle';
 import { Text } from '~/components/Text';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 import { useFormatters } from '~/i18n/useFormatters';
 import type { Dependant } from '~/store/api';
 import { spacing } from '~/theme';
@@ -14,6 +15,7 @@ import { getShortName } from '~/utils/names';
 export function CoveredDependants({ dependants }: { dependants: Dependant[] }): ReactNode {
   const { t } = useTranslation();
   const { formatList } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const today = getMalaysiaDate();
   const coveredNames = dependants
     .filter(({ coverageEndDate }) => coverageEndDate === null || coverageEndDate >= today)
@@ -22,7 +24,7 @@ export function CoveredDependants({ dependants }: { dependants: Dependant[] }): 
   if (coveredNames.length === 0) return null;
   return (
     <Card style={styles.card}>
-      <IconCircle icon="people-outline" />
+      {!hasLargeText && <IconCircle icon="people-outline" />}
       <View accessible style={styles.text}>
         <Text variant="small" color="textMuted">
           {t('card.dependants')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import { FontScaleLimit } from '~/components/FontScaleLimit';
 import { Notice } from '~/components/Notice';
 import { Text } from '~/components/Text';
 import { useIsShortWindow } from '~/hooks/useIsShortWindow';
@@ -36,7 +37,10 @@ export function DigitalCard({ profile }: { profile: Profile }): ReactNode {
         />
       )}
       <View style={styles.card}>
-        <CardIdentity profile={profile} isExpired={isExpired} />
+        {/* Larger text would push the QR code off the screen. */}
+        <FontScaleLimit>
+          <CardIdentity profile={profile} isExpired={isExpired} />
+        </FontScaleLimit>
         <View accessible role="img" aria-label={t('card.qrCode')} style={styles.quietZone}>
           <QRCode
             value={cardUrl}

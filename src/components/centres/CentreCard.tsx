@@ -92,8 +92,8 @@ export function CentreCard({ centre }: { centre: Centre }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  titleRow: { flexDirection: 'row', gap: spacing.md },
-  name: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  name: { flexGrow: 1, flexBasis: '62%' },
   detailRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

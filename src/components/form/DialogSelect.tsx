@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '~/theme';
+import { colors, radii } from '~/theme';
 
 import { PickerBox } from './PickerBox';
 import type { SelectProps } from './SelectField';
@@ -10,8 +10,8 @@ import type { SelectProps } from './SelectField';
 const NO_SELECTION = '';
 
 /**
- * The closed Android picker cannot be styled like the other fields, so it lies transparent over a
- * `PickerBox`, receives the press, and opens the native dialog.
+ * The closed Android picker cannot be styled like the other fields, so a `PickerBox` covers it and
+ * lets presses through. A transparent picker on top would not do: TalkBack skips `opacity: 0`.
  */
 export function DialogSelect({
   label,
@@ -23,14 +23,6 @@ export function DialogSelect({
 }: SelectProps): ReactNode {
   return (
     <View>
-      <View aria-hidden>
-        <PickerBox
-          valueText={selectedOption?.label}
-          placeholder={placeholder}
-          icon="chevron-down"
-          isInvalid={isInvalid}
-        />
-      </View>
       <Picker
         testID="picker"
         mode="dialog"
@@ -53,10 +45,19 @@ export function DialogSelect({
           <Picker.Item key={option.value} {...option} />
         ))}
       </Picker>
+      <View aria-hidden style={styles.cover}>
+        <PickerBox
+          valueText={selectedOption?.label}
+          placeholder={placeholder}
+          icon="chevron-down"
+          isInvalid={isInvalid}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  picker: { position: 'absolute', width: '100%', height: '100%', borderRadius: radii.field },
+  cover: { pointerEvents: 'none' },
 });

@@ -1,7 +1,7 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useContext, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { MAX_FONT_SCALE } from '~/components/Text';
+import { MaxFontScaleContext } from '~/components/FontScaleLimit';
 import { colors, spacing, type TextVariant, typography } from '~/theme';
 
 import { fieldStyles } from './fieldStyles';
@@ -25,6 +25,7 @@ export function InputBox({
   style,
   ...inputProps
 }: InputBoxProps): ReactNode {
+  const maxFontScale = useContext(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   // iOS misaligns the text of a single-line input that has a `lineHeight`.
   const { lineHeight, ...fontStyle } = typography[variant];
@@ -35,7 +36,7 @@ export function InputBox({
     >
       {leading}
       <TextInput
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.brand}
         onFocus={(event) => {

@@ -5,6 +5,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '~/components/Icon';
 import { statusAppearances } from '~/components/statusAppearance';
 import { Text } from '~/components/Text';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
+import { useMalaysiaDate } from '~/hooks/useMalaysiaDate';
 import { useFormatters } from '~/i18n/useFormatters';
 import type { Notification } from '~/store/api';
 import { colors, createCircleStyle, pressedStyle, radii, sizes, spacing, tones } from '~/theme';
@@ -26,9 +28,11 @@ export const NotificationRow = memo(function NotificationRow({
   const { status, title, body } = describeNotification(notification, t);
   const { icon, tone } = statusAppearances[status];
   const { foreground, background } = tones[tone];
+  const hasLargeText = useHasLargeText();
+  const today = useMalaysiaDate();
   const isUnread = !notification.read;
   const date = getMalaysiaDate(notification.at);
-  const time = date === getMalaysiaDate() ? formatTime(notification.at) : formatShortDate(date);
+  const time = date >= today ? formatTime(notification.at) : formatShortDate(date);
   const label = [...(isUnread ? [t('notifications.unread')] : []), title, body, time].join(', ');
 
   return (
@@ -38,9 +42,11 @@ export const NotificationRow = memo(function NotificationRow({
       onPress={() => onPress(notification)}
       style={({ pressed }) => [styles.row, isUnread && styles.unreadRow, pressed && pressedStyle]}
     >
-      <View style={createCircleStyle(sizes.rowIcon, isUnread ? colors.surface : background)}>
-        <Icon name={icon} color={foreground} />
-      </View>
+      {!hasLargeText && (
+        <View style={createCircleStyle(sizes.rowIcon, isUnread ? colors.surface : background)}>
+          <Icon name={icon} color={foreground} />
+        </View>
+      )}
       <View style={styles.content}>
         <View style={styles.heading}>
           <Text variant={isUnread ? 'bodyBold' : 'bodyStrong'} style={styles.title}>

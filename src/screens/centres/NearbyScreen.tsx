@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { CentreFilterBar, type CentreFilters } from '~/components/centres/CentreFilterBar';
 import { CentreList } from '~/components/centres/CentreList';
 import { LocationState } from '~/components/centres/LocationState';
+import { FontScaleLimit } from '~/components/FontScaleLimit';
 import { SearchField } from '~/components/form/SearchField';
 import { IconButton } from '~/components/IconButton';
 import { Screen } from '~/components/Screen';
@@ -37,20 +38,22 @@ export function NearbyScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('centres.title')} />
       <View style={styles.controls}>
-        <SearchField
-          label={t('centres.search')}
-          value={text}
-          onChangeText={changeText}
-          onSubmit={submitQuery}
-          trailing={
-            <IconButton
-              icon="locate-outline"
-              label={t('centres.useLocation')}
-              onPress={switchToDeviceLocation}
-            />
-          }
-        />
-        <CentreFilterBar filters={filters} onChange={setFilters} />
+        <FontScaleLimit>
+          <SearchField
+            label={t('centres.search')}
+            value={text}
+            onChangeText={changeText}
+            onSubmit={submitQuery}
+            trailing={
+              <IconButton
+                icon="locate-outline"
+                label={t('centres.useLocation')}
+                onPress={switchToDeviceLocation}
+              />
+            }
+          />
+          <CentreFilterBar filters={filters} onChange={setFilters} />
+        </FontScaleLimit>
       </View>
       {renderResults()}
     </Screen>

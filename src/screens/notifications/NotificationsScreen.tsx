@@ -10,6 +10,7 @@ import { Screen } from '~/components/Screen';
 import { ScreenHeader } from '~/components/ScreenHeader';
 import { SectionLabel } from '~/components/SectionLabel';
 import { showToast } from '~/components/toast';
+import { useMalaysiaDate } from '~/hooks/useMalaysiaDate';
 import { useMarkNotificationsRead } from '~/hooks/useMarkNotificationsRead';
 import { useNotifications } from '~/hooks/useNotifications';
 import { useOpenNotification } from '~/hooks/useOpenNotification';
@@ -18,12 +19,13 @@ import type { Notification } from '~/store/api';
 import { spacing } from '~/theme';
 import { getMalaysiaDate } from '~/utils/dates';
 
-function getSection({ at }: Notification): 'today' | 'earlier' {
-  return getMalaysiaDate(at) >= getMalaysiaDate() ? 'today' : 'earlier';
+function getSection({ at }: Notification, today: string): 'today' | 'earlier' {
+  return getMalaysiaDate(at) >= today ? 'today' : 'earlier';
 }
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
+  const today = useMalaysiaDate();
   const notifications = useNotifications();
   const unreadCount = useUnreadCount();
   const markRead = useMarkNotificationsRead();
@@ -44,10 +46,10 @@ export function NotificationsScreen(): ReactNode {
 
   function renderItem({ item, index }: ListRenderItemInfo<Notification>): ReactElement {
     const previousItem = notifications.data?.[index - 1];
-    const section = getSection(item);
+    const section = getSection(item, today);
     return (
       <>
-        {(!previousItem || getSection(previousItem) !== section) && (
+        {(!previousItem || getSection(previousItem, today) !== section) && (
           <View style={styles.sectionLabel}>
             <SectionLabel>{t(`notifications.${section}`)}</SectionLabel>
           </View>

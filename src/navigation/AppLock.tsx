@@ -3,11 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { IsMutedContext } from '~/hooks/useAnnouncement';
 import { UnlockScreen } from '~/screens/auth/UnlockScreen';
 import { colors } from '~/theme';
 
-/** Covers the signed-in screens and any open sheet without unmounting them, so forms survive. */
-export function LockOverlay(): ReactNode {
+interface AppLockProps {
+  isLocked: boolean;
+  children: ReactNode;
+}
+
+function LockOverlay(): ReactNode {
   const { t } = useTranslation();
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -30,6 +35,18 @@ export function LockOverlay(): ReactNode {
         <UnlockScreen />
       </Modal>
     </View>
+  );
+}
+
+/** Covers the screens and any open sheet without unmounting them, so that forms survive. */
+export function AppLock({ isLocked, children }: AppLockProps): ReactNode {
+  return (
+    <>
+      <View aria-hidden={isLocked} collapsable={false} style={StyleSheet.absoluteFill}>
+        <IsMutedContext value={isLocked}>{children}</IsMutedContext>
+      </View>
+      {isLocked && <LockOverlay />}
+    </>
   );
 }
 
