@@ -1,8 +1,7 @@
 import { getVisibleText, openTab, signIn } from './support/app';
 import { expect, test } from './support/test';
 
-// The sample data holds the centre directory.
-test.use({ isSeeded: true });
+test.beforeEach(({ api }) => api.createSampleCentres());
 
 test('check 11: with location denied, a town search lists centres by distance', async ({
   api,

@@ -1,63 +1,63 @@
-import { getVisibleText, restartApp, signIn, submitCredentials } from '../support/app';
+import { getVisibleText, openTab, restartApp, signIn, submitCredentials } from '../support/app';
+import { pressButton } from '../support/claimForm';
 import { definePhoneScenario } from '../support/screenshots';
+import { expect } from '../support/test';
 
 definePhoneScenario('sign-in', async ({ api, t, openApp, capture }) => {
   const page = await openApp();
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   await getVisibleText(page, t('auth.tagline')).waitFor();
   await capture(page, 'auth-sign-in');
 
-  await pressButton(t('auth.signIn'));
+  await pressButton(page, t('auth.signIn'));
   await capture(page, 'auth-sign-in-invalid');
 
   await submitCredentials(page, await api.createAccount({ isMember: false }));
   await getVisibleText(page, t('errors.not_registered')).waitFor();
   await capture(page, 'auth-sign-in-not-registered');
 
-  await pressButton(t('auth.setUpAccount'));
+  await pressButton(page, t('auth.setUpAccount'));
   await capture(page, 'auth-set-up');
 
-  await pressButton(t('auth.passwordReset.send'));
+  await pressButton(page, t('auth.passwordReset.send'));
   await getVisibleText(page, t('auth.passwordReset.sentTitle')).waitFor();
   await capture(page, 'auth-set-up-sent');
 
-  await pressButton(t('auth.passwordReset.backToSignIn'));
-  await pressButton(t('auth.forgotPassword'));
+  await pressButton(page, t('auth.passwordReset.backToSignIn'));
+  await pressButton(page, t('auth.forgotPassword'));
   await page.context().setOffline(true);
-  await pressButton(t('auth.passwordReset.send'));
+  await pressButton(page, t('auth.passwordReset.send'));
   await capture(page, 'auth-reset-offline');
 });
 
 definePhoneScenario('settings', async ({ api, t, openApp, capture }) => {
   const account = await api.createAccount({ name: 'Nur Aisyah binti Rahman' });
   const page = await openApp();
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   await signIn(page, account);
-  await pressButton(t('settings.title'));
+  await pressButton(page, t('settings.title'));
   await capture(page, 'settings');
 
-  await pressButton(t('settings.signOut.action'));
+  await pressButton(page, t('settings.signOut.action'));
   await capture(page, 'settings-sign-out');
-  await pressButton(t('common.cancel'));
+  await pressButton(page, t('common.cancel'));
 
-  await pressButton(t('settings.privacy.title'));
+  await pressButton(page, t('settings.privacy.title'));
   await capture(page, 'settings-privacy');
-  await pressButton(t('common.back'));
+  await pressButton(page, t('common.back'));
 
-  await pressButton(t('settings.changePassword.title'));
+  await pressButton(page, t('settings.changePassword.title'));
   await capture(page, 'settings-password');
-  await pressButton(t('settings.changePassword.save'));
+  await pressButton(page, t('settings.changePassword.save'));
   await capture(page, 'settings-password-invalid');
-  await pressButton(t('common.back'));
+  await pressButton(page, t('common.back'));
 
-  await pressButton(t('common.back'));
-  await pressButton(t('claims.newClaim'));
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('claims.newClaim'));
   await page.getByLabel(t('claimForm.fields.amount')).fill('45');
-  await pressButton(t('claimForm.saveDraft'));
-  await pressButton(t('settings.title'));
-  await pressButton(t('settings.signOut.action'));
+  await pressButton(page, t('claimForm.saveDraft'));
+  await pressButton(page, t('settings.title'));
+  await pressButton(page, t('settings.signOut.action'));
   await capture(page, 'settings-sign-out-drafts');
-  await pressButton(t('common.cancel'));
+  await pressButton(page, t('common.cancel'));
 
   const biometricSwitch = { name: t('settings.biometricUnlock.fingerprint') };
   page.once('dialog', (dialog) => dialog.accept());
@@ -66,4 +66,43 @@ definePhoneScenario('settings', async ({ api, t, openApp, capture }) => {
   await restartApp(page);
   await getVisibleText(page, t('auth.unlock.title')).waitFor();
   await capture(page, 'auth-unlock');
+});
+
+definePhoneScenario('account failures', async ({ api, t, openApp, capture }) => {
+  const page = await openApp();
+  await page.evaluate("pushGateway.permission = 'blocked'");
+  await signIn(page, await api.createAccount());
+  await pressButton(page, t('settings.title'));
+  await getVisibleText(page, t('settings.notificationsBlocked')).scrollIntoViewIfNeeded();
+  await capture(page, 'settings-notifications-blocked');
+
+  await page.route(/\/(me|auth\/refresh)$/, (route) =>
+    route.fulfill({
+      status: 401,
+      json: { code: 'invalid_token', message: '', fieldErrors: null, reason: null },
+    }),
+  );
+  await restartApp(page);
+  await getVisibleText(page, t('auth.sessionExpired')).waitFor();
+  await capture(page, 'auth-session-expired');
+});
+
+definePhoneScenario('crash', async ({ api, t, openApp, capture }) => {
+  const page = await openApp();
+  await signIn(page, await api.createAccount());
+  await openTab(page, t('common.tabs.Nearby'));
+  const malformedPage = { items: [{ id: '1', distanceKm: null }], nextCursor: null, totalCount: 0 };
+  await page.route('**/centres?*', (route) => route.fulfill({ json: malformedPage }));
+  // React logs every error that a boundary catches.
+  const loggedErrors = await page.evaluateHandle(() => {
+    const errors: string[] = [];
+    console.error = (error) => errors.push(String(error));
+    return errors;
+  });
+
+  await page.getByRole('searchbox').fill('Kajang');
+
+  await getVisibleText(page, t('common.crash.title')).waitFor();
+  await capture(page, 'crash');
+  expect(await loggedErrors.jsonValue()).toEqual([expect.stringContaining('toFixed')]);
 });

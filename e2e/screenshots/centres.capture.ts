@@ -5,6 +5,11 @@ import { definePhoneScenario } from '../support/screenshots';
 
 const KAJANG = { latitude: 2.987, longitude: 101.779 };
 const TAMAN_NEGARA = { latitude: 4.7, longitude: 102.4 };
+const DEVICE_ONLY_STATES = [
+  { name: 'centres-blocked', status: 'blocked', permission: 'blocked' },
+  { name: 'centres-services-off', status: 'servicesOff', permission: 'granted' },
+  { name: 'centres-timeout', status: 'unavailable', permission: 'granted' },
+] as const;
 
 definePhoneScenario('nearby', async ({ api, t, openApp, capture }) => {
   const account = await api.createAccount();
@@ -17,7 +22,19 @@ definePhoneScenario('nearby', async ({ api, t, openApp, capture }) => {
   }
 
   await capture(await openNearby({}), 'centres-introduction');
-  await capture(await openNearby({ permissions: [] }), 'centres-denied');
+
+  const deniedPage = await openNearby({ permissions: [] });
+  await capture(deniedPage, 'centres-denied');
+  for (const { name, status, permission } of DEVICE_ONLY_STATES) {
+    await openTab(deniedPage, t('common.tabs.Home'));
+    await deniedPage.evaluate(`
+      locationProvider.getPermission = async () => '${permission}';
+      locationProvider.getPosition = async () => ({ status: '${status}' });
+    `);
+    await openTab(deniedPage, t('common.tabs.Nearby'));
+    await getVisibleText(deniedPage, t(`centres.location.${status}.message`)).waitFor();
+    await capture(deniedPage, name);
+  }
 
   const remotePage = await openNearby({ permissions: ['geolocation'], geolocation: TAMAN_NEGARA });
   await getVisibleText(remotePage, t('centres.empty.nearbyTitle')).waitFor();

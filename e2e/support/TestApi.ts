@@ -23,6 +23,11 @@ export class TestApi {
     return this.sendRequest(null, 'POST', '/dev/claims', body);
   }
 
+  /** Fills an empty centre directory with the sample centres. */
+  createSampleCentres() {
+    return this.sendRequest(null, 'POST', '/dev/centres');
+  }
+
   async sendRequest(account: TestAccount | null, method: string, path: string, body?: object) {
     const response = await fetch(this.serverUrl + path, {
       method,
