@@ -7,7 +7,7 @@ from concurrent.futures import ThreadPoolExecutor
 from passlib.context import CryptContext
 
 # Each hash takes 64 MiB, so the thread count bounds the memory of a burst of sign-ins.
-MAX_CONCURRENT_HASHES = 2
+MAX_CONCURRENT_HASHES = 1
 
 # By default one hash runs four threads, which take the cores from the event loop.
 password_context = CryptContext(schemes=["argon2"], argon2__parallelism=1)

@@ -3,6 +3,7 @@
 import asyncio
 import logging
 from collections.abc import AsyncIterator, Callable
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime
@@ -26,6 +27,8 @@ logger = logging.getLogger(__name__)
 # A whole file is in memory only while its request holds the semaphore.
 MAX_CONCURRENT_CONVERSIONS = 3
 _conversion_semaphore = asyncio.Semaphore(MAX_CONCURRENT_CONVERSIONS)
+# malloc keeps freed buffers for each thread, and the default executor has up to 32 threads.
+_executor = ThreadPoolExecutor(MAX_CONCURRENT_CONVERSIONS, thread_name_prefix="document")
 
 
 @dataclass(frozen=True)
@@ -41,7 +44,9 @@ async def store_upload(storage: DocumentStorage, upload: Upload, now: datetime) 
     # A new key for each attempt keeps a replay from overwriting an accepted file.
     storage_key = generate_storage_key()
     async with _conversion_semaphore:
-        inspected = await asyncio.to_thread(processing.inspect_document, upload.file)
+        inspected = await asyncio.wrap_future(
+            _executor.submit(processing.inspect_document, upload.file)
+        )
         try:
             await storage.write_file(storage_key, inspected.content)
         except OSError as error:
@@ -105,5 +110,6 @@ async def _open_rendition(
         return await storage.open_stream(rendition_key)
     async with _conversion_semaphore:
         content = await storage.read_file(document.storage_key)
-        await storage.write_file(rendition_key, await asyncio.to_thread(render_image, content))
+        rendition = await asyncio.wrap_future(_executor.submit(render_image, content))
+        await storage.write_file(rendition_key, rendition)
     return await storage.open_stream(rendition_key)

@@ -33,18 +33,18 @@ def strip_jpeg_metadata(content: bytes) -> bytes | None:
         if _METADATA_MARKER.match(segment):
             if _ROTATION_ENTRY.search(segment):
                 return None
-        elif segment.startswith(_START_OF_SCAN) or len(segment) <= _MAX_HEADER_SEGMENT_BYTES:
+        elif segment[:2] == _START_OF_SCAN or len(segment) <= _MAX_HEADER_SEGMENT_BYTES:
             kept_segments.append(segment)
         else:
             return None
     return b"".join([_START_OF_IMAGE, *kept_segments, _END_OF_IMAGE])
 
 
-def _split_segments(content: bytes) -> list[bytes] | None:
+def _split_segments(content: bytes) -> list[memoryview] | None:
     """Return the segments between the start and end markers. A scan includes its data."""
     if not content.startswith(_START_OF_IMAGE):
         return None
-    segments: list[bytes] = []
+    segments: list[memoryview] = []
     match = _SEGMENT_MARKER.search(content, len(_START_OF_IMAGE))
     while match is not None and len(segments) <= _MAX_SEGMENT_COUNT:
         marker, start = match.group(), match.start()
@@ -54,5 +54,5 @@ def _split_segments(content: bytes) -> list[bytes] | None:
         match = _SEGMENT_MARKER.search(content, end)
         if marker == _START_OF_SCAN and match is not None:
             end = match.start()
-        segments.append(content[start:end])
+        segments.append(memoryview(content)[start:end])
     return None
