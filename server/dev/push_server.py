@@ -109,6 +109,7 @@ async def run_push_server(
     routes = [Route(path, handler, methods=["POST"]) for path, handler in handlers.items()]
     config = Config.from_mapping(bind=f"fd://{listening_socket.detach()}", loglevel="WARNING")
     shutdown_event = asyncio.Event()
+    # Hypercorn and Starlette declare incompatible types for the same ASGI interface.
     app = cast(ASGIFramework, Starlette(routes=routes))
     server_task = asyncio.create_task(serve(app, config, shutdown_trigger=shutdown_event.wait))
     try:

@@ -2,9 +2,9 @@
 
 import asyncio
 import logging
-from collections.abc import Awaitable, Callable, Iterator
-from contextlib import contextmanager
-from typing import TypeVar
+from collections.abc import Awaitable, Callable
+from functools import wraps
+from typing import NoReturn, TypeVar
 
 import typer
 from sqlalchemy.exc import DBAPIError
@@ -28,7 +28,7 @@ def create_cli(help_text: str, commands: dict[str, Callable[..., None]]) -> type
         help=help_text, no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False
     )
     for name, command in commands.items():
-        cli.command(name)(_report_errors()(command))
+        cli.command(name)(_report_errors(command))
     return cli
 
 
@@ -59,15 +59,21 @@ def run_with_session(
     return asyncio.run(run_operation())
 
 
-@contextmanager
-def _report_errors() -> Iterator[None]:
-    try:
-        yield
-    except (ConfigurationError, DomainError) as error:
-        typer.echo(f"Error: {error}", err=True)
-        raise typer.Exit(1) from error
-    except DBAPIError as error:
-        # The lines after the first quote the statement and the row.
-        reason = str(error.orig).partition("\n")[0]
-        typer.echo(f"Error: A PostgreSQL statement failed: {reason}", err=True)
-        raise typer.Exit(1) from error
+def exit_with_error(message: str) -> NoReturn:
+    typer.echo(f"Error: {message}", err=True)
+    raise typer.Exit(1)
+
+
+def _report_errors(command: Callable[..., None]) -> Callable[..., None]:
+    @wraps(command)
+    def run_command(**arguments: object) -> None:
+        try:
+            command(**arguments)
+        except (ConfigurationError, DomainError) as error:
+            exit_with_error(str(error))
+        except DBAPIError as error:
+            # The lines after the first quote the statement and the row.
+            reason = str(error.orig).partition("\n")[0]
+            exit_with_error(f"A PostgreSQL statement failed: {reason}")
+
+    return run_command

@@ -20,8 +20,9 @@ from sqlalchemy import (
 from sqlalchemy.exc import ArgumentError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import Mapped
-from sqlmodel import SQLModel
+from sqlmodel import SQLModel, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 CONNECT_TIMEOUT_SECONDS = 5
 
@@ -96,3 +97,8 @@ def create_enum_check(column_name: str, enum_class: type[StrEnum]) -> CheckConst
 def match_any_id(column: Mapped[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
     """Like `column IN ids`, with one array parameter: a statement takes at most 65,535."""
     return column == any_(literal(list(ids), ARRAY(Uuid())))
+
+
+def select_advisory_lock(lock_name: str) -> SelectOfScalar[None]:
+    """Return a statement that waits for the named lock and holds it until the transaction ends."""
+    return select(func.pg_advisory_xact_lock(func.hashtext(lock_name)))

@@ -13,7 +13,7 @@ from sqlalchemy import Connection, MetaData, NullPool, create_engine, func, sele
 from sqlalchemy.exc import DBAPIError
 from sqlmodel import SQLModel
 
-from pulih.database import parse_database_url
+from pulih.database import parse_database_url, select_advisory_lock
 from pulih.errors import ConfigurationError
 
 _PACKAGE_DIRECTORY = Path(__file__).parent
@@ -58,7 +58,7 @@ def upgrade_database(database_url: str) -> None:
     """Apply every pending migration in one transaction."""
     with open_connection(database_url) as connection, connection.begin():
         # Hosts that deploy at the same time migrate one after the other.
-        connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("pulih.migrate"))))
+        connection.execute(select_advisory_lock("pulih.migrate"))
         _check_encoding(connection)
         _get_known_revision(connection)
         command.upgrade(create_alembic_config(connection), "head")

@@ -12,7 +12,6 @@ from pydantic import (
     field_validator,
     model_validator,
 )
-from pydantic_settings import SettingsConfigDict
 
 from pulih.database import parse_database_url
 from pulih.errors import ConfigurationError
@@ -24,8 +23,6 @@ _PLACEHOLDER_WORDS = ("changeme", "changethis", "developmentonly", "placeholder"
 
 
 class Settings(PushSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
-
     database_url: str = Field(repr=False)
     database_pool_size: Annotated[int, Field(ge=1)] = 10
     secret_key: SecretStr

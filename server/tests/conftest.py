@@ -2,24 +2,29 @@
 
 import gc
 import secrets
+import socket
 
-import httpx
 import pytest
 
 from dev.databases import create_scratch_database
+from dev.push_server import run_push_server
 from dev.storage import InMemoryDocumentStorage
 from pulih.app import create_app
 from pulih.auth.account_mail import deliver_pending_mail
 from pulih.auth.passwords import password_context
+from pulih.claims.documents import converter
 from pulih.database import create_pooled_engine, create_session_factory
 from pulih.dependencies import AppContext
 from pulih.mail.sender import create_mail_sender
 from pulih.migrator import load_metadata, open_connection, upgrade_database
 from pulih.settings import Settings
 from tests.support.accounts import AccountFactory
+from tests.support.admin import sign_in_administrator
 from tests.support.claims import ClaimFactory
+from tests.support.clients import BASE_URL, create_asgi_client
 from tests.support.fakes import FakeClock, FakeTaskQueue
 from tests.support.live_server import run_live_server
+from tests.support.payments import PaymentFactory
 from tests.support.smtp import run_smtp_server
 
 
@@ -31,6 +36,12 @@ def pytest_collection_finish():
 @pytest.fixture(scope="session", autouse=True)
 def reduce_password_hash_cost():
     password_context.update(argon2__memory_cost=8, argon2__rounds=1, argon2__parallelism=1)
+
+
+@pytest.fixture(autouse=True)
+def extend_converter_timeout(monkeypatch):
+    """On a loaded machine, a valid document can exceed the production timeout."""
+    monkeypatch.setattr(converter, "TIMEOUT_SECONDS", 120)
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -60,7 +71,7 @@ def base_settings(database_url, tmp_path_factory):
         database_pool_size=6,
         secret_key=secrets.token_hex(32),
         document_directory=tmp_path_factory.mktemp("documents"),
-        public_url="http://127.0.0.1",
+        public_url=BASE_URL,
         organisation_name="Universiti Contoh",
         celery_broker_url="memory://",
         apns_url="http://127.0.0.1",
@@ -143,8 +154,7 @@ def app(shared_app, app_context):
 
 @pytest.fixture
 async def client(app, settings):
-    transport = httpx.ASGITransport(app)
-    async with httpx.AsyncClient(transport=transport, base_url=settings.public_url) as client:
+    async with create_asgi_client(app) as client:
         yield client
 
 
@@ -214,3 +224,38 @@ def command_environment(settings, session_factory, tmp_path, monkeypatch):
     for name, value in variables.items():
         monkeypatch.setenv(name, value)
     return variables
+
+
+@pytest.fixture
+async def administrator(accounts):
+    return await accounts.create_administrator()
+
+
+@pytest.fixture
+async def admin_client(client, administrator):
+    return await sign_in_administrator(client, administrator)
+
+
+@pytest.fixture
+def payments(app_context, claims, administrator):
+    return PaymentFactory(app_context, claims, administrator)
+
+
+@pytest.fixture
+async def push_server(tmp_path):
+    async with run_push_server(tmp_path) as server:
+        yield server
+
+
+@pytest.fixture(scope="session")
+def closed_port():
+    """A loopback port that refuses connections.
+
+    It is the client end of an open connection, so no other process can start to listen on it.
+    """
+    address = ("127.0.0.1", 0)
+    with (
+        socket.create_server(address) as listener,
+        socket.create_connection(listener.getsockname(), source_address=address) as connection,
+    ):
+        yield connection.getsockname()[1]

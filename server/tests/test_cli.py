@@ -6,7 +6,6 @@ from sqlalchemy import make_url
 from dev.databases import create_scratch_database, drop_scratch_database
 from pulih.migrator import check_database, open_connection
 from tests.support.commands import run_command
-from tests.support.live_server import find_free_port
 
 pytestmark = pytest.mark.usefixtures("command_environment")
 
@@ -49,8 +48,8 @@ async def test_weak_secret_stops_command(monkeypatch, command):
 
 
 @pytest.mark.parametrize("command", ["migrate", "serve", "worker", "check-integrity"])
-async def test_unreachable_database_gives_one_message(monkeypatch, command):
-    monkeypatch.setenv("DATABASE_URL", f"postgresql://me:hunter2@127.0.0.1:{find_free_port()}/db")
+async def test_unreachable_database_gives_one_message(monkeypatch, command, closed_port):
+    monkeypatch.setenv("DATABASE_URL", f"postgresql://me:hunter2@127.0.0.1:{closed_port}/db")
 
     line = get_error_line(await run_command(command))
 

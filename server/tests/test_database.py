@@ -3,7 +3,6 @@ from dataclasses import replace
 
 from pulih.database import open_session_factory
 from pulih.migrator import open_connection
-from tests.support.live_server import find_free_port
 from tests.support.responses import get_error
 
 
@@ -22,8 +21,8 @@ async def test_health_is_ok_while_database_answers(client):
     assert (response.status_code, response.json()) == (200, {"status": "ok"})
 
 
-async def test_unreachable_database_is_service_unavailable(app, app_context, client):
-    async with open_session_factory(f"postgresql://127.0.0.1:{find_free_port()}/pulih") as factory:
+async def test_unreachable_database_is_service_unavailable(app, app_context, client, closed_port):
+    async with open_session_factory(f"postgresql://127.0.0.1:{closed_port}/pulih") as factory:
         app.state.context = replace(app_context, session_factory=factory)
 
         response = await client.get("/health")

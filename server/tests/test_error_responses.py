@@ -1,7 +1,7 @@
-import httpx
 import pytest
 
 from pulih.limits import MAX_REQUEST_BODY_BYTES
+from tests.support.clients import create_asgi_client
 from tests.support.responses import get_error, list_invalid_fields
 
 
@@ -70,10 +70,9 @@ async def test_unexpected_exception_reveals_no_detail(app, member, monkeypatch):
         raise RuntimeError("confidential detail")
 
     monkeypatch.setattr("pulih.profile.service.get_profile", raise_error)
-    transport = httpx.ASGITransport(app, raise_app_exceptions=False)
 
-    async with httpx.AsyncClient(transport=transport) as client:
-        response = await client.get("http://127.0.0.1/me", headers=member.headers)
+    async with create_asgi_client(app, raise_app_exceptions=False) as client:
+        response = await client.get("/me", headers=member.headers)
 
     assert get_error(response) == (500, "server_error")
     assert "confidential" not in response.text

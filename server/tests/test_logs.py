@@ -1,4 +1,4 @@
-"""Plants confidential values in real requests and searches the log for them."""
+"""Sends confidential values in real requests and searches the log for them."""
 
 import logging
 from io import StringIO
@@ -11,12 +11,11 @@ from websockets.asyncio.client import connect
 from pulih.logs import RedactingFormatter
 from pulih.members.models import User
 from tests.support.accounts import PASSWORD, sign_in
-from tests.support.live_server import find_free_port
 from tests.support.polling import wait_until
 
-NAME = "Zulaikha binti Planted"
-EMAIL = "planted@example.org"
-MEMBER_NO = "PLANTED42"
+NAME = "Zulaikha binti Sulit"
+EMAIL = "sulit@example.org"
+MEMBER_NO = "SULIT42"
 LATITUDE = "3.14159"
 
 
@@ -44,7 +43,7 @@ async def account(accounts):
     return await accounts.create_member(name=NAME, email=EMAIL, member_no=MEMBER_NO)
 
 
-def find_planted_values(server_log, *other_values):
+def find_logged_secrets(server_log, *other_values):
     values = [NAME, EMAIL, MEMBER_NO, LATITUDE, PASSWORD, *other_values]
     return [value for value in values if value in server_log.getvalue()]
 
@@ -61,7 +60,7 @@ async def test_access_log_holds_route_templates_only(live_client, accounts, acco
 
     await wait_until(lambda: "GET - 404" in server_log.getvalue())
     assert "GET /cards/{memberNo:path} 200" in server_log.getvalue()
-    assert not find_planted_values(server_log, link_token, card_code, account.tokens.access_token)
+    assert not find_logged_secrets(server_log, link_token, card_code, account.tokens.access_token)
 
 
 async def test_websocket_log_holds_no_query_string(live_server_url, server_log):
@@ -70,7 +69,7 @@ async def test_websocket_log_holds_no_query_string(live_server_url, server_log):
     async with connect(url, proxy=None):
         await wait_until(lambda: "WebSocket /updates" in server_log.getvalue())
 
-    assert not find_planted_values(server_log)
+    assert not find_logged_secrets(server_log)
 
 
 async def raise_chained_error(session, *arguments):
@@ -107,7 +106,7 @@ async def test_traceback_locates_fault_without_values(
 
     await wait_until(lambda: f"in {failing_service.__name__}" in server_log.getvalue())
     assert expected_text in server_log.getvalue()
-    assert not find_planted_values(server_log)
+    assert not find_logged_secrets(server_log)
 
 
 async def test_mail_failure_log_holds_no_address(
@@ -119,7 +118,7 @@ async def test_mail_failure_log_holds_no_address(
     await deliver_mail()
 
     assert "Cannot send mail_id=" in server_log.getvalue()
-    assert not find_planted_values(server_log)
+    assert not find_logged_secrets(server_log)
 
 
 def test_exception_in_library_message_is_omitted(server_log):
@@ -128,14 +127,14 @@ def test_exception_in_library_message_is_omitted(server_log):
     logging.getLogger("celery.app.trace").error("Task raised: %r", error, exc_info=error)
 
     assert "ValueError" in server_log.getvalue()
-    assert not find_planted_values(server_log)
+    assert not find_logged_secrets(server_log)
 
 
-def test_connection_failure_keeps_its_reason(server_log):
+def test_connection_failure_keeps_its_reason(server_log, closed_port):
     with pytest.raises(psycopg.OperationalError) as error_info:
-        psycopg.connect(host="127.0.0.1", port=find_free_port(), password=PASSWORD)
+        psycopg.connect(host="127.0.0.1", port=closed_port, password=PASSWORD)
 
     logging.getLogger("pulih.test").error("The database is unavailable", exc_info=error_info.value)
 
     assert "connection failed" in server_log.getvalue()
-    assert not find_planted_values(server_log)
+    assert not find_logged_secrets(server_log)

@@ -14,7 +14,6 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from dev.codegen import OPENAPI_PATH
-from tests.support.claims import ClaimFactory
 
 EXAMPLES_PER_OPERATION = 12
 CHECKS = [
@@ -40,6 +39,7 @@ def fuzz_operation(operation, base_url, headers, existing_ids):
         max_examples=EXAMPLES_PER_OPERATION,
         derandomize=True,
         deadline=None,
+        # Each case is an HTTP request, and Schemathesis finds invalid cases by filtering.
         suppress_health_check=[
             hypothesis.HealthCheck.too_slow,
             hypothesis.HealthCheck.filter_too_much,
@@ -57,8 +57,7 @@ def fuzz_operation(operation, base_url, headers, existing_ids):
         check_case()
 
 
-async def test_responses_conform_to_openapi_file(live_server_url, app_context, accounts):
-    claims = ClaimFactory(app_context, accounts)
+async def test_responses_conform_to_openapi_file(live_server_url, claims, accounts):
     account = await accounts.create_member(roles=["verifier", "approver"])
     await claims.create_claim(account, "submitted")
     draft = await claims.create_empty_draft(account)

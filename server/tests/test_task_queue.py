@@ -2,12 +2,11 @@ from threading import Event
 
 from dev.settings import build_broker_url
 from pulih.task_queue import CeleryTaskQueue, TaskName
-from tests.support.live_server import find_free_port
 from tests.support.polling import wait_until
 
 
-async def test_unreachable_broker_is_logged_and_not_raised(caplog):
-    task_queue = CeleryTaskQueue(build_broker_url(f"postgresql://127.0.0.1:{find_free_port()}/db"))
+async def test_unreachable_broker_is_logged_and_not_raised(caplog, closed_port):
+    task_queue = CeleryTaskQueue(build_broker_url(f"postgresql://127.0.0.1:{closed_port}/db"))
 
     task_queue.trigger(TaskName.DELIVER_MAIL)
 

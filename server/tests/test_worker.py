@@ -9,7 +9,6 @@ from sqlmodel import update
 
 from dev.databases import create_scratch_database
 from dev.processes import run_pulih_process
-from dev.push_server import run_push_server
 from dev.settings import build_broker_url
 from pulih.heartbeat.service import is_worker_running
 from pulih.notifications.models import PushDelivery
@@ -17,7 +16,6 @@ from pulih.notifications.push.delivery import deliver_pending_pushes
 from pulih.notifications.push.outbox import LEASE_DURATION
 from pulih.task_queue import CeleryTaskQueue
 from tests.support.claims import ClaimsApi
-from tests.support.live_server import find_free_port
 from tests.support.notifications import commit_transition, register_push_token
 from tests.support.polling import wait_until
 
@@ -29,20 +27,14 @@ def broker_url():
 
 
 @pytest.fixture
-def unreachable_broker_url():
-    return f"redis://127.0.0.1:{find_free_port()}"
+def unreachable_broker_url(closed_port):
+    return f"redis://127.0.0.1:{closed_port}"
 
 
 @pytest.fixture(autouse=True)
 def use_system_time(clock):
     """The worker reads the system clock, and would treat older notifications as expired."""
     clock.set_time(datetime.now(UTC))
-
-
-@pytest.fixture
-async def push_server(tmp_path):
-    async with run_push_server(tmp_path) as server:
-        yield server
 
 
 @pytest.fixture

@@ -3,7 +3,9 @@
 Before sign-in the cookie holds a random value, so the sign-in form is protected the same way.
 """
 
-from fastapi import HTTPException, Request, status
+from http import HTTPStatus
+
+from fastapi import HTTPException, Request
 from markupsafe import Markup
 
 from pulih.admin.cookies import SESSION_COOKIE, is_valid_signature, sign_value
@@ -33,4 +35,4 @@ async def verify_csrf_token(request: Request, settings: AppSettings) -> None:
         and isinstance(token, str)
         and is_valid_signature(token, "csrf", session_cookie, settings)
     ):
-        raise HTTPException(status.HTTP_403_FORBIDDEN, f"{CSRF_FIELD} does not match the session")
+        raise HTTPException(HTTPStatus.FORBIDDEN, f"{CSRF_FIELD} does not match the session")

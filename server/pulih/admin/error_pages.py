@@ -1,8 +1,9 @@
 """Shows a page where the rest of the server would answer with a JSON error."""
 
+from http import HTTPStatus
 from urllib.parse import urlencode
 
-from fastapi import Request, Response, status
+from fastapi import Request, Response
 from fastapi.responses import RedirectResponse
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -11,13 +12,13 @@ from pulih.admin.cookies import read_locale
 from pulih.admin.urls import ADMIN_PATH, SIGN_IN_PATH, get_return_url, is_admin_url
 from pulih.web.responses import render_page
 
-_ERROR_NAME_BY_STATUS = {
-    status.HTTP_403_FORBIDDEN: "expired_form",
-    status.HTTP_404_NOT_FOUND: "not_found",
-    status.HTTP_405_METHOD_NOT_ALLOWED: "not_found",
-    status.HTTP_413_CONTENT_TOO_LARGE: "too_large",
-    status.HTTP_500_INTERNAL_SERVER_ERROR: "server_error",
-    status.HTTP_503_SERVICE_UNAVAILABLE: "unavailable",
+_ERROR_NAME_BY_STATUS: dict[int, str] = {
+    HTTPStatus.FORBIDDEN: "expired_form",
+    HTTPStatus.NOT_FOUND: "not_found",
+    HTTPStatus.METHOD_NOT_ALLOWED: "not_found",
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "too_large",
+    HTTPStatus.INTERNAL_SERVER_ERROR: "server_error",
+    HTTPStatus.SERVICE_UNAVAILABLE: "unavailable",
 }
 _RETRYABLE_ERROR_NAMES = ("too_large", "server_error", "unavailable")
 
@@ -51,19 +52,19 @@ class ErrorPageMiddleware:
             await self._app(scope, receive, send_message)
         except Exception:
             if not is_started:
-                await send_error_page(status.HTTP_500_INTERNAL_SERVER_ERROR)
+                await send_error_page(HTTPStatus.INTERNAL_SERVER_ERROR)
             raise
 
 
 def _is_json_error(message: Message) -> bool:
     content_type = Headers(raw=message["headers"]).get("Content-Type")
-    return int(message["status"]) >= 400 and content_type == "application/json"
+    return int(message["status"]) >= HTTPStatus.BAD_REQUEST and content_type == "application/json"
 
 
 def _build_error_page(request: Request, status_code: int) -> Response:
-    if status_code == status.HTTP_401_UNAUTHORIZED:
+    if status_code == HTTPStatus.UNAUTHORIZED:
         query = urlencode({"next": get_return_url(request)})
-        return RedirectResponse(f"{SIGN_IN_PATH}?{query}", status.HTTP_303_SEE_OTHER)
+        return RedirectResponse(f"{SIGN_IN_PATH}?{query}", HTTPStatus.SEE_OTHER)
     error_name = _ERROR_NAME_BY_STATUS.get(status_code, "invalid_request")
     return render_page(
         "admin/templates/error.html",

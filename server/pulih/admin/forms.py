@@ -10,7 +10,7 @@ from fastapi import Depends, Request
 from pulih.enums import Locale
 from pulih.fields.errors import FieldError
 from pulih.money import format_amount
-from pulih.web.translation import translate
+from pulih.web.translation import translate_message
 
 INITIAL_PREFIX = "initial_"
 
@@ -30,7 +30,9 @@ class FormState:
 
     def describe_error(self, name: str, locale: Locale) -> str | None:
         error = self.errors.get(name)
-        return translate(locale, error.translation_key, **error.parameters) if error else None
+        return (
+            translate_message(locale, error.translation_key, **error.parameters) if error else None
+        )
 
 
 async def read_form_values(request: Request) -> dict[str, str]:

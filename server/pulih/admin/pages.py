@@ -2,10 +2,11 @@
 
 from dataclasses import dataclass
 from functools import partial
+from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Request, Response, status
+from fastapi import Depends, Request, Response
 from fastapi.responses import RedirectResponse
 
 from pulih.admin import cookies, urls
@@ -15,7 +16,7 @@ from pulih.admin.forms import FormState
 from pulih.dependencies import AppSettings
 from pulih.settings import Settings
 from pulih.web.responses import render_page
-from pulih.web.translation import translate
+from pulih.web.translation import translate_message
 
 
 @dataclass(frozen=True)
@@ -28,7 +29,9 @@ class PageRenderer:
     def actor_user_id(self) -> UUID:
         return self.administrator.user_id
 
-    def render(self, template_path: str, /, status_code: int = 200, **context: object) -> Response:
+    def render_template(
+        self, template_path: str, /, status_code: int = 200, **context: object
+    ) -> Response:
         session_cookie = self.request.cookies[cookies.SESSION_COOKIE]
         flash_message = cookies.read_flash_message(self.request, self.settings)
         response = render_page(
@@ -48,16 +51,16 @@ class PageRenderer:
         return response
 
     def render_form(self, template_path: str, form: FormState, /, **context: object) -> Response:
-        status_code = status.HTTP_422_UNPROCESSABLE_CONTENT if form.errors else status.HTTP_200_OK
-        return self.render(template_path, status_code, form=form, **context)
+        status_code = HTTPStatus.UNPROCESSABLE_ENTITY if form.errors else HTTPStatus.OK
+        return self.render_template(template_path, status_code, form=form, **context)
 
-    def redirect(
+    def redirect_to_url(
         self, url: str, message_key: str | None = None, /, **parameters: object
     ) -> Response:
         """Redirect to `url`, whose page shows the message as a success notice."""
-        response = RedirectResponse(url, status.HTTP_303_SEE_OTHER)
+        response = RedirectResponse(url, HTTPStatus.SEE_OTHER)
         if message_key:
-            message = translate(self.administrator.locale, message_key, **parameters)
+            message = translate_message(self.administrator.locale, message_key, **parameters)
             cookies.write_flash_message(response, message, self.settings)
         return response
 

@@ -3,8 +3,9 @@
 import secrets
 from contextlib import suppress
 from datetime import timedelta
+from http import HTTPStatus
 
-from fastapi import APIRouter, Request, Response, status
+from fastapi import APIRouter, Request, Response
 from fastapi.responses import RedirectResponse
 from pydantic import ValidationError
 
@@ -61,7 +62,7 @@ async def create_session(
         session_id=sign_in_session.id,
         expires_at=sign_in_session.expires_at,
     )
-    response = _redirect_to(request.query_params.get("next", ""))
+    response = _redirect_to_url(request.query_params.get("next", ""))
     token = encode_token(payload, settings.secret_key)
     cookies.set_cookie(response, cookies.SESSION_COOKIE, token, settings)
     cookies.write_locale(response, cookies.read_locale(request), settings)
@@ -69,7 +70,7 @@ async def create_session(
 
 
 @router.post(f"{ADMIN_PATH}/sign-out")
-async def end_session(
+async def revoke_current_session(
     request: Request, session: DatabaseSession, settings: AppSettings, now: Now
 ) -> Response:
     token = request.cookies[cookies.SESSION_COOKIE]
@@ -78,21 +79,21 @@ async def end_session(
         payload = decode_token(token, TokenAudience.BACK_OFFICE, settings.secret_key, now)
         await revoke_session(session, payload.session_id)
         await session.commit()
-    response = _redirect_to(SIGN_IN_PATH)
+    response = _redirect_to_url(SIGN_IN_PATH)
     cookies.delete_cookie(response, cookies.SESSION_COOKIE, settings)
     return response
 
 
 @router.post(f"{ADMIN_PATH}/language")
 async def change_language(values: FormValues, settings: AppSettings) -> Response:
-    response = _redirect_to(values.get("next", ""))
+    response = _redirect_to_url(values.get("next", ""))
     locale = Locale.MS if values.get("locale") == Locale.MS else Locale.EN
     cookies.write_locale(response, locale, settings)
     return response
 
 
-def _redirect_to(url: str) -> Response:
-    return RedirectResponse(sanitize_redirect_url(url), status.HTTP_303_SEE_OTHER)
+def _redirect_to_url(url: str) -> Response:
+    return RedirectResponse(sanitize_redirect_url(url), HTTPStatus.SEE_OTHER)
 
 
 def _render_sign_in_form(
@@ -103,7 +104,7 @@ def _render_sign_in_form(
     response = render_page(
         "admin/templates/sign_in.html",
         locale,
-        error_code.http_status if error_code else status.HTTP_200_OK,
+        error_code.http_status if error_code else HTTPStatus.OK,
         organisation_name=settings.organisation_name,
         language_url=build_url(request, lang=Locale.MS if locale is Locale.EN else Locale.EN),
         csrf_input=render_csrf_input(session_cookie, settings),

@@ -43,7 +43,7 @@ async def count_unallocated_staff(session: AsyncSession, year: int) -> int:
 async def list_unallocated_categories(
     session: AsyncSession, year: int
 ) -> list[UnallocatedCategory]:
-    usual_limits = await _load_usual_limits(session, year)
+    most_frequent_limits = await _load_most_frequent_limits(session, year)
     staff_counts = await session.exec(
         select(_CATEGORY_KEY, func.mode().within_group(col(Member.staff_category)), func.count())
         .join_from(Member, User)
@@ -52,7 +52,7 @@ async def list_unallocated_categories(
         .order_by(_CATEGORY_KEY)
     )
     return [
-        UnallocatedCategory(name, staff_count, usual_limits.get(key))
+        UnallocatedCategory(name, staff_count, most_frequent_limits.get(key))
         for key, name, staff_count in staff_counts
     ]
 
@@ -94,7 +94,7 @@ async def start_year(
     return NewYearResult(allocation_count, renewal.rowcount, skipped_actor.first() is not None)
 
 
-async def _load_usual_limits(session: AsyncSession, year: int) -> dict[str, int]:
+async def _load_most_frequent_limits(session: AsyncSession, year: int) -> dict[str, int]:
     """Return the most frequent limit by category key.
 
     It is taken from `year` or the year before, whichever has more of the category's allocations.
@@ -119,9 +119,9 @@ async def _insert_allocations(
         value=_CATEGORY_KEY,
     )
     # Administrators cannot choose their own limit. It is carried over only if it is unchanged,
-    # and is the category's usual limit rather than an exception made for one year.
-    usual_limits = await _load_usual_limits(session, year)
-    is_usual_limit = tuple_(_CATEGORY_KEY, limit_sen).in_(usual_limits.items())
+    # and is the category's most frequent limit rather than an exception made for one year.
+    most_frequent_limits = await _load_most_frequent_limits(session, year)
+    is_most_frequent_limit = tuple_(_CATEGORY_KEY, limit_sen).in_(most_frequent_limits.items())
     is_limit_unchanged = exists().where(
         col(Allocation.member_id) == Member.id,
         col(Allocation.year) == year - 1,
@@ -133,7 +133,7 @@ async def _insert_allocations(
         .where(
             User.is_active,
             limit_sen.is_not(None),
-            or_(col(User.id) != actor_user_id, is_limit_unchanged & is_usual_limit),
+            or_(col(User.id) != actor_user_id, is_limit_unchanged & is_most_frequent_limit),
         )
         # Concurrent calls insert in the same order and therefore cannot deadlock.
         .order_by(col(Member.id))

@@ -18,7 +18,7 @@ from pulih.mail.rendering import MailContent, MailLink, render_mail
 from pulih.mail.sender import MailMessage, MailSender
 from pulih.members.models import User
 from pulih.settings import Settings
-from pulih.web.translation import translate
+from pulih.web.translation import translate_message
 
 LINK_LIFETIME_BY_KIND = {
     MailKind.INVITATION: INVITATION_LINK_LIFETIME,
@@ -35,9 +35,11 @@ async def deliver_pending_mail(
 def render_account_mail(
     kind: MailKind, user: User, recipient: str, link_url: str | None, settings: Settings
 ) -> MailMessage:
-    def get_text(key: str, **params: object) -> str:
+    def get_text(key: str, **parameters: object) -> str:
         organisation = settings.organisation_name
-        return translate(user.locale, f"account_mail.{key}", organisation=organisation, **params)
+        return translate_message(
+            user.locale, f"account_mail.{key}", organisation=organisation, **parameters
+        )
 
     link = None
     if link_url is not None:

@@ -10,13 +10,12 @@ from uuid import UUID
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from pulih.auth.authentication import AuthenticatedUser
-from pulih.auth.credentials import PASSWORD_THROTTLE
+from pulih.auth.authentication import AuthenticatedUser, SessionEndedError
+from pulih.auth.credentials import PASSWORD_THROTTLE, get_throttle_subject
 from pulih.auth.models import PasswordLink, SignInSession, ThrottleCounter
 from pulih.auth.password_links import find_link_user
 from pulih.auth.throttle import Throttle
 from pulih.database import match_any_id
-from pulih.errors import DomainError, ErrorCode
 from pulih.mail.models import MailKind
 from pulih.mail.outbox import cancel_mail, enqueue_mail
 from pulih.members.models import User
@@ -46,7 +45,7 @@ async def request_password_reset(session: AsyncSession, username: str, now: date
     """Queue a link for the account, if it exists. The result never reveals whether it does."""
     user = await find_user_by_username(session, username)
     # An unknown username is counted too, so that both cases wait for a write to commit.
-    subject = str(user.id) if user else f"unknown:{username.lower()}"
+    subject = get_throttle_subject(user, username)
     is_allowed = await RESET_MAIL_THROTTLE.record_attempt(session, subject, now)
     if user and user.is_active and is_allowed:
         kind = MailKind.PASSWORD_RESET if user.password_hash else MailKind.INVITATION
@@ -56,7 +55,7 @@ async def request_password_reset(session: AsyncSession, username: str, now: date
 async def set_password_hash(
     session: AsyncSession, user_id: UUID, password_hash: str, *, keep_session_id: UUID | None = None
 ) -> None:
-    """Replace the password, revoke the user's access and lift a sign-in lockout."""
+    """Replace the password, revoke the user's access and reset their sign-in throttle."""
     await session.exec(
         update(User).where(col(User.id) == user_id).values(password_hash=password_hash)
     )
@@ -71,7 +70,7 @@ async def change_password_hash(
     # A reset that committed during hashing has ended the caller's session, and must stand.
     await _lock_user(session, user.user_id)
     if await session.get(SignInSession, user.session_id) is None:
-        raise DomainError(ErrorCode.INVALID_TOKEN, "the token's sign-in session has ended")
+        raise SessionEndedError
     await set_password_hash(session, user.user_id, password_hash, keep_session_id=user.session_id)
 
 

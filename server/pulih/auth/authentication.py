@@ -29,6 +29,11 @@ _SELECT_SESSION_USER = (
 )
 
 
+class SessionEndedError(DomainError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.INVALID_TOKEN, "the token's sign-in session has ended")
+
+
 @dataclass(frozen=True, slots=True)
 class AuthenticatedUser:
     user_id: UUID
@@ -45,7 +50,7 @@ async def authenticate_access_token(
     params = {"session_id": payload.session_id, "auth_subject": payload.auth_subject, "now": now}
     row = (await session.exec(_SELECT_SESSION_USER, params=params)).one_or_none()
     if row is None:
-        raise DomainError(ErrorCode.INVALID_TOKEN, "the token's sign-in session has ended")
+        raise SessionEndedError
     user_id, member_id, roles = row
     if member_id is None:
         raise DomainError(ErrorCode.NOT_REGISTERED, f"user_id={user_id} has no member record")

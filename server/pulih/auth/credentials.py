@@ -18,6 +18,11 @@ from pulih.members.service import find_user_by_username
 PASSWORD_THROTTLE = Throttle("password", max_attempts=10, window=timedelta(minutes=15))
 
 
+def get_throttle_subject(user: User | None, username: str) -> str:
+    """Return one subject per account, whether `username` is its email or its staff number."""
+    return str(user.id) if user else f"unknown:{username.lower()}"
+
+
 async def verify_credentials(
     session_factory: SessionFactory, username: str, password: str, now: datetime
 ) -> User:
@@ -25,7 +30,7 @@ async def verify_credentials(
     async with session_factory() as session:
         user = await find_user_by_username(session, username)
     # An unknown username is hashed and throttled too, so that it looks like a wrong password.
-    subject = str(user.id) if user else f"unknown:{username.lower()}"
+    subject = get_throttle_subject(user, username)
     password_hash = user.password_hash if user and user.is_active else None
     is_correct = await _attempt_password(session_factory, subject, password, password_hash, now)
     if user is None or not is_correct:

@@ -4,6 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Form, Response
 
 from pulih.auth import accounts, sessions
+from pulih.auth.authentication import SessionEndedError
 from pulih.auth.credentials import verify_credentials
 from pulih.auth.schemas import (
     PasswordResetRequest,
@@ -13,7 +14,7 @@ from pulih.auth.schemas import (
 )
 from pulih.dependencies import AppSettings, DatabaseSession, DatabaseSessionFactory, Now, Tasks
 from pulih.error_responses import describe_errors
-from pulih.errors import DomainError, ErrorCode
+from pulih.errors import ErrorCode
 from pulih.task_queue import TaskName
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -50,7 +51,7 @@ async def refresh_session(
     tokens = await sessions.rotate_refresh_token(session, body.refresh_token, settings, now)
     await session.commit()
     if tokens is None:
-        raise DomainError(ErrorCode.INVALID_TOKEN, "the token's sign-in session has ended")
+        raise SessionEndedError
     return _build_token_response(tokens)
 
 

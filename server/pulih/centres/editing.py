@@ -12,6 +12,7 @@ from pulih.audit.models import AuditAction
 from pulih.audit.service import record_change
 from pulih.centres import fields
 from pulih.centres.models import CentreType, TreatmentCentre
+from pulih.database import select_advisory_lock
 from pulih.errors import DomainError, ErrorCode
 from pulih.fields.errors import FieldError
 from pulih.fields.inputs import Checkbox, InputModel, InvalidInputError, allow_blank
@@ -110,7 +111,7 @@ async def delete_centre(
 async def _check_unique_key(session: AsyncSession, centre_id: UUID, values: CentreInput) -> None:
     """An import identifies a centre by its code, or without one by its name and postcode."""
     # The lock makes a race between two forms end in a field error.
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext("pulih.centres"))))
+    await session.exec(select_advisory_lock("pulih.centres"))
     other_centres = select(TreatmentCentre.name).where(TreatmentCentre.id != centre_id)
     if values.centre_code:
         field_name = "centre_code"

@@ -9,9 +9,7 @@ from pulih.centres.origin import SearchOrigin, find_search_origin
 from pulih.centres.schemas import CentrePageResponse
 from pulih.dependencies import DatabaseSession, PageCursor, PageLimit
 from pulih.errors import DomainError, ErrorCode
-from pulih.limits import DEFAULT_PAGE_SIZE
-
-MAX_QUERY_LENGTH = 200
+from pulih.limits import DEFAULT_PAGE_SIZE, MAX_SEARCH_LENGTH
 
 router = APIRouter(tags=["centres"])
 
@@ -22,7 +20,7 @@ async def list_centres(
     user: CurrentUser,
     lat: Annotated[float | None, Query(ge=-90, le=90)] = None,
     lng: Annotated[float | None, Query(ge=-180, le=180)] = None,
-    query: Annotated[str | None, Query(alias="q", max_length=MAX_QUERY_LENGTH)] = None,
+    query: Annotated[str | None, Query(alias="q", max_length=MAX_SEARCH_LENGTH)] = None,
     radius_km: Annotated[
         float, Query(alias="radius", ge=0.1, le=service.MAX_RADIUS_KM)
     ] = service.DEFAULT_RADIUS_KM,

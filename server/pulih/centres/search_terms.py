@@ -54,14 +54,14 @@ def build_search_terms(centre: SearchableCentre) -> list[str]:
 
 
 def list_search_candidates(query: str) -> list[SearchCandidate]:
-    """Return the interpretations of `query` by priority. The first that matches a centre wins."""
+    """Return the interpretations of `query` by priority. The first with a match is used."""
     typed_words = split_words(query)
     if not typed_words:
         return []
     words = expand_place_aliases(typed_words)
     phrase = " ".join(words)
     if _PARTIAL_POSTCODE.fullmatch(phrase):
-        return _create_area_candidates(_list_postcode_terms(phrase))
+        return _build_area_candidates(_list_postcode_terms(phrase))
 
     # An address line such as "43000 Kajang" is located by its postcode.
     postcode_terms = _list_postcode_terms(next(filter(_POSTCODE.fullmatch, words), ""))
@@ -69,11 +69,11 @@ def list_search_candidates(query: str) -> list[SearchCandidate]:
     if state_name := find_state_name(phrase):
         area_terms.append(f"state:{state_name}")
 
-    candidates = [*_create_area_candidates(area_terms), SearchCandidate(words, is_area=False)]
+    candidates = [*_build_area_candidates(area_terms), SearchCandidate(words, is_area=False)]
     if typed_words != words:
         # "KK Kajang" is a clinic's name, which the expanded words do not match.
         candidates.append(SearchCandidate(typed_words, is_area=False))
-    return candidates + _create_area_candidates(postcode_terms[1:])
+    return candidates + _build_area_candidates(postcode_terms[1:])
 
 
 def _list_postcode_terms(postcode: str) -> list[str]:
@@ -82,5 +82,5 @@ def _list_postcode_terms(postcode: str) -> list[str]:
     return [f"postcode:{postcode[:length]}" for length in lengths]
 
 
-def _create_area_candidates(terms: list[str]) -> list[SearchCandidate]:
+def _build_area_candidates(terms: list[str]) -> list[SearchCandidate]:
     return [SearchCandidate([term], is_area=True) for term in terms]

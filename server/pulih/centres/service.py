@@ -26,12 +26,12 @@ class CentreFilters:
     is_panel: bool | None
 
 
-class CentreCursor(Cursor):
+class _CentreCursor(Cursor):
     distance_km: FiniteFloat
     id: UUID
 
 
-_FIRST_PAGE_CURSOR = CentreCursor(distance_km=-1, id=UUID(int=0))
+_FIRST_PAGE_CURSOR = _CentreCursor(distance_km=-1, id=UUID(int=0))
 
 
 def _build_page_statement() -> Select[TreatmentCentre, float, int]:
@@ -81,8 +81,8 @@ async def list_centres(
     cursor: str | None,
     limit: int,
 ) -> CentrePageResponse:
-    after = CentreCursor.decode(cursor) if cursor else _FIRST_PAGE_CURSOR
-    parameters = {
+    after = _CentreCursor.decode(cursor) if cursor else _FIRST_PAGE_CURSOR
+    params = {
         "lat": origin.lat,
         "lng": origin.lng,
         "area_terms": origin.area_terms,
@@ -93,13 +93,13 @@ async def list_centres(
         "after_id": after.id,
         "row_count": limit + 1,
     }
-    rows = (await session.exec(_SELECT_PAGE, params=parameters)).all()
+    rows = (await session.exec(_SELECT_PAGE, params=params)).all()
     centres = [
         CentreResponse(**centre.model_dump(), distance_km=distance_km)
         for centre, distance_km, _ in rows
     ]
     items, next_cursor = split_page(
-        centres, limit, lambda centre: CentreCursor(distance_km=centre.distance_km, id=centre.id)
+        centres, limit, lambda centre: _CentreCursor(distance_km=centre.distance_km, id=centre.id)
     )
     return CentrePageResponse(
         items=list(items),

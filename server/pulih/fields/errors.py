@@ -2,7 +2,7 @@
 
 
 class FieldError(ValueError):
-    """A value breaks a rule. Users see `translate(locale, translation_key, **parameters)`."""
+    """A value breaks a rule. `translation_key` and `parameters` select the message for users."""
 
     def __init__(self, translation_key: str, **parameters: str | int) -> None:
         super().__init__(f"invalid value: rule={translation_key}, parameters={parameters}")

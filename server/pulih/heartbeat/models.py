@@ -4,7 +4,7 @@ from sqlmodel import Field, SQLModel
 
 
 class Heartbeat(SQLModel, table=True):
-    """The last time that a background process proved that it runs."""
+    """The time of the latest heartbeat of one background process."""
 
     __tablename__ = "heartbeats"
 

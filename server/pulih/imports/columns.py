@@ -16,7 +16,7 @@ class Column:
     # The heading in the template.
     name: str
     # Raises FieldError for an invalid cell.
-    parse: Callable[[str], object]
+    parse_cell: Callable[[str], object]
     # Other accepted headings, separated by commas.
     headings: str
     # Headings such as "Status" that count only when the file has none of the specific ones.

@@ -1,7 +1,7 @@
 """`pulih import`."""
 
 from pathlib import Path
-from typing import Annotated, NoReturn
+from typing import Annotated
 
 import typer
 from rich.console import Console
@@ -9,7 +9,7 @@ from rich.progress import Progress
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.clock import SystemClock
-from pulih.command_support import run_with_session
+from pulih.command_support import exit_with_error, run_with_session
 from pulih.enums import Locale
 from pulih.imports.errors import ImportFileError
 from pulih.imports.models import ImportKind
@@ -18,7 +18,7 @@ from pulih.imports.report import ImportReport
 from pulih.imports.service import ImportOutcome, ImportRequest, apply_import, preview_import
 from pulih.limits import MAX_IMPORT_BYTES
 from pulih.settings import load_settings
-from pulih.web.translation import translate
+from pulih.web.translation import translate_message
 
 
 class ProgressDisplay:
@@ -74,18 +74,18 @@ def import_file(
         with display.bar:
             report = run_with_session(settings, run_import)
     except ImportFileError as error:
-        _exit_with_error(error.format_message(Locale.EN))
+        exit_with_error(error.format_message(Locale.EN))
 
     _print_report(report)
     if report.counts.invalid_count and not skip_invalid:
-        _exit_with_error("Nothing was saved. Correct the invalid rows, or pass --skip-invalid.")
+        exit_with_error("Nothing was saved. Correct the invalid rows, or pass --skip-invalid.")
     typer.echo("Dry run: nothing was saved." if dry_run else "Import complete.")
 
 
 def _print_report(report: ImportReport) -> None:
     for problem in report.problems:
         cell = f', {problem.heading} "{problem.value}"' if problem.heading else ""
-        cause = translate(Locale.EN, problem.translation_key, **problem.parameters)
+        cause = translate_message(Locale.EN, problem.translation_key, **problem.parameters)
         typer.echo(f"Row {problem.row_number}{cell}: {cause}")
     if unlisted_count := report.problem_count - len(report.problems):
         typer.echo(f"Problems not listed: {unlisted_count}")
@@ -98,8 +98,3 @@ def _print_report(report: ImportReport) -> None:
         f"Rows: {counts.new_count} new, {counts.changed_count} changed, "
         f"{counts.unchanged_count} unchanged, {counts.invalid_count} invalid."
     )
-
-
-def _exit_with_error(message: str) -> NoReturn:
-    typer.echo(f"Error: {message}", err=True)
-    raise typer.Exit(1)

@@ -5,7 +5,7 @@ from contextlib import contextmanager
 
 from pulih.enums import Locale
 from pulih.fields.errors import FieldError
-from pulih.web.translation import translate
+from pulih.web.translation import translate_message
 
 
 class ImportFileError(Exception):
@@ -21,11 +21,11 @@ class ImportFileError(Exception):
 
     def format_message(self, locale: Locale) -> str:
         columns = ", ".join(
-            f"{translate(locale, f'imports.headings.{name}')} ({name})"
+            f"{translate_message(locale, f'imports.headings.{name}')} ({name})"
             for name in self.missing_column_names
         )
         key = f"imports.file_errors.{self.code}"
-        return translate(locale, key, columns=columns, **self.parameters)
+        return translate_message(locale, key, columns=columns, **self.parameters)
 
 
 class RowError(Exception):
@@ -38,7 +38,7 @@ class RowError(Exception):
 
 
 @contextmanager
-def attribute_errors_to(column_name: str) -> Iterator[None]:
+def assign_errors_to_column(column_name: str) -> Iterator[None]:
     """Convert a FieldError raised in the block into a RowError for `column_name`."""
     try:
         yield

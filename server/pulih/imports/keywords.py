@@ -6,6 +6,9 @@ from typing import Generic, TypeVar
 
 from pulih.fields.errors import FieldError
 
+YES_SPELLINGS = "yes, y, true, 1, ya, benar"
+NO_SPELLINGS = "no, n, false, 0, tidak, tak, bukan, palsu"
+
 ValueT = TypeVar("ValueT")
 
 
@@ -24,12 +27,8 @@ class Vocabulary(Generic[ValueT]):
             for spelling in spellings.split(",")
         }
 
-    def parse(self, text: str) -> ValueT:
+    def parse_keyword(self, text: str) -> ValueT:
         try:
             return self._values_by_spelling[normalize_keyword(text)]
         except KeyError:
             raise FieldError(self._translation_key) from None
-
-
-YES_SPELLINGS = "yes, y, true, 1, ya, benar"
-NO_SPELLINGS = "no, n, false, 0, tidak, tak, bukan, palsu"

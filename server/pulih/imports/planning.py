@@ -75,14 +75,14 @@ async def plan_import(
     content: bytes,
     on_progress: ProgressCallback,
     *,
-    lock: bool,
+    for_update: bool,
 ) -> ImportPlan[RecordT]:
     """The CPU-bound steps run in a thread, so that the event loop keeps serving requests."""
     on_progress(ImportStage.READING, 0, None)
     table = await asyncio.to_thread(read_table, content, importer.columns)
     plan = ImportPlan[RecordT](table)
     rows = await asyncio.to_thread(_validate_rows, table, importer, plan, on_progress)
-    await importer.load_records(session, rows, lock=lock)
+    await importer.load_records(session, rows, for_update=for_update)
     await asyncio.to_thread(_compare_rows, rows, importer, plan, on_progress)
     plan.report.problems.sort(key=lambda problem: problem.row_number)
     return plan

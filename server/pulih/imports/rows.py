@@ -57,4 +57,4 @@ def _parse_cell(cell: str, column: Column) -> object:
         raise FieldError("imports.problems.spreadsheet_error")
     if text in EXAMPLE_KEYS:
         raise FieldError("imports.problems.example_row")
-    return column.parse(text)
+    return column.parse_cell(text)

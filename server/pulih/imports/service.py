@@ -9,12 +9,12 @@ from uuid import UUID, uuid4
 
 from psycopg.errors import DeadlockDetected, UniqueViolation
 from sqlalchemy.exc import DBAPIError
-from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.audit.models import AuditAction, AuditEntry
 from pulih.audit.service import record_change
 from pulih.clock import get_malaysia_date
+from pulih.database import select_advisory_lock
 from pulih.imports.bulk import discard_query_plans, insert_rows
 from pulih.imports.columns import Column
 from pulih.imports.importers.allocations import AllocationImporter
@@ -55,7 +55,9 @@ class ImportResult:
 async def preview_import(session: AsyncSession, request: ImportRequest) -> ImportReport:
     """Report what the file would change, without writing or locking. Raises ImportFileError."""
     importer = _create_importer(request.kind, request.actor_user_id, request.now)
-    plan = await plan_import(session, importer, request.content, request.on_progress, lock=False)
+    plan = await plan_import(
+        session, importer, request.content, request.on_progress, for_update=False
+    )
     return plan.report
 
 
@@ -72,11 +74,11 @@ async def apply_import(
     """
     importer = _create_importer(request.kind, request.actor_user_id, request.now)
     # Row locks cover stored records. This lock stops two imports from adding the same new one.
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext(__name__))))
+    await session.exec(select_advisory_lock("pulih.imports"))
     try:
         async with session.begin_nested():
             plan = await plan_import(
-                session, importer, request.content, request.on_progress, lock=True
+                session, importer, request.content, request.on_progress, for_update=True
             )
             if expected_report and plan.report.model_dump() != expected_report.model_dump():
                 return ImportResult(ImportOutcome.CONCURRENT_CHANGE, plan.report)
@@ -97,6 +99,7 @@ def list_columns(kind: ImportKind, now: datetime) -> Sequence[Column]:
 
 
 def _create_importer(kind: ImportKind, actor_user_id: UUID | None, now: datetime) -> Importer[Any]:
+    """The record type depends on `kind`, and callers only pass records back to the importer."""
     today = get_malaysia_date(now)
     match kind:
         case ImportKind.STAFF:

@@ -1,6 +1,5 @@
 """The files that HR downloads and fills in: every column, with two example rows."""
 
-import csv
 import io
 from collections.abc import Sequence
 
@@ -11,8 +10,7 @@ from openpyxl.utils import get_column_letter
 
 from pulih.imports.columns import EXAMPLE_KEYS, Column
 from pulih.imports.models import ImportKind
-
-_COLUMN_PADDING = 4
+from pulih.spreadsheets import COLUMN_PADDING
 
 _EXAMPLES = {
     ImportKind.STAFF: {
@@ -61,13 +59,6 @@ def build_template_rows(kind: ImportKind, columns: Sequence[Column], year: int) 
     return [[cell.format(year=year) for cell in row] for row in zip(*cells_by_column, strict=True)]
 
 
-def serialize_csv(rows: list[list[str]]) -> bytes:
-    stream = io.StringIO()
-    csv.writer(stream).writerows(rows)
-    # The byte order mark makes Excel open and save the file as UTF-8.
-    return stream.getvalue().encode("utf-8-sig")
-
-
 def serialize_xlsx(rows: list[list[str]], sheet_name: str) -> bytes:
     """Format each column as text, so that Excel keeps leading zeros and the order of a date."""
     workbook = Workbook()
@@ -76,7 +67,7 @@ def serialize_xlsx(rows: list[list[str]], sheet_name: str) -> bytes:
     worksheet.freeze_panes = "A2"
     for column_number, cells in enumerate(zip(*rows, strict=True), start=1):
         dimension = worksheet.column_dimensions[get_column_letter(column_number)]
-        dimension.width = max(map(len, cells)) + _COLUMN_PADDING
+        dimension.width = max(map(len, cells)) + COLUMN_PADDING
         dimension.number_format = FORMAT_TEXT
         for row_number, text in enumerate(cells, start=1):
             worksheet.cell(row_number, column_number, text or None).number_format = FORMAT_TEXT

@@ -37,13 +37,20 @@ async def create_upload(
 
 
 async def find_upload(
-    session: AsyncSession, upload_id: UUID, user_id: UUID, now: datetime, *, lock: bool = False
+    session: AsyncSession,
+    upload_id: UUID,
+    user_id: UUID,
+    now: datetime,
+    *,
+    for_update: bool = False,
 ) -> ImportUpload | None:
     """Return the upload if it belongs to `user_id` and has not expired."""
     statement = select(ImportUpload).where(
         ImportUpload.id == upload_id, ImportUpload.user_id == user_id, ImportUpload.expires_at > now
     )
-    return (await session.exec(statement.with_for_update() if lock else statement)).one_or_none()
+    return (
+        await session.exec(statement.with_for_update() if for_update else statement)
+    ).one_or_none()
 
 
 async def apply_upload(

@@ -1,4 +1,4 @@
-"""The code on a member card that proves the card to the check page."""
+"""The code that authenticates a member card on the card check page."""
 
 import secrets
 

@@ -32,11 +32,11 @@ _SELECT_PAGE = (
     select(Notification, _UNREAD_COUNT.label("unread_count"))
     .where(_IS_VISIBLE)
     .order_by(col(Notification.at).desc(), col(Notification.id).desc())
-    .limit(bindparam("row_limit"))
+    .limit(bindparam("row_count"))
 )
 
 
-class NotificationCursor(Cursor):
+class _NotificationCursor(Cursor):
     at: AwareDatetime
     id: UUID
 
@@ -46,22 +46,20 @@ async def list_notifications(
 ) -> NotificationPageResponse:
     statement = _SELECT_PAGE
     if cursor is not None:
-        last_key = NotificationCursor.decode(cursor)
+        last_key = _NotificationCursor.decode(cursor)
         sort_key = tuple_(col(Notification.at), col(Notification.id))
         statement = statement.where(sort_key < (last_key.at, last_key.id))
     queue_statuses = [
         status.value for status, role in REVIEWER_ROLE_BY_STATUS.items() if role in user.roles
     ]
-    parameters = {"user_id": user.user_id, "queue_statuses": queue_statuses, "row_limit": limit + 1}
+    params = {"user_id": user.user_id, "queue_statuses": queue_statuses, "row_count": limit + 1}
     # The connection returns plain rows, which cost much less than ORM instances.
     connection = await session.connection()
-    rows = (await connection.execute(statement, parameters)).all()
+    rows = (await connection.execute(statement, params)).all()
     items, next_cursor = split_page(
-        rows, limit, lambda row: NotificationCursor(at=row.at, id=row.id)
+        rows, limit, lambda row: _NotificationCursor(at=row.at, id=row.id)
     )
-    unread_count = (
-        rows[0].unread_count if rows else await connection.scalar(_UNREAD_COUNT, parameters)
-    )
+    unread_count = rows[0].unread_count if rows else await connection.scalar(_UNREAD_COUNT, params)
     return NotificationPageResponse.model_validate(
         {"items": items, "next_cursor": next_cursor, "unread_count": unread_count},
         by_alias=False,

@@ -59,14 +59,14 @@ async def notify_claim_transition(
     reviewer_role = REVIEWER_ROLE_BY_STATUS.get(transition.to_status)
     # Whoever verified a claim cannot approve it.
     excluded_user_ids = transition.verifier_user_ids if reviewer_role == Role.APPROVER else []
-    parameters = vars(transition) | {
+    params = vars(transition) | {
         "to_status": transition.to_status.value,
         "reviewer_roles": [reviewer_role.value] if reviewer_role else None,
         "excluded_user_ids": list(excluded_user_ids),
         "now": now,
     }
     connection = await session.connection()
-    await connection.execute(_INSERT_NOTIFICATIONS, parameters)
+    await connection.execute(_INSERT_NOTIFICATIONS, params)
     await publish_hints(session, _build_hints(transition))
 
 

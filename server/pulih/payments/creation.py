@@ -10,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from pulih.audit.models import AuditAction
 from pulih.claims.models import Claim
 from pulih.clock import MALAYSIA_TIME_ZONE
+from pulih.database import select_advisory_lock
 from pulih.enums import ClaimStatus
 from pulih.fields.errors import FieldError
 from pulih.fields.inputs import InvalidInputError
@@ -29,7 +30,7 @@ async def create_batch(
     Raises InvalidInputError if there are none; the caller then rolls back.
     """
     # A concurrent call waits here, and then sees the claims and the number that this one took.
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext("pulih.create_batch"))))
+    await session.exec(select_advisory_lock("pulih.create_batch"))
     batch_count = (await session.exec(select(func.count()).select_from(PaymentBatch))).one()
     batch = PaymentBatch(
         batch_no=f"PB-{batch_count + 1:05d}", cutoff_date=cutoff_date, created_at=now

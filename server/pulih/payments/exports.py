@@ -11,10 +11,9 @@ from pulih.clock import get_malaysia_date
 from pulih.enums import Locale
 from pulih.payments.models import BatchStatus, PaymentBatch
 from pulih.payments.queries import select_claim_lines, select_member_lines
-from pulih.payments.spreadsheets import Cell, Table, write_csv, write_xlsx
-from pulih.web.translation import translate
-
-XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+from pulih.payments.spreadsheets import Cell, Table, serialize_csv_table, serialize_xlsx_tables
+from pulih.spreadsheets import CSV_MEDIA_TYPE, XLSX_MEDIA_TYPE
+from pulih.web.translation import translate_message
 
 
 class ExportKind(StrEnum):
@@ -42,12 +41,12 @@ async def build_export(
     file_stem = batch.batch_no
     if batch.status == BatchStatus.PAID:
         # The name tells payroll that this file is a record and not a payment instruction.
-        file_stem += translate(locale, "payments.export.paid_suffix")
+        file_stem += translate_message(locale, "payments.export.paid_suffix")
     if kind == ExportKind.WORKBOOK:
-        content = await asyncio.to_thread(write_xlsx, tables)
+        content = await asyncio.to_thread(serialize_xlsx_tables, tables)
         return ExportFile(f"{file_stem}.xlsx", XLSX_MEDIA_TYPE, content)
-    content = await asyncio.to_thread(write_csv, tables[0])
-    return ExportFile(f"{file_stem}-{kind}.csv", "text/csv", content)
+    content = await asyncio.to_thread(serialize_csv_table, tables[0])
+    return ExportFile(f"{file_stem}-{kind}.csv", CSV_MEDIA_TYPE, content)
 
 
 async def _load_payroll_table(session: AsyncSession, batch: PaymentBatch, locale: Locale) -> Table:
@@ -59,7 +58,7 @@ async def _load_payroll_table(session: AsyncSession, batch: PaymentBatch, locale
             "claim_count": line.claim_count,
             "amount": _convert_to_ringgit(line.total_sen),
             "previously_exported_amount": _convert_to_ringgit(line.previously_exported_sen) or None,
-            "is_leaver": translate(locale, "common.yes") if line.is_leaver else None,
+            "is_leaver": translate_message(locale, "common.yes") if line.is_leaver else None,
         }
         for line in await connection.execute(select_member_lines(batch.id))
     ]
@@ -88,14 +87,14 @@ def _build_table(
     """Add the headings, the batch number and the control total. `records` is never empty."""
     column_names = list(records[0])
     totals: dict[str, Cell] = {
-        "name": translate(locale, "payments.control_total"),
+        "name": translate_message(locale, "payments.control_total"),
         "claim_count": batch.claim_count,
         "amount": _convert_to_ringgit(batch.total_sen),
     }
     return Table(
-        title=translate(locale, f"payments.export.titles.{kind}"),
+        title=translate_message(locale, f"payments.export.titles.{kind}"),
         headings=[
-            translate(locale, f"payments.export.columns.{name}")
+            translate_message(locale, f"payments.export.columns.{name}")
             for name in ("batch_no", *column_names)
         ],
         body_rows=[[batch.batch_no, *record.values()] for record in records],

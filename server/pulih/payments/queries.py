@@ -12,8 +12,12 @@ from pulih.errors import DomainError, ErrorCode
 from pulih.payments.models import BatchStatus, PaymentBatch, PaymentItem
 
 
-async def get_batch(session: AsyncSession, batch_id: UUID, *, lock: bool = False) -> PaymentBatch:
-    batch = await session.get(PaymentBatch, batch_id, with_for_update=lock, populate_existing=True)
+async def get_batch(
+    session: AsyncSession, batch_id: UUID, *, for_update: bool = False
+) -> PaymentBatch:
+    batch = await session.get(
+        PaymentBatch, batch_id, with_for_update=for_update, populate_existing=True
+    )
     if batch is None:
         raise DomainError(ErrorCode.NOT_FOUND, f"batch_id={batch_id} does not exist")
     return batch

@@ -31,7 +31,7 @@ class BatchClosedError(Exception):
 async def record_export(
     session: AsyncSession, batch_id: UUID, kind: ExportKind, actor_user_id: UUID, now: datetime
 ) -> PaymentBatch:
-    batch = await get_batch(session, batch_id, lock=True)
+    batch = await get_batch(session, batch_id, for_update=True)
     if batch.status == BatchStatus.DISCARDED:
         raise BatchClosedError(batch)
     batch.exported_at = batch.exported_at or now
@@ -44,7 +44,7 @@ async def mark_batch_paid(
     session: AsyncSession, batch_id: UUID, payment: PaymentInput, actor_user_id: UUID, now: datetime
 ) -> None:
     """Record the payment and notify the members. An identical repeat changes nothing."""
-    batch = await get_batch(session, batch_id, lock=True)
+    batch = await get_batch(session, batch_id, for_update=True)
     if (batch.paid_on, batch.payment_reference) == (payment.paid_on, payment.payment_reference):
         return
     _check_batch_unpaid(batch)
@@ -67,7 +67,7 @@ async def discard_batch(
     session: AsyncSession, batch_id: UUID, reason: str | None, actor_user_id: UUID, now: datetime
 ) -> None:
     """Release the claims of an unpaid batch to the next one. A repeat changes nothing."""
-    batch = await get_batch(session, batch_id, lock=True)
+    batch = await get_batch(session, batch_id, for_update=True)
     if batch.status == BatchStatus.DISCARDED and batch.discard_reason == reason:
         return
     _check_batch_unpaid(batch)
@@ -81,11 +81,6 @@ async def discard_batch(
     )
     action = AuditAction.PAYMENT_BATCH_DISCARDED
     record_batch_change(session, batch, action, actor_user_id, now, change_reason=reason)
-
-
-def _check_batch_unpaid(batch: PaymentBatch) -> None:
-    if batch.status != BatchStatus.UNPAID:
-        raise BatchClosedError(batch)
 
 
 def record_batch_change(
@@ -105,6 +100,11 @@ def record_batch_change(
         after={"control_total_sen": batch.total_sen, **fields},
         now=now,
     )
+
+
+def _check_batch_unpaid(batch: PaymentBatch) -> None:
+    if batch.status != BatchStatus.UNPAID:
+        raise BatchClosedError(batch)
 
 
 async def _notify_members(session: AsyncSession, batch_id: UUID, now: datetime) -> None:

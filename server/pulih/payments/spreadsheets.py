@@ -1,19 +1,19 @@
 """Writes tables as CSV and XLSX so that text never becomes a formula."""
 
-import csv
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
-from io import BytesIO, StringIO
+from io import BytesIO
 
 from xlsxwriter import Workbook  # type: ignore[import-untyped]  # It has no py.typed marker.
+
+from pulih.spreadsheets import COLUMN_PADDING, serialize_csv
 
 Cell = str | int | Decimal | date | None
 
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
 NUMBER_FORMAT_BY_TYPE = {str: "@", int: "#,##0", Decimal: "#,##0.00", date: "dd/mm/yyyy"}
-COLUMN_PADDING = 4
 MAX_COLUMN_WIDTH = 60
 A4_PAPER_INDEX = 9
 
@@ -30,14 +30,11 @@ class Table:
         return [self.headings, *self.body_rows, self.total_row]
 
 
-def write_csv(table: Table) -> bytes:
-    output = StringIO()
-    csv.writer(output).writerows(map(_escape_formula, row) for row in table.rows)
-    # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
-    return output.getvalue().encode("utf-8-sig")
+def serialize_csv_table(table: Table) -> bytes:
+    return serialize_csv(map(_escape_formula, row) for row in table.rows)
 
 
-def write_xlsx(tables: Sequence[Table]) -> bytes:
+def serialize_xlsx_tables(tables: Sequence[Table]) -> bytes:
     output = BytesIO()
     with Workbook(output, {"in_memory": True}) as workbook:
         for table in tables:

@@ -3,11 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.audit.models import AuditAction
 from pulih.auth.accounts import change_email, revoke_access
+from pulih.database import select_advisory_lock
 from pulih.fields.errors import FieldError
 from pulih.fields.inputs import InvalidInputError, assign_errors_to_field
 from pulih.members.models import Member, User
@@ -72,7 +72,7 @@ async def set_staff_active(
     record_staff_change(session, staff, action, actor_user_id, now, before=before, after=after)
 
 
-def reissue_card_code(
+def reissue_verification_code(
     session: AsyncSession, staff: Staff, actor_user_id: UUID, now: datetime
 ) -> None:
     staff.member.card_verification_code = generate_verification_code()
@@ -81,7 +81,7 @@ def reissue_card_code(
 
 async def _lock_identifiers(session: AsyncSession) -> None:
     """Serialize the uniqueness checks, so that a race ends in a field error."""
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext("pulih.staff"))))
+    await session.exec(select_advisory_lock("pulih.staff"))
 
 
 async def _check_input(

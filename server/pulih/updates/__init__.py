@@ -1,0 +1,1 @@
+"""Live updates: refetch hints from PostgreSQL to WebSocket clients."""

@@ -1,0 +1,1 @@
+"""Templates, translations and static files that every page shares."""

@@ -1,7 +1,7 @@
-"""HTML responses with security headers."""
+"""Page and download responses with security headers."""
 
 from starlette.requests import Request
-from starlette.responses import HTMLResponse
+from starlette.responses import HTMLResponse, Response
 
 from pulih.enums import Locale
 from pulih.web.templating import render_template
@@ -27,6 +27,12 @@ def render_page(
 ) -> HTMLResponse:
     content = render_template(template_path, locale, **context)
     return HTMLResponse(content, status_code=status_code, headers=SECURITY_HEADERS)
+
+
+def build_download_response(content: bytes, file_name: str, media_type: str) -> Response:
+    """`file_name` is not escaped, so it must not contain user input."""
+    headers = {**SECURITY_HEADERS, "Content-Disposition": f'attachment; filename="{file_name}"'}
+    return Response(content, headers=headers, media_type=media_type)
 
 
 def get_request_locale(request: Request, default: Locale | None = None) -> Locale:

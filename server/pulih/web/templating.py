@@ -8,7 +8,7 @@ from pulih.enums import Locale
 from pulih.money import format_amount
 from pulih.web.assets import get_static_url, load_icon
 from pulih.web.formatting import format_date, format_datetime, format_month, format_number
-from pulih.web.translation import PACKAGE_DIRECTORY, translate
+from pulih.web.translation import PACKAGE_DIRECTORY, translate_message
 
 
 def render_template(template_path: str, locale: Locale, /, **context: object) -> str:
@@ -30,7 +30,7 @@ def _get_environment(locale: Locale) -> Environment:
     environment.globals.update(
         locale=locale,
         other_locale=Locale.MS if locale == Locale.EN else Locale.EN,
-        t=partial(translate, locale),
+        t=partial(translate_message, locale),
         get_static_url=get_static_url,
         load_icon=load_icon,
     )

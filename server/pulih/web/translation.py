@@ -14,7 +14,7 @@ from pulih.enums import Locale
 PACKAGE_DIRECTORY = Path(__file__).parent.parent
 
 
-def translate(locale: Locale, key: str, /, **parameters: object) -> str:
+def translate_message(locale: Locale, key: str, /, **parameters: object) -> str:
     """Return the message for `key` with `parameters` substituted.
 
     A message with plural forms is stored as `<key>.one` and `<key>.other`, and the `count`

@@ -2,8 +2,8 @@ from sqlmodel import select
 
 from pulih.allocations.models import Allocation
 from pulih.members.models import Dependant, User
-from tests.support.admin import get_field_errors, get_form_values
 from tests.support.centres import build_centre
+from tests.support.pages import get_field_errors, get_form_values
 
 
 async def submit_stale_form(admin_client, url, *, concurrent_changes, changes):

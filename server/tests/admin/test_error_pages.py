@@ -1,10 +1,11 @@
+from unittest.mock import Mock
 from uuid import UUID
 
-import httpx
 import pytest
 
 from pulih.limits import MAX_REQUEST_BODY_BYTES
-from tests.support.admin import get_texts
+from tests.support.clients import create_asgi_client
+from tests.support.pages import get_texts
 
 
 @pytest.mark.parametrize(
@@ -28,11 +29,10 @@ async def test_oversized_form_is_a_page(admin_client):
     assert (response.status_code, get_texts(response, "h1")) == (413, ["Too much to send at once"])
 
 
-async def test_unexpected_error_is_a_page(app, settings, clock, monkeypatch):
-    monkeypatch.setattr(clock, "get_current_time", lambda: 1 / 0)
-    transport = httpx.ASGITransport(app, raise_app_exceptions=False)
+async def test_unexpected_error_is_a_page(app, clock, monkeypatch):
+    monkeypatch.setattr(clock, "get_current_time", Mock(side_effect=RuntimeError))
 
-    async with httpx.AsyncClient(transport=transport, base_url=settings.public_url) as client:
+    async with create_asgi_client(app, raise_app_exceptions=False) as client:
         response = await client.get("/admin")
 
     assert (response.status_code, get_texts(response, "h1")) == (500, ["Something went wrong"])

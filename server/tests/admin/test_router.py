@@ -5,7 +5,7 @@ import pytest
 from fastapi.routing import iter_route_contexts
 
 from pulih.admin.router import router
-from tests.support.admin import get_texts
+from tests.support.pages import get_texts
 
 SESSION_PATHS = ("/admin/sign-in", "/admin/sign-out", "/admin/language")
 ROUTES = [

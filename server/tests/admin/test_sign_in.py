@@ -6,7 +6,8 @@ from pulih.admin.sign_in import SESSION_LIFETIME
 from pulih.auth.credentials import PASSWORD_THROTTLE
 from pulih.members.models import User
 from tests.support.accounts import PASSWORD
-from tests.support.admin import get_texts, parse_page, submit_sign_in_form
+from tests.support.admin import submit_sign_in_form
+from tests.support.pages import get_texts, parse_page
 
 PAGE_URL = "/admin/audit"
 SIGN_IN_URL = "/admin/sign-in?next=%2Fadmin%2Faudit"

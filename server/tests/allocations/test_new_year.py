@@ -6,14 +6,14 @@ from sqlmodel import insert, select
 from pulih.allocations.models import Allocation
 from pulih.allocations.new_year import NewYearResult, start_year
 from pulih.members.models import Member, User
-from tests.support.admin import list_audit_entries
+from tests.support.audit import list_audit_entries
 
 LIMITS = {"Academic": 200_000}
 
 
 @pytest.fixture
-async def actor_user_id(accounts):
-    return (await accounts.create_administrator()).user.id
+def actor_user_id(administrator):
+    return administrator.user.id
 
 
 async def insert_members(session, member_count):

@@ -1,12 +1,10 @@
 import asyncio
 
 import pytest
-from bs4 import BeautifulSoup
 
 from pulih.auth.credentials import PASSWORD_THROTTLE
-from tests.support.accounts import sign_in
-
-NEW_PASSWORD = "tiga ekor kucing oren"
+from tests.support.accounts import NEW_PASSWORD, sign_in
+from tests.support.pages import get_texts, parse_page
 
 
 @pytest.fixture
@@ -16,10 +14,6 @@ async def link(accounts, member):
 
 async def submit_password(client, link, password=NEW_PASSWORD, confirmation=NEW_PASSWORD):
     return await client.post(link, data={"password": password, "confirmation": confirmation})
-
-
-def select_element(response, selector):
-    return BeautifulSoup(response.text, "html.parser").select_one(selector)
 
 
 @pytest.mark.parametrize(
@@ -37,15 +31,15 @@ async def test_form_matches_language_and_activation(
 
     response = await client.get(link)
 
-    assert select_element(response, "h1").text == expected_heading
+    assert get_texts(response, "h1") == [expected_heading]
 
 
 async def test_language_link_keeps_token(client, link):
-    query = select_element(await client.get(link), ".language-link")["href"]
+    query = parse_page(await client.get(link)).select_one(".language-link")["href"]
 
     response = await client.get(f"/set-password{query}")
 
-    assert select_element(response, "h1").text == "Tetapkan kata laluan baharu"
+    assert get_texts(response, "h1") == ["Tetapkan kata laluan baharu"]
 
 
 async def test_opening_link_does_not_consume_it(client, link):
@@ -53,7 +47,7 @@ async def test_opening_link_does_not_consume_it(client, link):
 
     response = await submit_password(client, link)
 
-    assert select_element(response, "h1").text == "Your password is saved"
+    assert get_texts(response, "h1") == ["Your password is saved"]
 
 
 async def test_parallel_submissions_consume_link_once(client, link):
@@ -76,7 +70,7 @@ async def test_new_password_revokes_sessions(client, member, link):
     assert (await client.get("/me", headers=member.headers)).status_code == 401
 
 
-async def test_new_password_lifts_sign_in_throttle(client, member, link):
+async def test_new_password_resets_sign_in_throttle(client, member, link):
     for _ in range(PASSWORD_THROTTLE.max_attempts):
         await sign_in(client, member.user.email, "wrong password")
 
@@ -100,7 +94,7 @@ async def test_invalid_password_marks_field_and_keeps_link(
 ):
     response = await submit_password(client, link, password, confirmation)
 
-    assert select_element(response, "[aria-invalid]")["name"] == expected_field
+    assert parse_page(response).select_one("[aria-invalid]")["name"] == expected_field
     assert (await client.get(link)).status_code == 200
 
 
@@ -110,4 +104,4 @@ async def test_invalid_token_shows_explanation(client, method, query):
     response = await client.request(method, f"/set-password{query}")
 
     assert response.status_code == 404
-    assert select_element(response, "h1").text == "This link no longer works"
+    assert get_texts(response, "h1") == ["This link no longer works"]

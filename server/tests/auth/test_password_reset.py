@@ -6,10 +6,8 @@ from sqlmodel import select
 
 from pulih.auth.models import PasswordLink
 from pulih.task_queue import TaskName
-from tests.support.accounts import sign_in
+from tests.support.accounts import NEW_PASSWORD, sign_in
 from tests.support.smtp import find_link, get_body
-
-NEW_PASSWORD = "tiga ekor kucing oren"
 
 
 @pytest.fixture

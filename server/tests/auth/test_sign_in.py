@@ -141,7 +141,7 @@ async def test_successful_sign_in_resets_attempt_count(client, member):
     assert response.status_code == 200
 
 
-async def test_guess_in_progress_is_refused_once_attempts_run_out(
+async def test_guess_in_progress_is_refused_once_throttled(
     client, member, session_factory, now, monkeypatch
 ):
     async def verify_during_other_guesses(password, password_hash):

@@ -1,21 +1,15 @@
 from datetime import date, datetime
 
-import httpx
 import pytest
-from bs4 import BeautifulSoup
 
 from pulih.cards.service import CARD_THROTTLE
 from pulih.members.service import build_card_url
+from tests.support.clients import create_asgi_client
+from tests.support.pages import get_texts
 
 
 def get_card_url(account):
     return build_card_url("http://127.0.0.1", account.member)
-
-
-def select_texts(response, selector):
-    return [
-        element.text for element in BeautifulSoup(response.text, "html.parser").select(selector)
-    ]
 
 
 async def exhaust_attempts(client, account):
@@ -31,7 +25,7 @@ async def test_valid_card_shows_only_member_and_covered_dependants(client, accou
 
     response = await client.get(get_card_url(account))
 
-    assert select_texts(response, "dd") == [
+    assert get_texts(response, "dd") == [
         account.user.name,
         "HR/00123",
         "Academic",
@@ -55,13 +49,13 @@ async def test_card_expires_at_malaysian_new_year(
 
     response = await client.get(get_card_url(member))
 
-    assert select_texts(response, "h1") == [expected_heading]
+    assert get_texts(response, "h1") == [expected_heading]
 
 
 async def test_page_follows_browser_language(client, member):
     response = await client.get(get_card_url(member), headers={"Accept-Language": "ms-MY"})
 
-    assert select_texts(response, "h1") == ["Kad sah"]
+    assert get_texts(response, "h1") == ["Kad sah"]
 
 
 async def test_code_is_accepted_in_groups_and_lower_case(client, member):
@@ -100,14 +94,13 @@ async def test_throttled_client_cannot_test_further_codes(client, member):
 
     response = await client.get(get_card_url(member))
 
-    assert (response.status_code, select_texts(response, "h1")) == (429, ["Too many attempts"])
+    assert (response.status_code, get_texts(response, "h1")) == (429, ["Too many attempts"])
 
 
 async def test_throttle_does_not_block_other_clients(app, client, member):
     await exhaust_attempts(client, member)
-    transport = httpx.ASGITransport(app, client=("127.0.0.2", 50000))
 
-    async with httpx.AsyncClient(transport=transport) as clinic_client:
+    async with create_asgi_client(app, client=("127.0.0.2", 50000)) as clinic_client:
         response = await clinic_client.get(get_card_url(member))
 
     assert response.status_code == 200

@@ -57,17 +57,17 @@ async def test_one_shared_digit_is_not_a_postcode_match(fetch_page):
     assert (await fetch_page(q="49000"))["items"] == []
 
 
-async def test_town_wins_over_streets_named_after_it(fetch_page):
+async def test_town_has_priority_over_streets_named_after_it(fetch_page):
     assert list_centre_names(await fetch_page(q="Ipoh")) == ["Limau"]
 
 
-async def test_state_wins_over_a_street_and_lists_all_its_centres(fetch_page):
+async def test_state_has_priority_over_a_street_and_lists_all_its_centres(fetch_page):
     names = list_centre_names(await fetch_page(q="Perak"))
 
     assert names == ["Kenering", "Belum", "Raban", "Limau"]
 
 
-async def test_town_wins_over_the_state_of_the_same_name(add_centres, fetch_page):
+async def test_town_has_priority_over_the_state_of_the_same_name(add_centres, fetch_page):
     await add_centres(build_centre("Kota", 2.15, 102.3, town="Melaka", state="Melaka"))
 
     assert list_centre_names(await fetch_page(q="Melaka")) == ["Kota"]

@@ -1,12 +1,9 @@
-import httpx
-
 from dev.app import create_dev_app
+from tests.support.clients import create_asgi_client
 
 
 async def test_dev_app_serves_api_reference(settings):
-    transport = httpx.ASGITransport(create_dev_app(settings))
-
-    async with httpx.AsyncClient(transport=transport, base_url=settings.public_url) as client:
+    async with create_asgi_client(create_dev_app(settings)) as client:
         response = await client.get("/docs")
 
     assert "/openapi.json" in response.text

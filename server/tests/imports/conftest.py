@@ -3,7 +3,7 @@ from sqlmodel import select
 
 from pulih.imports.models import ImportKind
 from pulih.imports.service import ImportRequest, apply_import
-from tests.support.import_files import create_csv
+from tests.support.import_files import build_csv
 
 
 @pytest.fixture
@@ -21,7 +21,7 @@ def import_content(session_factory, now):
 @pytest.fixture
 def import_lines(import_content):
     async def import_lines(kind, *lines, actor=None):
-        return await import_content(kind, create_csv(*lines), actor)
+        return await import_content(kind, build_csv(*lines), actor)
 
     return import_lines
 

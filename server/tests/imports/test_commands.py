@@ -2,7 +2,7 @@ import pytest
 
 from pulih.members.models import Member
 from tests.support.commands import run_command
-from tests.support.import_files import create_csv
+from tests.support.import_files import build_csv
 
 HEADINGS = "No. Staf,Nama,E-mel,Kategori"
 VALID_LINE = "S1,Ali,ali@contoh.example,Sokongan"
@@ -13,7 +13,7 @@ INVALID_LINE = "S2,Faiz,faiz.contoh.example,Sokongan"
 def run_import(command_environment, tmp_path):
     async def run_import(lines, *options):
         path = tmp_path / "staff.csv"
-        path.write_bytes(create_csv(*lines))
+        path.write_bytes(build_csv(*lines))
         return await run_command("import", "staff", path, *options)
 
     return run_import

@@ -1,7 +1,4 @@
-import asyncio
-
 import pytest
-from sqlalchemy import text
 from sqlmodel import update
 
 from pulih.allocations.models import Allocation
@@ -11,14 +8,10 @@ from pulih.imports.progress import BATCH_SIZE, ImportStage
 from pulih.imports.report import MAX_LISTED_PROBLEM_COUNT, RowCounts
 from pulih.imports.service import ImportOutcome, ImportRequest, apply_import, preview_import
 from pulih.members.models import Member, User
-from tests.support.import_files import create_csv, list_problems
-from tests.support.polling import wait_until
+from tests.support.import_files import build_csv, list_problems
+from tests.support.locks import run_race
 
 HEADINGS = "member_no,name,email,staff_category"
-COUNT_BLOCKED_CONNECTIONS = text(
-    "SELECT count(*) FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 
 
 def build_line(number, staff_category="A"):
@@ -28,42 +21,30 @@ def build_line(number, staff_category="A"):
 @pytest.fixture
 def build_request(now):
     def build_request(*lines, **options):
-        content = create_csv(HEADINGS, *lines)
+        content = build_csv(HEADINGS, *lines)
         return ImportRequest(ImportKind.STAFF, "staff.csv", content, None, now, **options)
 
     return build_request
 
 
-@pytest.fixture
-def commit_once_blocked(session_factory):
-    """Runs `operation` until it waits for a lock of `session`, then commits `session`."""
-
-    async def count_blocked_connections():
-        async with session_factory() as session:
-            return await session.scalar(COUNT_BLOCKED_CONNECTIONS)
-
-    async def commit_once_blocked(session, operation):
-        task = asyncio.create_task(operation)
-        await wait_until(count_blocked_connections)
-        await session.commit()
-        return await task
-
-    return commit_once_blocked
-
-
-async def test_preview_counts_each_outcome_and_writes_nothing(
-    import_lines, session, build_request, select_rows
-):
+async def test_preview_counts_each_outcome(import_lines, session, build_request):
     await import_lines("staff", HEADINGS, build_line(1), build_line(2))
     request = build_request(build_line(1), build_line(2, "B"), build_line(3), build_line(4, ""))
 
     report = await preview_import(session, request)
-    await session.commit()
 
     assert report.counts == RowCounts(
         new_count=1, changed_count=1, unchanged_count=1, invalid_count=1
     )
-    assert await select_rows(Member.staff_category) == ["A", "A"]
+
+
+async def test_preview_writes_nothing(import_lines, session, build_request, select_rows):
+    await import_lines("staff", HEADINGS, build_line(1))
+
+    await preview_import(session, build_request(build_line(1, "B"), build_line(2)))
+    await session.commit()
+
+    assert await select_rows(Member.staff_category) == ["A"]
 
 
 async def test_invalid_row_refuses_the_whole_file(session, build_request, select_rows):
@@ -122,41 +103,35 @@ async def test_progress_is_reported_for_each_stage(session, build_request):
     ]
 
 
-async def test_concurrent_imports_add_a_row_once(
-    session, build_request, import_lines, commit_once_blocked
-):
+async def test_concurrent_imports_add_a_row_once(session, build_request, import_lines):
     await apply_import(session, build_request(build_line(1)), skip_invalid=False)
 
-    report = await commit_once_blocked(session, import_lines("staff", HEADINGS, build_line(1)))
+    report = await run_race(session, import_lines("staff", HEADINGS, build_line(1)))
 
     assert report.counts == RowCounts(unchanged_count=1)
 
 
-async def test_concurrent_claim_raises_the_minimum_limit(
-    accounts, session, import_lines, commit_once_blocked
-):
+async def test_concurrent_claim_raises_the_minimum_limit(accounts, session, import_lines):
     await accounts.create_member(member_no="S1")
     await session.exec(update(Allocation).values(pending_sen=60_000))
 
     operation = import_lines("allocations", "member_no,year,limit_rm", "S1,2026,500")
-    report = await commit_once_blocked(session, operation)
+    report = await run_race(session, operation)
 
     assert list_problems(report) == [(2, "limit_rm", "below_minimum")]
 
 
-async def test_concurrent_activation_protects_the_email(
-    accounts, session, import_lines, commit_once_blocked
-):
+async def test_concurrent_activation_protects_the_email(accounts, session, import_lines):
     await accounts.create_member(member_no="S1", password_hash=None)
     await session.exec(update(User).values(password_hash="hash"))
 
-    report = await commit_once_blocked(session, import_lines("staff", HEADINGS, build_line(1)))
+    report = await run_race(session, import_lines("staff", HEADINGS, build_line(1)))
 
     assert list_problems(report) == [(2, "email", "activated_email")]
 
 
 async def test_conflict_in_a_later_batch_saves_nothing(
-    session, session_factory, build_request, commit_once_blocked, select_rows
+    session, session_factory, build_request, select_rows
 ):
     request = build_request(*(build_line(number) for number in range(BATCH_SIZE + 1)))
     session.add(User(name="Added by a form", email=f"s{BATCH_SIZE}@contoh.example"))
@@ -164,7 +139,7 @@ async def test_conflict_in_a_later_batch_saves_nothing(
 
     async with session_factory.begin() as import_session:
         operation = apply_import(import_session, request, skip_invalid=False)
-        result = await commit_once_blocked(session, operation)
+        result = await run_race(session, operation)
 
     assert result.outcome is ImportOutcome.CONCURRENT_CHANGE
     assert await select_rows(User.name) == ["Added by a form"]

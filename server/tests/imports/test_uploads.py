@@ -7,9 +7,9 @@ from pulih.imports.uploads import (
     create_upload,
     delete_expired_uploads,
 )
-from tests.support.import_files import create_csv
+from tests.support.import_files import build_csv
 
-CONTENT = create_csv("name,type,lat,lng", "Klinik A,clinic,3,101")
+CONTENT = build_csv("name,type,lat,lng", "Klinik A,clinic,3,101")
 
 
 async def test_applied_upload_keeps_no_file(session, member, now, select_rows):

@@ -8,7 +8,6 @@ from pulih.auth.accounts import invite_users
 from pulih.mail.delivery import INITIAL_RETRY_DELAY, MAX_MAIL_AGE
 from pulih.mail.outbox import count_failing_mail
 from pulih.members.models import User
-from tests.support.live_server import find_free_port
 
 
 @pytest.fixture
@@ -67,10 +66,10 @@ async def test_refused_recipient_does_not_block_others(
 
 
 async def test_run_stops_at_unreachable_server(
-    enqueue_invitations, deliver_mail, settings, session
+    enqueue_invitations, deliver_mail, settings, session, closed_port
 ):
     await enqueue_invitations("aina@example.org", "ravi@example.org")
-    settings.mail_port = find_free_port()
+    settings.mail_port = closed_port
 
     await deliver_mail()
 
@@ -94,9 +93,10 @@ async def test_mail_is_retried_between_delay_and_maximum_age(
     clock,
     outage_duration,
     expected_mail_count,
+    closed_port,
 ):
     await enqueue_invitations("aina@example.org")
-    settings.mail_port = find_free_port()
+    settings.mail_port = closed_port
     await deliver_mail()
     settings.mail_port = smtp_inbox.port
     clock.advance_time(outage_duration)

@@ -7,7 +7,7 @@ from pulih.enums import Role
 from tests.support.notifications import commit_transition, get_notification_page
 
 
-async def mark_read(client, account, body):
+async def mark_notifications_read(client, account, body):
     response = await client.post("/notifications/read", headers=account.headers, json=body)
     response.raise_for_status()
 
@@ -74,11 +74,9 @@ async def test_reviewer_sees_a_new_queue_item(client, member, verifier):
     assert [item["audience"] for item in page["items"]] == ["reviewer"]
 
 
-async def test_losing_a_role_hides_its_notifications(client, session, member, verifier):
+async def test_losing_a_role_hides_its_notifications(client, accounts, member, verifier):
     await commit_transition(member, "draft", "submitted")
-    verifier.user.roles = [Role.MEMBER]
-    session.add(verifier.user)
-    await session.commit()
+    await accounts.update_user(verifier, roles=[Role.MEMBER])
 
     page = await get_notification_page(client, verifier)
 
@@ -90,7 +88,7 @@ async def test_mark_read_changes_only_the_given_ids(client, member):
     await commit_transition(member)
     first_item = (await get_notification_page(client, member))["items"][0]
 
-    await mark_read(client, member, {"notificationIds": [first_item["id"]]})
+    await mark_notifications_read(client, member, {"notificationIds": [first_item["id"]]})
 
     page = await get_notification_page(client, member)
     assert [item["read"] for item in page["items"]] == [True, False]
@@ -104,7 +102,7 @@ async def test_mark_read_without_ids_changes_all(client, member, body, expected_
     await commit_transition(member)
     await commit_transition(member)
 
-    await mark_read(client, member, body)
+    await mark_notifications_read(client, member, body)
 
     assert (await get_notification_page(client, member))["unreadCount"] == expected_unread_count
 
@@ -113,7 +111,9 @@ async def test_mark_read_ignores_another_users_ids(client, accounts, member):
     await commit_transition(member)
     item = (await get_notification_page(client, member))["items"][0]
 
-    await mark_read(client, await accounts.create_member(), {"notificationIds": [item["id"]]})
+    await mark_notifications_read(
+        client, await accounts.create_member(), {"notificationIds": [item["id"]]}
+    )
 
     assert (await get_notification_page(client, member))["unreadCount"] == 1
 

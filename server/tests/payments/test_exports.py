@@ -67,19 +67,17 @@ async def test_file_of_a_paid_batch_is_named_as_paid(payments, batch):
     assert file.name == "PB-00001-PAID-payroll.csv"
 
 
-async def test_later_changes_do_not_alter_the_export(payments, session, batch, owner):
+async def test_later_changes_do_not_alter_the_export(payments, accounts, batch, owner):
     first_file = await payments.export_batch(batch, "payroll")
     await payments.create_approved_claim(owner)
-    session.add(owner.user.sqlmodel_update({"name": "Another Name"}))
-    await session.commit()
+    await accounts.update_user(owner, name="Another Name")
 
     assert await payments.export_batch(batch, "payroll") == first_file
 
 
-async def test_leaver_is_included_and_marked(payments, session, owner):
+async def test_leaver_is_included_and_marked(payments, accounts, owner):
     await payments.create_approved_claim(owner)
-    session.add(owner.user.sqlmodel_update({"is_active": False}))
-    await session.commit()
+    await accounts.update_user(owner, is_active=False)
 
     file = await payments.export_batch(await payments.create_batch(), "payroll")
 

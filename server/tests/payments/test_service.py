@@ -74,7 +74,7 @@ async def test_paid_batch_cannot_be_discarded(payments, batch):
         await payments.discard_batch(batch, "Wrong month")
 
 
-async def test_concurrent_payment_and_discard_have_one_winner(payments, batch, session):
+async def test_concurrent_payment_and_discard_apply_only_one(payments, batch, session):
     results = await asyncio.gather(
         payments.mark_batch_paid(batch), payments.discard_batch(batch), return_exceptions=True
     )

@@ -5,10 +5,8 @@ import pytest
 from pulih.auth.accounts import set_password_hash
 from pulih.auth.credentials import PASSWORD_THROTTLE
 from pulih.auth.passwords import hash_password
-from tests.support.accounts import PASSWORD, build_bearer_headers, sign_in
+from tests.support.accounts import NEW_PASSWORD, PASSWORD, build_bearer_headers, sign_in
 from tests.support.responses import get_error, list_invalid_fields
-
-NEW_PASSWORD = "tiga ekor kucing oren"
 
 
 async def change_password(client, account, current_password=PASSWORD, new_password=NEW_PASSWORD):

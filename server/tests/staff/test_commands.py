@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.admin import list_audit_entries, sign_in_administrator, submit_sign_in_form
+from tests.support.admin import submit_sign_in_form
+from tests.support.audit import list_audit_entries
 from tests.support.commands import run_command
 
 pytestmark = pytest.mark.usefixtures("command_environment")
@@ -9,9 +10,8 @@ NEW_PASSWORD = " a new passphrase "
 
 
 @pytest.fixture
-async def admin_client(client, accounts):
-    administrator = await accounts.create_administrator(email="hr@example.org")
-    return await sign_in_administrator(client, administrator)
+async def administrator(accounts):
+    return await accounts.create_administrator(email="hr@example.org")
 
 
 async def run_with_password(command, email, password=NEW_PASSWORD):
@@ -41,11 +41,16 @@ async def test_create_admin_is_audited_without_actor(session):
     assert (entry.action, entry.actor_user_id) == ("administrator_created", None)
 
 
-async def test_set_password_replaces_password_and_sessions(client, admin_client):
+async def test_set_password_replaces_password(client, administrator):
+    await run_with_password("set-password", "hr@example.org")
+
+    assert await can_sign_in(client, "hr@example.org")
+
+
+async def test_set_password_revokes_sessions(admin_client):
     await run_with_password("set-password", "hr@example.org")
 
     assert (await admin_client.get("/admin")).url.path == "/admin/sign-in"
-    assert await can_sign_in(client, "hr@example.org")
 
 
 async def test_remove_admin_ends_back_office_access(admin_client):
@@ -64,10 +69,8 @@ async def test_remove_admin_ends_back_office_access(admin_client):
     ],
 )
 async def test_invalid_command_fails_with_reason(
-    accounts, command, email, password, expected_message
+    administrator, command, email, password, expected_message
 ):
-    await accounts.create_administrator(email="hr@example.org")
-
     result = await run_with_password(command, email, password)
 
     assert result.exit_code != 0

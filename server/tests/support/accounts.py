@@ -17,6 +17,7 @@ from pulih.enums import Role
 from pulih.members.models import Dependant, Member, Relation, User
 
 PASSWORD = "correct horse battery"
+NEW_PASSWORD = "tiga ekor kucing oren"
 # Long enough that the session outlives any move of the clock.
 SESSION_LIFETIME = timedelta(days=3650)
 

@@ -5,11 +5,11 @@ import io
 from openpyxl import Workbook
 
 
-def create_csv(*lines):
+def build_csv(*lines):
     return "\n".join(lines).encode()
 
 
-def create_workbook(rows_by_sheet_name):
+def build_workbook(rows_by_sheet_name):
     workbook = Workbook()
     workbook.remove(workbook.active)
     for sheet_name, rows in rows_by_sheet_name.items():

@@ -9,11 +9,6 @@ import uvicorn
 from tests.support.polling import wait_until
 
 
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
-
-
 @asynccontextmanager
 async def run_live_server(app):
     """Run `app` with its lifespan, and yield its base URL."""

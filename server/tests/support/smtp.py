@@ -8,14 +8,14 @@ from aiosmtpd.smtp import SMTP
 
 
 class SmtpInbox:
-    """An aiosmtpd handler, whose hook names aiosmtpd fixes."""
+    """An aiosmtpd handler that stores each accepted message."""
 
     def __init__(self):
         self.port = None
         self.messages = []
         self.refused_recipients = set()
 
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802 - aiosmtpd's hook name
         if self.refused_recipients.intersection(envelope.rcpt_tos):
             return f"550 No mailbox for {envelope.rcpt_tos[0]}"
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))

@@ -13,10 +13,14 @@ from pulih.auth.authentication import authenticate_access_token
 from pulih.auth.sessions import ACCESS_TOKEN_LIFETIME
 from pulih.enums import Role
 from pulih.notifications.service import notify_claim_transition
-from pulih.updates import router
+from pulih.updates import listener, router
 from tests.support.notifications import build_transition, commit_transition
 
 TIMEOUT_SECONDS = 30
+TERMINATE_LISTENER = text("""
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND application_name = 'pulih-listener'
+""")
 
 
 @pytest.fixture
@@ -161,12 +165,11 @@ async def test_socket_closes_when_the_listener_cannot_connect(open_socket, membe
     ("changes", "expected_code"), [({"is_active": False}, 4401), ({"roles": [Role.MEMBER]}, 1012)]
 )
 async def test_access_change_closes_the_socket(
-    subscribe_account, session, verifier, changes, expected_code
+    subscribe_account, accounts, verifier, changes, expected_code
 ):
     socket = await subscribe_account(verifier)
 
-    session.add(verifier.user.sqlmodel_update(changes))
-    await session.commit()
+    await accounts.update_user(verifier, **changes)
 
     assert await wait_for_close_code(socket) == expected_code
 
@@ -186,19 +189,24 @@ async def test_open_socket_holds_no_pooled_connection(subscribe_account, member,
     assert engine.pool.checkedout() == 0
 
 
-async def test_dropped_listener_connection_resynchronizes_and_resumes(
-    subscribe_account, session, member
-):
+@pytest.fixture
+async def socket_after_listener_loss(subscribe_account, session, member, monkeypatch):
+    monkeypatch.setattr(listener, "RECONNECT_DELAY_SECONDS", 0)
     socket = await subscribe_account(member)
+    await session.exec(TERMINATE_LISTENER)
+    return socket
 
-    await session.exec(
-        text("""
-            SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-            WHERE datname = current_database() AND application_name = 'pulih-listener'
-        """)
-    )
 
-    topics = (await receive_message(socket))["topics"]
-    assert topics == ["claims", "allocations", "notifications", "reviewQueue"]
+async def test_reconnected_listener_requests_every_topic(socket_after_listener_loss):
+    message = await receive_message(socket_after_listener_loss)
+
+    assert message["topics"] == ["claims", "allocations", "notifications", "reviewQueue"]
+
+
+async def test_reconnected_listener_delivers_later_hints(socket_after_listener_loss, member):
+    await receive_message(socket_after_listener_loss)
+
     transition = await commit_transition(member)
-    assert (await receive_message(socket))["claimId"] == str(transition.claim_id)
+
+    message = await receive_message(socket_after_listener_loss)
+    assert message["claimId"] == str(transition.claim_id)

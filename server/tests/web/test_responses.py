@@ -6,7 +6,7 @@ from pulih.web.responses import get_request_locale
 
 
 @pytest.mark.parametrize(
-    ("query_string", "accept_language", "default", "expected"),
+    ("query_string", "accept_language", "default", "expected_locale"),
     [
         (b"", b"", None, Locale.EN),
         (b"", b"ms-MY,en;q=0.8", None, Locale.MS),
@@ -16,8 +16,8 @@ from pulih.web.responses import get_request_locale
         (b"lang=unknown", b"ms", None, Locale.MS),
     ],
 )
-def test_request_locale_precedence(query_string, accept_language, default, expected):
+def test_request_locale_precedence(query_string, accept_language, default, expected_locale):
     headers = [(b"accept-language", accept_language)]
     request = Request({"type": "http", "query_string": query_string, "headers": headers})
 
-    assert get_request_locale(request, default) == expected
+    assert get_request_locale(request, default) == expected_locale

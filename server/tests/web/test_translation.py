@@ -4,7 +4,7 @@ from string import Formatter
 import pytest
 
 from pulih.enums import Locale
-from pulih.web.translation import PACKAGE_DIRECTORY, load_catalog, translate
+from pulih.web.translation import PACKAGE_DIRECTORY, load_catalog, translate_message
 
 LITERAL_KEY_PATTERN = re.compile(r"""\bt\(\s*["']([\w.]+)["']\s*[,)]""")
 
@@ -38,4 +38,4 @@ def test_literal_keys_in_templates_are_defined():
 
 def test_unknown_key_raises():
     with pytest.raises(KeyError):
-        translate(Locale.EN, "common.unknown")
+        translate_message(Locale.EN, "common.unknown")

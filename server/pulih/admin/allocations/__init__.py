@@ -1,0 +1,1 @@
+"""Pages for yearly limits and for starting a year."""

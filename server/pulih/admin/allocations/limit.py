@@ -53,7 +53,7 @@ async def update_limit(
         form = FormState(merged_values, error.errors_by_field)
         return await _render_form(page, session, year, user_id, form)
     await session.commit()
-    return page.redirect(
+    return page.redirect_to_url(
         _get_back_url(page.request, user_id),
         "allocations.limit.saved",
         name=staff.user.name,

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query, Response
 from sqlmodel import and_, col, or_, select
 
 from pulih.admin.pages import AdminPage
-from pulih.admin.paging import PageNumber, SearchQuery, load_page
+from pulih.admin.pagination import PageNumber, SearchQuery, load_page
 from pulih.admin.search import match_staff
 from pulih.allocations.models import Allocation
 from pulih.allocations.new_year import count_unallocated_staff
@@ -42,7 +42,7 @@ async def show_allocation_list(
     if unallocated:
         statement = statement.where(col(Allocation.id).is_(None))
     allocated_years = await session.exec(select(Allocation.year).distinct())
-    return page.render(
+    return page.render_template(
         "admin/allocations/templates/list.html",
         rows=await load_page(session, statement, page_number),
         totals=await get_year_totals(session, year),

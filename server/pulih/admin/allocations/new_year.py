@@ -43,7 +43,7 @@ async def select_default_year(page: AdminPage, session: DatabaseSession, now: No
     totals = await get_year_totals(session, year)
     if totals.allocation_count > await new_year.count_unallocated_staff(session, year):
         year += 1
-    return page.redirect(f"{router.prefix}/{year}")
+    return page.redirect_to_url(f"{router.prefix}/{year}")
 
 
 @router.get("/{year}")
@@ -78,7 +78,7 @@ async def start_year(
     result = await new_year.start_year(session, year, limits, page.actor_user_id, now)
     await session.commit()
     message_name = "started_without_own" if result.is_actor_skipped else "started"
-    return page.redirect(
+    return page.redirect_to_url(
         f"/admin/allocations?year={year}",
         f"allocations.new_year.{message_name}",
         allocation_count=result.allocation_count,

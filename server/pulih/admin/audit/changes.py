@@ -9,7 +9,7 @@ from pydantic import JsonValue
 from pulih.enums import Locale
 from pulih.money import format_amount
 from pulih.web.formatting import format_date, format_number
-from pulih.web.translation import has_translation, translate
+from pulih.web.translation import has_translation, translate_message
 
 
 @dataclass(frozen=True)
@@ -44,7 +44,7 @@ def _format_value(name: str, value: JsonValue, locale: Locale) -> str:
         case None:
             return ""
         case bool():
-            return translate(locale, "common.yes" if value else "common.no")
+            return translate_message(locale, "common.yes" if value else "common.no")
         case list():
             return ", ".join(_format_value(name, item, locale) for item in value)
         case dict():
@@ -60,4 +60,4 @@ def _format_value(name: str, value: JsonValue, locale: Locale) -> str:
 
 
 def _translate_or_default(locale: Locale, key: str, default: str) -> str:
-    return translate(locale, key) if has_translation(locale, key) else default
+    return translate_message(locale, key) if has_translation(locale, key) else default

@@ -5,7 +5,13 @@ from sqlmodel import col, select
 
 from pulih.admin.audit.changes import describe_changes
 from pulih.admin.pages import AdminPage
-from pulih.admin.paging import PAGE_SIZE, PageNumber, SearchQuery, UncountedPage, get_page_offset
+from pulih.admin.pagination import (
+    PAGE_SIZE,
+    PageNumber,
+    SearchQuery,
+    UncountedPage,
+    get_page_offset,
+)
 from pulih.admin.search import match_every_word
 from pulih.audit.models import AuditEntry
 from pulih.dependencies import DatabaseSession
@@ -36,7 +42,7 @@ async def show_audit_log(
     if subject_id:
         statement = statement.where(AuditEntry.subject_id == subject_id)
     rows = await session.exec(statement.offset(get_page_offset(page_number)).limit(PAGE_SIZE + 1))
-    return page.render(
+    return page.render_template(
         "admin/audit/templates/list.html",
         rows=UncountedPage(rows.all(), page_number),
         query=query,

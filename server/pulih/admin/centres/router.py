@@ -8,7 +8,7 @@ from sqlmodel import col, select
 from pulih.admin.concurrent_edits import build_form_values, check_no_conflicts, merge_form_values
 from pulih.admin.forms import FormState, FormValues
 from pulih.admin.pages import AdminPage, PageRenderer
-from pulih.admin.paging import PageNumber, SearchQuery, load_page
+from pulih.admin.pagination import PageNumber, SearchQuery, load_page
 from pulih.admin.search import match_every_word
 from pulih.centres import editing
 from pulih.centres.editing import CentreInput
@@ -48,7 +48,7 @@ async def show_centre_list(
         statement = statement.where(TreatmentCentre.type == centre_type)
     if is_panel_only:
         statement = statement.where(TreatmentCentre.is_panel)
-    return page.render(
+    return page.render_template(
         "admin/centres/templates/list.html",
         rows=await load_page(session, statement, page_number),
         query=query,
@@ -109,7 +109,7 @@ async def delete_centre(
     centre = await editing.get_centre(session, centre_id, for_update=True)
     await editing.delete_centre(session, centre, page.actor_user_id, now)
     await session.commit()
-    return page.redirect(router.prefix, "centres.deleted", name=centre.name)
+    return page.redirect_to_url(router.prefix, "centres.deleted", name=centre.name)
 
 
 def _render_form(page: PageRenderer, form: FormState, centre: TreatmentCentre | None) -> Response:
@@ -124,4 +124,4 @@ def _render_form(page: PageRenderer, form: FormState, centre: TreatmentCentre | 
 
 def _redirect_to_saved_centre(page: PageRenderer, centre: TreatmentCentre) -> Response:
     list_url = f"{router.prefix}?{urlencode({'q': centre.name})}"
-    return page.redirect(list_url, "admin.record_saved", name=centre.name)
+    return page.redirect_to_url(list_url, "admin.record_saved", name=centre.name)

@@ -1,0 +1,1 @@
+"""Read-only claim pages without medical details."""

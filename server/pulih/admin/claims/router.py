@@ -5,7 +5,13 @@ from fastapi import APIRouter, Query, Response
 
 from pulih.admin.claims import queries
 from pulih.admin.pages import AdminPage
-from pulih.admin.paging import PAGE_SIZE, PageNumber, SearchQuery, UncountedPage, get_page_offset
+from pulih.admin.pagination import (
+    PAGE_SIZE,
+    PageNumber,
+    SearchQuery,
+    UncountedPage,
+    get_page_offset,
+)
 from pulih.dependencies import DatabaseSession
 from pulih.enums import ClaimStatus
 from pulih.staff.records import get_staff
@@ -28,7 +34,7 @@ async def show_claim_list(
     claims = await queries.list_claim_summaries(
         session, filters, offset=get_page_offset(page_number), limit=PAGE_SIZE + 1
     )
-    return page.render(
+    return page.render_template(
         "admin/claims/templates/list.html",
         rows=UncountedPage(claims, page_number),
         filters=filters,
@@ -38,7 +44,7 @@ async def show_claim_list(
 
 @router.get("/{claim_id:uuid}")
 async def show_claim(claim_id: UUID, page: AdminPage, session: DatabaseSession) -> Response:
-    return page.render(
+    return page.render_template(
         "admin/claims/templates/detail.html",
         claim=await queries.get_claim_summary(session, claim_id),
         status_changes=await queries.list_status_changes(session, claim_id),

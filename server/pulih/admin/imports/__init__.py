@@ -1,0 +1,1 @@
+"""Pages that upload, preview and apply an import file."""

@@ -7,7 +7,7 @@ from fastapi import Response
 
 from pulih.admin.audit.changes import describe_changes
 from pulih.admin.pages import PageRenderer
-from pulih.admin.paging import PAGE_SIZE, NumberedPage
+from pulih.admin.pagination import slice_page
 from pulih.imports.models import ImportUpload
 from pulih.imports.report import ImportReport, RowChange, RowProblem
 
@@ -28,7 +28,9 @@ def render_upload(
 ) -> Response:
     report = ImportReport.model_validate(upload.report)
     if upload.is_applied:
-        return page.render("admin/imports/templates/result.html", upload=upload, report=report)
+        return page.render_template(
+            "admin/imports/templates/result.html", upload=upload, report=report
+        )
 
     lists_by_tab: dict[PreviewTab, tuple[Sequence[RowProblem | RowChange], int]] = {
         PreviewTab.INVALID: (report.problems, report.problem_count),
@@ -38,20 +40,14 @@ def render_upload(
     tabs = [name for name, (_, total_count) in lists_by_tab.items() if total_count]
     selected_tab = tab if tab in tabs else next(iter(tabs), PreviewTab.NEW)
     items, total_count = lists_by_tab[selected_tab]
-    return page.render(
+    return page.render_template(
         "admin/imports/templates/preview.html",
         upload=upload,
         report=report,
         tabs=tabs,
         selected_tab=selected_tab,
-        rows=_slice_page(items, page_number),
+        rows=slice_page(items, page_number),
         unlisted_count=total_count - len(items),
         is_outdated=is_outdated,
         describe_changes=describe_changes,
     )
-
-
-def _slice_page(items: Sequence[object], page_number: int) -> NumberedPage[object]:
-    page_number = min(page_number, max(len(items) - 1, 0) // PAGE_SIZE + 1)
-    start_index = (page_number - 1) * PAGE_SIZE
-    return NumberedPage(items[start_index : start_index + PAGE_SIZE], page_number, len(items))

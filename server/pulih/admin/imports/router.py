@@ -1,14 +1,15 @@
 from datetime import datetime
+from http import HTTPStatus
 from typing import Literal
 from uuid import UUID
 
-from fastapi import APIRouter, Request, Response, status
+from fastapi import APIRouter, Request, Response
 from starlette.datastructures import UploadFile
 
 from pulih.admin.forms import FormValues
 from pulih.admin.imports.preview import PreviewTab, render_upload
 from pulih.admin.pages import AdminPage, PageRenderer
-from pulih.admin.paging import PageNumber
+from pulih.admin.pagination import PageNumber
 from pulih.clock import get_malaysia_date
 from pulih.dependencies import DatabaseSession, Now
 from pulih.fields.text import clean_text
@@ -18,13 +19,10 @@ from pulih.imports.models import ImportKind
 from pulih.imports.reading.tables import MAX_IMPORT_MEGABYTES
 from pulih.imports.service import ImportOutcome, list_columns
 from pulih.limits import MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT, MAX_REQUEST_BODY_BYTES
-from pulih.web.responses import SECURITY_HEADERS
+from pulih.spreadsheets import CSV_MEDIA_TYPE, XLSX_MEDIA_TYPE, serialize_csv
+from pulih.web.responses import build_download_response
 
 MAX_FILE_NAME_LENGTH = 200
-_MEDIA_TYPES = {
-    "csv": "text/csv",
-    "xlsx": "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
-}
 
 router = APIRouter(prefix="/admin/imports")
 
@@ -53,7 +51,7 @@ async def upload_file(
     except ImportFileError as error:
         return _render_upload_form(page, kind, now, error)
     await session.commit()
-    return page.redirect(f"{router.prefix}/{upload.id}")
+    return page.redirect_to_url(f"{router.prefix}/{upload.id}")
 
 
 @router.get("/templates/{kind}.{extension}")
@@ -62,12 +60,11 @@ async def download_template(
 ) -> Response:
     year = get_malaysia_date(now).year
     rows = template_files.build_template_rows(kind, list_columns(kind, now), year)
+    file_name = f"pulih-{kind}.{extension}"
     if extension == "csv":
-        content = template_files.serialize_csv(rows)
-    else:
-        content = template_files.serialize_xlsx(rows, sheet_name=kind.value)
-    headers = {"Content-Disposition": f'attachment; filename="pulih-{kind}.{extension}"'}
-    return Response(content, media_type=_MEDIA_TYPES[extension], headers=SECURITY_HEADERS | headers)
+        return build_download_response(serialize_csv(rows), file_name, CSV_MEDIA_TYPE)
+    content = template_files.serialize_xlsx(rows, sheet_name=kind.value)
+    return build_download_response(content, file_name, XLSX_MEDIA_TYPE)
 
 
 @router.get("/{upload_id:uuid}")
@@ -91,22 +88,22 @@ async def apply_upload(
     upload_id: UUID, values: FormValues, page: AdminPage, session: DatabaseSession, now: Now
 ) -> Response:
     user_id = page.actor_user_id
-    upload = await uploads.find_upload(session, upload_id, user_id, now, lock=True)
+    upload = await uploads.find_upload(session, upload_id, user_id, now, for_update=True)
     if upload is None:
         return _render_expired_page(page)
     skip_invalid = "skip_invalid" in values
     outcome = await uploads.apply_upload(session, upload, now, skip_invalid=skip_invalid)
     await session.commit()
     query = "?is_outdated=true" if outcome is ImportOutcome.CONCURRENT_CHANGE else ""
-    return page.redirect(f"{router.prefix}/{upload_id}{query}")
+    return page.redirect_to_url(f"{router.prefix}/{upload_id}{query}")
 
 
 def _render_upload_form(
     page: PageRenderer, kind: ImportKind, now: datetime, error: ImportFileError | None = None
 ) -> Response:
-    return page.render(
+    return page.render_template(
         "admin/imports/templates/upload.html",
-        status.HTTP_422_UNPROCESSABLE_CONTENT if error else status.HTTP_200_OK,
+        HTTPStatus.UNPROCESSABLE_ENTITY if error else HTTPStatus.OK,
         kind=kind,
         kinds=list(ImportKind),
         columns=list_columns(kind, now),
@@ -117,4 +114,4 @@ def _render_upload_form(
 
 
 def _render_expired_page(page: PageRenderer) -> Response:
-    return page.render("admin/imports/templates/expired.html", status.HTTP_404_NOT_FOUND)
+    return page.render_template("admin/imports/templates/expired.html", HTTPStatus.NOT_FOUND)

@@ -1,0 +1,1 @@
+"""The first page: warnings, the set-up checklist, spending and review queues."""

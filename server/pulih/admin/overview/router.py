@@ -18,7 +18,7 @@ async def show_overview(
     page: AdminPage, session: DatabaseSession, settings: AppSettings, now: Now
 ) -> Response:
     today = get_malaysia_date(now)
-    return page.render(
+    return page.render_template(
         "admin/overview/templates/overview.html",
         organisation_name=settings.organisation_name,
         today=today,

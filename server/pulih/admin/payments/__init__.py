@@ -1,0 +1,1 @@
+"""Pages that create, export, pay and discard payment batches."""

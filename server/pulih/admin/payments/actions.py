@@ -1,8 +1,9 @@
 """Exporting, paying and discarding a batch."""
 
+from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, Response, status
+from fastapi import APIRouter, Response
 
 from pulih.admin.forms import FormState, FormValues
 from pulih.admin.pages import AdminPage, PageRenderer
@@ -15,7 +16,7 @@ from pulih.payments.inputs import DiscardInput, PaymentInput
 from pulih.payments.models import BatchStatus, PaymentBatch
 from pulih.payments.queries import get_batch
 from pulih.task_queue import TaskName
-from pulih.web.responses import SECURITY_HEADERS
+from pulih.web.responses import build_download_response
 
 PAYMENTS_PATH = "/admin/payments"
 PAYMENT_TEMPLATE = "admin/payments/templates/pay.html"
@@ -39,8 +40,7 @@ async def export_batch(
         return _render_conflict(page, error.batch)
     file = await build_export(session, batch, kind, page.administrator.locale)
     await session.commit()
-    headers = {**SECURITY_HEADERS, "Content-Disposition": f'attachment; filename="{file.name}"'}
-    return Response(file.content, headers=headers, media_type=file.media_type)
+    return build_download_response(file.content, file.name, file.media_type)
 
 
 @router.get("/pay")
@@ -70,7 +70,7 @@ async def mark_batch_paid(
         return _render_conflict(page, error.batch)
     await session.commit()
     tasks.trigger(TaskName.DELIVER_PUSHES)
-    return page.redirect(get_batch_url(batch_id), "payments.flash.paid")
+    return page.redirect_to_url(get_batch_url(batch_id), "payments.flash.paid")
 
 
 @router.get("/discard")
@@ -91,7 +91,7 @@ async def discard_batch(
     except service.BatchClosedError as error:
         return _render_conflict(page, error.batch)
     await session.commit()
-    return page.redirect(PAYMENTS_PATH, "payments.flash.discarded")
+    return page.redirect_to_url(PAYMENTS_PATH, "payments.flash.discarded")
 
 
 def _render_form(
@@ -103,6 +103,6 @@ def _render_form(
 
 
 def _render_conflict(page: PageRenderer, batch: PaymentBatch) -> Response:
-    return page.render(
-        "admin/payments/templates/closed.html", status.HTTP_409_CONFLICT, batch=batch
+    return page.render_template(
+        "admin/payments/templates/closed.html", HTTPStatus.CONFLICT, batch=batch
     )

@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.admin.forms import FormState, FormValues
 from pulih.admin.pages import AdminPage, PageRenderer
-from pulih.admin.paging import NumberedPage, PageNumber, SearchQuery, load_page
+from pulih.admin.pagination import NumberedPage, PageNumber, SearchQuery, load_page
 from pulih.admin.payments import actions
 from pulih.admin.search import match_every_word
 from pulih.clock import get_malaysia_date
@@ -24,7 +24,7 @@ router.include_router(actions.router)
 
 
 @router.get("")
-async def list_batches(
+async def show_batch_list(
     page: AdminPage, session: DatabaseSession, now: Now, page_number: PageNumber = 1
 ) -> Response:
     form = FormState({"cutoff_date": get_malaysia_date(now)})
@@ -44,7 +44,9 @@ async def create_batch(
     await session.commit()
     is_full = batch.claim_count == creation.MAX_BATCH_CLAIM_COUNT
     message_key = "payments.flash.created_full" if is_full else "payments.flash.created"
-    return page.redirect(actions.get_batch_url(batch.id), message_key, count=batch.claim_count)
+    return page.redirect_to_url(
+        actions.get_batch_url(batch.id), message_key, count=batch.claim_count
+    )
 
 
 @router.get("/{batch_id:uuid}")
@@ -67,7 +69,7 @@ async def show_batch(
         matches = match_every_word(query, *member_columns, col(PaymentItem.reference_no))
         claim_lines = queries.select_claim_lines(batch_id).where(matches)
         rows = await load_page(session, claim_lines, page_number)
-    return page.render(
+    return page.render_template(
         "admin/payments/templates/batch.html", batch=batch, rows=rows, view=view, query=query
     )
 

@@ -1,0 +1,1 @@
+"""Pages that list, edit and invite staff."""

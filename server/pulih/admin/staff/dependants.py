@@ -79,7 +79,9 @@ async def _submit_form(
         form = FormState(merged_values, error.errors_by_field)
         return page.render_form(FORM_TEMPLATE, form, staff=staff, dependant=dependant)
     await session.commit()
-    return page.redirect(f"/admin/staff/{user_id}", "admin.record_saved", name=dependant_input.name)
+    return page.redirect_to_url(
+        f"/admin/staff/{user_id}", "admin.record_saved", name=dependant_input.name
+    )
 
 
 def _get_stored_values(dependant: Dependant) -> dict[str, object]:

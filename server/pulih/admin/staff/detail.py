@@ -41,7 +41,9 @@ async def invite_staff(
     await invitations.invite_staff(session, staff, settings, page.actor_user_id, now)
     await session.commit()
     tasks.trigger(TaskName.DELIVER_MAIL)
-    return page.redirect(f"/admin/staff/{user_id}", "staff.flash.invited", email=staff.user.email)
+    return page.redirect_to_url(
+        f"/admin/staff/{user_id}", "staff.flash.invited", email=staff.user.email
+    )
 
 
 @router.post("/invitation-link")
@@ -58,13 +60,13 @@ async def create_invitation_link(
 
 
 @router.post("/card-code")
-async def reissue_card_code(
+async def reissue_verification_code(
     user_id: UUID, page: AdminPage, session: DatabaseSession, now: Now
 ) -> Response:
     staff = await get_staff(session, user_id, for_update=True)
-    service.reissue_card_code(session, staff, page.actor_user_id, now)
+    service.reissue_verification_code(session, staff, page.actor_user_id, now)
     await session.commit()
-    return page.redirect(f"/admin/staff/{user_id}", "staff.flash.card_code_reissued")
+    return page.redirect_to_url(f"/admin/staff/{user_id}", "staff.flash.card_code_reissued")
 
 
 @router.post("/deactivate")
@@ -78,7 +80,7 @@ async def deactivate_staff(
         form = FormState(errors=error.errors_by_field)
         return await _render_staff(page, session, staff, now, form)
     await session.commit()
-    return page.redirect(f"/admin/staff/{user_id}", "staff.flash.deactivated")
+    return page.redirect_to_url(f"/admin/staff/{user_id}", "staff.flash.deactivated")
 
 
 @router.post("/reactivate")
@@ -88,7 +90,7 @@ async def reactivate_staff(
     staff = await get_staff(session, user_id, for_update=True)
     await service.set_staff_active(session, staff, page.actor_user_id, now, is_active=True)
     await session.commit()
-    return page.redirect(f"/admin/staff/{user_id}", "staff.flash.reactivated")
+    return page.redirect_to_url(f"/admin/staff/{user_id}", "staff.flash.reactivated")
 
 
 async def _render_staff(

@@ -41,7 +41,7 @@ async def create_staff(
         form = FormState(values, error.errors_by_field)
         return await _render_form(page, session, form, staff=None)
     await session.commit()
-    return page.redirect(f"/admin/staff/{staff.user.id}", "staff.flash.created")
+    return page.redirect_to_url(f"/admin/staff/{staff.user.id}", "staff.flash.created")
 
 
 @router.get("/{user_id:uuid}/edit")
@@ -74,7 +74,7 @@ async def update_staff(
         return await _render_form(page, session, form, staff)
     await session.commit()
     tasks.trigger(TaskName.DELIVER_MAIL)
-    return page.redirect(f"/admin/staff/{user_id}", "admin.saved")
+    return page.redirect_to_url(f"/admin/staff/{user_id}", "admin.saved")
 
 
 def _get_stored_values(staff: Staff) -> dict[str, object]:

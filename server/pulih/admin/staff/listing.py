@@ -1,4 +1,4 @@
-"""The staff list, and the invitation of everyone on it."""
+"""The staff list, and the bulk invitation of staff who are not yet invited."""
 
 from typing import Literal
 
@@ -6,17 +6,13 @@ from fastapi import APIRouter, Response
 from sqlmodel import col, or_, select
 
 from pulih.admin.pages import AdminPage
-from pulih.admin.paging import PageNumber, SearchQuery, load_page
+from pulih.admin.pagination import PageNumber, SearchQuery, load_page
 from pulih.admin.search import match_staff
 from pulih.dependencies import AppSettings, DatabaseSession, Now, Tasks
 from pulih.enums import Role
 from pulih.members.models import Member, User
-from pulih.staff.invitations import (
-    ACCOUNT_STATUS,
-    AccountStatus,
-    count_staff_by_status,
-    invite_remaining_staff,
-)
+from pulih.staff import invitations
+from pulih.staff.invitations import ACCOUNT_STATUS, AccountStatus
 from pulih.task_queue import TaskName
 
 router = APIRouter(prefix="/admin/staff")
@@ -44,10 +40,10 @@ async def show_staff_list(
         )
     elif group:
         statement = statement.where(ACCOUNT_STATUS.in_([group.value]))
-    return page.render(
+    return page.render_template(
         "admin/staff/templates/list.html",
         rows=await load_page(session, statement, page_number),
-        count_by_status=await count_staff_by_status(session),
+        count_by_status=await invitations.count_staff_by_status(session),
         query=query,
         group=group,
         is_mail_configured=settings.is_mail_configured,
@@ -55,10 +51,14 @@ async def show_staff_list(
 
 
 @router.post("/invitations")
-async def invite_everyone(
+async def invite_remaining_staff(
     page: AdminPage, session: DatabaseSession, settings: AppSettings, tasks: Tasks, now: Now
 ) -> Response:
-    invitation_count = await invite_remaining_staff(session, settings, page.actor_user_id, now)
+    invitation_count = await invitations.invite_remaining_staff(
+        session, settings, page.actor_user_id, now
+    )
     await session.commit()
     tasks.trigger(TaskName.DELIVER_MAIL)
-    return page.redirect("/admin/staff", "staff.flash.everyone_invited", count=invitation_count)
+    return page.redirect_to_url(
+        "/admin/staff", "staff.flash.everyone_invited", count=invitation_count
+    )

@@ -2,7 +2,7 @@
 {% import "web/templates/ui.html" as ui %}
 {% import "web/templates/forms.html" as forms %}
 {% import "web/templates/tables.html" as tables %}
-{% from "admin/templates/macros.html" import bound_field, breadcrumb_links, confirm_button, form_card, no_matches, paging, post_button with context %}
+{% from "admin/templates/macros.html" import bound_field, breadcrumb_links, confirm_button, form_card, no_matches, pagination, post_button with context %}
 
 {% set SECTIONS = [
   ("overview", "/admin", "stats-chart-outline"),

@@ -45,7 +45,7 @@
 {% endmacro %}
 
 {# rows is a NumberedPage or an UncountedPage. #}
-{% macro paging(rows) %}
+{% macro pagination(rows) %}
 {{ tables.pagination(
   build_url(page=rows.page_number - 1) if rows.page_number > 1 else none,
   build_url(page=rows.page_number + 1) if rows.has_next_page else none,
@@ -54,10 +54,10 @@
 ) }}
 {% endmacro %}
 
-{% macro no_matches() %}
+{% macro no_matches(clear_url=section_path) %}
 <div class="card">
   {% call ui.empty_state("search-outline", t("admin.no_matches.title"), t("admin.no_matches.text")) %}
-  {{ ui.link_button(t("admin.no_matches.clear"), section_path, "secondary") }}
+  {{ ui.link_button(t("admin.no_matches.clear"), clear_url, "secondary") }}
   {% endcall %}
 </div>
 {% endmacro %}

@@ -39,7 +39,7 @@ CENTRE_COLUMNS = (
     ),
     Column(
         "type",
-        _CENTRE_TYPES.parse,
+        _CENTRE_TYPES.parse_keyword,
         headings="""
             centre type, center type, facility category, jenis, jenis pusat, jenis pusat rawatan,
             kategori fasiliti
@@ -69,7 +69,7 @@ CENTRE_COLUMNS = (
     Column("state", fields.parse_state, "negeri"),
     Column(
         "is_panel",
-        _PANEL_FLAGS.parse,
+        _PANEL_FLAGS.parse_keyword,
         headings="panel, panel clinic, panel status, klinik panel, status panel",
         blank_value=False,
     ),

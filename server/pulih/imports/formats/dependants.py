@@ -25,10 +25,10 @@ _ORDINAL = re.compile(r"(ke-?)?\d+|\b(pertama|kedua|ketiga|keempat|kelima)\b", r
 
 
 def parse_relation(text: str) -> Relation:
-    return _RELATIONS.parse(_ORDINAL.sub("", text))
+    return _RELATIONS.parse_keyword(_ORDINAL.sub("", text))
 
 
-def create_dependant_columns(today: date) -> tuple[Column, ...]:
+def build_dependant_columns(today: date) -> tuple[Column, ...]:
     """`today` fixes the century of a two-digit year."""
     return (
         MEMBER_NO_COLUMN,

@@ -50,7 +50,7 @@ def normalize_roles(roles: Collection[Role]) -> tuple[Role, ...]:
 
 def parse_roles(text: str) -> tuple[Role, ...]:
     words = filter(str.strip, _ROLE_SEPARATOR.split(text))
-    return normalize_roles([_ROLES.parse(word) for word in words])
+    return normalize_roles([_ROLES.parse_keyword(word) for word in words])
 
 
 STAFF_COLUMNS = (
@@ -95,13 +95,13 @@ STAFF_COLUMNS = (
     ),
     Column(
         "locale",
-        _LOCALES.parse,
+        _LOCALES.parse_keyword,
         headings="language, preferred language, bahasa, bahasa pilihan",
         blank_value=KEEP_STORED_VALUE,
     ),
     Column(
         "is_active",
-        _ACTIVE_FLAGS.parse,
+        _ACTIVE_FLAGS.parse_keyword,
         headings="active, aktif, status aktif",
         generic_headings="status, staff status, status staf",
         blank_value=KEEP_STORED_VALUE,

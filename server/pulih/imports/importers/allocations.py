@@ -10,7 +10,7 @@ from pulih.allocations.models import Allocation
 from pulih.audit.models import AuditAction
 from pulih.database import match_any_id
 from pulih.imports.bulk import insert_rows, update_rows
-from pulih.imports.errors import attribute_errors_to
+from pulih.imports.errors import assign_errors_to_column
 from pulih.imports.formats.allocations import ALLOCATION_COLUMNS
 from pulih.imports.importers.base import (
     Change,
@@ -47,7 +47,7 @@ class AllocationImporter(Importer[AllocationRecord]):
         self._keys = DuplicateDetector("member_no", "imports.problems.repeated_allocation")
 
     async def load_records(
-        self, session: AsyncSession, rows: Sequence[ParsedRow], *, lock: bool
+        self, session: AsyncSession, rows: Sequence[ParsedRow], *, for_update: bool
     ) -> None:
         for batch in split_batches(rows):
             member_ids = await self._staff_lookup.load_staff(session, batch)
@@ -55,7 +55,7 @@ class AllocationImporter(Importer[AllocationRecord]):
                 match_any_id(col(Allocation.member_id), member_ids),
                 col(Allocation.year).in_({row.values["year"] for row in batch}),
             )
-            if lock:
+            if for_update:
                 statement = statement.with_for_update(key_share=True)
             for allocation in await session.exec(statement):
                 record = copy_record(AllocationRecord, allocation)
@@ -70,7 +70,7 @@ class AllocationImporter(Importer[AllocationRecord]):
         record_id = before.id if before else uuid4()
         after = AllocationRecord(record_id, staff.member_id, year, row.values["limit_rm"])
         if after != before:
-            with attribute_errors_to("limit_rm"):
+            with assign_errors_to_column("limit_rm"):
                 check_limit_change(
                     is_own=staff.user_id == self._actor_user_id,
                     old_limit_sen=before.limit_sen if before else None,

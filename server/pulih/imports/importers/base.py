@@ -50,9 +50,9 @@ class Importer(ABC, Generic[RecordT]):
 
     @abstractmethod
     async def load_records(
-        self, session: AsyncSession, rows: Sequence[ParsedRow], *, lock: bool
+        self, session: AsyncSession, rows: Sequence[ParsedRow], *, for_update: bool
     ) -> None:
-        """Load the stored records that `rows` refer to. `lock` holds them until the commit."""
+        """Load the stored records that `rows` refer to. `for_update` locks them until commit."""
 
     @abstractmethod
     def plan_row(self, row: ParsedRow) -> Change[RecordT]:

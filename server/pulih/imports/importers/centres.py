@@ -12,7 +12,7 @@ from pulih.centres.models import CentreType, TreatmentCentre
 from pulih.centres.search_terms import build_search_terms
 from pulih.fields.errors import FieldError
 from pulih.imports.bulk import insert_rows, update_rows
-from pulih.imports.errors import RowError, attribute_errors_to
+from pulih.imports.errors import RowError, assign_errors_to_column
 from pulih.imports.formats.centres import CENTRE_COLUMNS
 from pulih.imports.importers.base import (
     Change,
@@ -55,10 +55,10 @@ class CentreImporter(Importer[CentreRecord]):
         self._codes = DuplicateDetector("centre_code", "imports.problems.repeated_centre_code")
 
     async def load_records(
-        self, session: AsyncSession, rows: Sequence[ParsedRow], *, lock: bool
+        self, session: AsyncSession, rows: Sequence[ParsedRow], *, for_update: bool
     ) -> None:
         statement = select(TreatmentCentre).execution_options(yield_per=BATCH_SIZE)
-        if lock:
+        if for_update:
             statement = statement.with_for_update()
         async for centre in await session.stream_scalars(statement):
             record = copy_record(CentreRecord, centre)
@@ -67,7 +67,7 @@ class CentreImporter(Importer[CentreRecord]):
                 self._records_by_code[record.centre_code] = record
 
     def plan_row(self, row: ParsedRow) -> Change[CentreRecord]:
-        with attribute_errors_to("lng"):
+        with assign_errors_to_column("lng"):
             check_position(row.values["lat"], row.values["lng"])
         if "centre_code" in row.values:
             self._codes.register_key(row.values["centre_code"], row)

@@ -11,8 +11,8 @@ from pulih.database import match_any_id
 from pulih.fields.dates import check_coverage_end_date
 from pulih.fields.errors import FieldError
 from pulih.imports.bulk import insert_rows, update_rows
-from pulih.imports.errors import RowError, attribute_errors_to
-from pulih.imports.formats.dependants import create_dependant_columns
+from pulih.imports.errors import RowError, assign_errors_to_column
+from pulih.imports.formats.dependants import build_dependant_columns
 from pulih.imports.importers.base import (
     Change,
     DuplicateDetector,
@@ -43,18 +43,18 @@ class DependantImporter(Importer[DependantRecord]):
     updated_action = AuditAction.DEPENDANT_UPDATED
 
     def __init__(self, today: date) -> None:
-        super().__init__(create_dependant_columns(today))
+        super().__init__(build_dependant_columns(today))
         self._staff_lookup = StaffLookup()
         self._records_by_key: dict[tuple[UUID, str], DependantRecord] = {}
         self._keys = DuplicateDetector("name", "imports.problems.repeated_dependant")
 
     async def load_records(
-        self, session: AsyncSession, rows: Sequence[ParsedRow], *, lock: bool
+        self, session: AsyncSession, rows: Sequence[ParsedRow], *, for_update: bool
     ) -> None:
         for batch in split_batches(rows):
             member_ids = await self._staff_lookup.load_staff(session, batch)
             statement = select(Dependant).where(match_any_id(col(Dependant.member_id), member_ids))
-            if lock:
+            if for_update:
                 statement = statement.with_for_update(key_share=True)
             for dependant in await session.exec(statement):
                 record = copy_record(DependantRecord, dependant)
@@ -72,7 +72,7 @@ class DependantImporter(Importer[DependantRecord]):
             after = DependantRecord(uuid4(), staff.member_id, **values)
         else:
             after = replace(before, **values)
-        with attribute_errors_to("coverage_end_date"):
+        with assign_errors_to_column("coverage_end_date"):
             check_coverage_end_date(after.coverage_end_date, after.birth_date)
         return Change(before, after, f"{staff.subject} · {after.name}", staff.user_id)
 

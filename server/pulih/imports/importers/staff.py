@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from pulih.audit.models import AuditAction
 from pulih.audit.service import format_staff_subject
 from pulih.fields.errors import FieldError
-from pulih.imports.errors import RowError, attribute_errors_to
+from pulih.imports.errors import RowError, assign_errors_to_column
 from pulih.imports.formats.staff import STAFF_COLUMNS, normalize_roles
 from pulih.imports.importers.base import Change, DuplicateDetector, Importer
 from pulih.imports.importers.staff_lookup import match_member_numbers
@@ -43,13 +43,13 @@ class StaffImporter(Importer[StaffRecord]):
         self._emails = DuplicateDetector("email", "imports.problems.repeated_email")
 
     async def load_records(
-        self, session: AsyncSession, rows: Sequence[ParsedRow], *, lock: bool
+        self, session: AsyncSession, rows: Sequence[ParsedRow], *, for_update: bool
     ) -> None:
         categories = select(Member.staff_category).distinct().order_by(Member.staff_category)
         self._categories_by_key = {name.lower(): name for name in await session.exec(categories)}
         select_staff = select(User, Member).join(Member)
         select_accounts = select(User, Member).outerjoin(Member)
-        if lock:
+        if for_update:
             select_staff = select_staff.with_for_update(key_share=True)
             select_accounts = select_accounts.with_for_update(key_share=True, of=User)
         for batch in split_batches(rows):
@@ -65,20 +65,20 @@ class StaffImporter(Importer[StaffRecord]):
         self._member_numbers.register_key(member_no_key, row)
         self._emails.register_key(row.values["email"], row)
         before = self._records_by_member_no.get(member_no_key)
-        baseline = before or self._create_baseline(row)
+        baseline = before or self._build_baseline(row)
         # The key matches in any letter case, and keeps the case that is printed on the card.
         values = {name: value for name, value in row.values.items() if name != "member_no"}
         values["staff_category"] = self._normalize_category(values["staff_category"])
         after = replace(baseline, **values)
 
         self._check_email(baseline, after)
-        with attribute_errors_to("roles"):
+        with assign_errors_to_column("roles"):
             check_roles_change(self._actor_user_id, after.user_id, baseline.roles, after.roles)
-        with attribute_errors_to("staff_category"):
+        with assign_errors_to_column("staff_category"):
             check_category_change(
                 self._actor_user_id, after.user_id, baseline.staff_category, after.staff_category
             )
-        with attribute_errors_to("is_active"):
+        with assign_errors_to_column("is_active"):
             check_active_change(self._actor_user_id, after.user_id, after.is_active)
         subject = format_staff_subject(after.name, after.member_no)
         return Change(before, after, subject, after.user_id)
@@ -115,7 +115,7 @@ class StaffImporter(Importer[StaffRecord]):
         """Return `category` in its stored letter case, or else in that of its first row."""
         return self._categories_by_key.setdefault(category.lower(), category)
 
-    def _create_baseline(self, row: ParsedRow) -> StaffRecord:
+    def _build_baseline(self, row: ParsedRow) -> StaffRecord:
         """Return a new staff record with the values that absent optional columns leave."""
         user = self._non_members_by_email.get(row.values["email"])
         record = StaffRecord(

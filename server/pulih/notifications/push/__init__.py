@@ -1,0 +1,1 @@
+"""The push outbox and its delivery through APNs and FCM."""

@@ -5,7 +5,7 @@ from datetime import timedelta
 from pulih.enums import Locale
 from pulih.notifications.models import Notification, NotificationType
 from pulih.notifications.push.sender import PushMessage
-from pulih.web.translation import translate
+from pulih.web.translation import translate_message
 
 PUSH_LIFETIME = timedelta(days=7)
 
@@ -15,8 +15,8 @@ def build_push_message(notification: Notification, locale: Locale) -> PushMessag
     key = "push.payment" if is_payment else f"push.{notification.audience}.{notification.to_status}"
     return PushMessage(
         notification_id=notification.id,
-        title=translate(locale, f"{key}.title"),
-        body=translate(locale, f"{key}.body", reference_no=notification.reference_no),
+        title=translate_message(locale, f"{key}.title"),
+        body=translate_message(locale, f"{key}.body", reference_no=notification.reference_no),
         data={"claimId": str(notification.claim_id), "audience": notification.audience.value},
         expires_at=notification.at + PUSH_LIFETIME,
     )

@@ -1,10 +1,11 @@
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, func, select
+from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.auth.models import SignInSession
+from pulih.database import select_advisory_lock
 from pulih.errors import DomainError, ErrorCode
 from pulih.notifications.models import PushPlatform, PushToken
 
@@ -14,7 +15,7 @@ async def register_push_token(
 ) -> None:
     """Make `token` the session's only token, and the session the token's only owner."""
     # The two locks serialize this call with another registration of `token`, and with sign-out.
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext(token))))
+    await session.exec(select_advisory_lock(token))
     if await session.get(SignInSession, session_id, with_for_update=True) is None:
         raise DomainError(ErrorCode.INVALID_TOKEN, f"session_id={session_id} has ended")
     # The cascade drops the unsent pushes of whoever used the device before.

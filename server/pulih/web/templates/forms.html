@@ -48,8 +48,8 @@
 {% endmacro %}
 
 {# options is a list of (value, label) pairs. #}
-{% macro select_field(name, label, options, value="", error=none, hint=none, is_optional=false) %}
-{% call(attributes) field(name, label, error, hint, is_optional) %}
+{% macro select_field(name, label, options, value="", error=none) %}
+{% call(attributes) field(name, label, error, none, false) %}
 <div class="control control-select">
   <select{{ attributes }}>
     {% for option_value, option_label in options %}

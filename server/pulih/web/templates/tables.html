@@ -7,9 +7,7 @@
     <thead>
       <tr>
         {% for heading in headings %}
-        <th scope="col"{% if heading in numeric_headings %} class="numeric"{% endif %}>
-          {%- if heading %}{{ heading }}{% else %}<span class="visually-hidden">{{ t("common.actions") }}</span>{% endif -%}
-        </th>
+        <th scope="col"{% if heading in numeric_headings %} class="numeric"{% endif %}>{{ heading }}</th>
         {% endfor %}
       </tr>
     </thead>

@@ -25,7 +25,7 @@
 
 {# A variant is one of: primary, secondary, danger, text. #}
 {% macro link_button(label, url, variant="primary", icon_name=none) -%}
-<a class="button button-{{ variant }}" href="{{ url }}"{{ kwargs | xmlattr }}>
+<a class="button button-{{ variant }}" href="{{ url }}">
   {%- if icon_name %}{{ icon(icon_name) }}{% endif %}{{ label -}}
 </a>
 {%- endmacro %}

@@ -1,16 +1,11 @@
-import asyncio
-
 import pytest
-from sqlmodel import select, text, update
+from sqlmodel import select, update
 
 from pulih.allocations.models import Allocation
-from tests.support.admin import (
-    get_field_errors,
-    get_table_rows,
-    list_audit_entries,
-    sign_in_administrator,
-)
-from tests.support.polling import wait_until
+from tests.support.admin import sign_in_administrator
+from tests.support.audit import list_audit_entries
+from tests.support.locks import run_race
+from tests.support.pages import get_field_errors, get_table_rows
 
 
 async def post_limit(admin_client, account, limit, year=2026, reason="Promotion"):
@@ -20,14 +15,6 @@ async def post_limit(admin_client, account, limit, year=2026, reason="Promotion"
 
 async def set_committed_amounts(session):
     await session.exec(update(Allocation).values(spent_sen=12_000, pending_sen=3_980))
-
-
-async def is_lock_awaited(session):
-    statement = text(
-        "SELECT count(*) FROM pg_locks "
-        "WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
-    return await session.scalar(statement) > 0
 
 
 async def test_change_is_audited_with_reason(admin_client, member, session):
@@ -62,11 +49,9 @@ async def test_limit_can_equal_spent_plus_pending(admin_client, member, session)
 async def test_minimum_includes_concurrent_balance_change(admin_client, member, session):
     await set_committed_amounts(session)
 
-    request = asyncio.create_task(post_limit(admin_client, member, "159.79"))
-    await wait_until(lambda: is_lock_awaited(session))
-    await session.commit()
+    response = await run_race(session, post_limit(admin_client, member, "159.79"))
 
-    assert get_field_errors(await request) == {
+    assert get_field_errors(response) == {
         "limit_sen": "The limit must be at least RM159.80, which is already spent or pending."
     }
 

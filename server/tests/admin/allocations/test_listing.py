@@ -1,4 +1,4 @@
-from tests.support.admin import get_table_rows, get_texts
+from tests.support.pages import get_table_rows, get_texts
 
 
 async def test_totals_cover_only_selected_year(admin_client, accounts, member, verifier):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.admin import get_field_errors, get_form_values, get_table_rows
+from tests.support.pages import get_field_errors, get_form_values, get_table_rows
 
 NEXT_YEAR_URL = "/admin/allocations/new-year/2027"
 

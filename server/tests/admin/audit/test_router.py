@@ -3,12 +3,12 @@ from uuid import UUID
 
 import pytest
 
-from pulih.admin.paging import PAGE_SIZE
+from pulih.admin.pagination import PAGE_SIZE
 from pulih.audit.models import AuditAction
 from pulih.audit.service import record_change
 from pulih.enums import Locale
 from pulih.web.translation import has_translation
-from tests.support.admin import get_table_rows, get_texts
+from tests.support.pages import get_table_rows, get_texts
 
 SUBJECT_ID = UUID(int=1)
 

@@ -4,7 +4,8 @@ import pytest
 from sqlmodel import select
 
 from pulih.centres.models import TreatmentCentre
-from tests.support.admin import get_field_errors, get_texts, list_audit_entries
+from tests.support.audit import list_audit_entries
+from tests.support.pages import get_field_errors, get_texts
 
 NEW_URL = "/admin/centres/new"
 CENTRE_VALUES = {

@@ -3,8 +3,8 @@ from datetime import date
 import pytest
 
 from pulih.admin.claims import queries
-from tests.support.admin import get_table_rows, get_texts
 from tests.support.claims import DEFAULT_COMMENT
+from tests.support.pages import get_table_rows, get_texts
 
 
 async def test_row_has_reference_member_status_and_amounts(admin_client, accounts, claims):

@@ -7,8 +7,9 @@ from pulih.imports.reading.headings import HeadingMatcher
 from pulih.imports.service import list_columns
 from pulih.limits import MAX_IMPORT_BYTES
 from pulih.members.models import Member
-from tests.support.admin import get_field_errors, get_table_rows, get_texts, sign_in_administrator
-from tests.support.import_files import create_csv
+from tests.support.admin import sign_in_administrator
+from tests.support.import_files import build_csv
+from tests.support.pages import get_field_errors, get_table_rows, get_texts
 
 HEADINGS = "No. Staf,Nama,E-mel,Kategori"
 VALID_LINE = "S1,Ali,ali@contoh.example,Sokongan"
@@ -27,7 +28,7 @@ def upload_file(admin_client):
 @pytest.fixture
 def upload_staff(upload_file):
     async def upload_staff(*lines):
-        return await upload_file(create_csv(HEADINGS, *lines))
+        return await upload_file(build_csv(HEADINGS, *lines))
 
     return upload_staff
 
@@ -60,13 +61,23 @@ async def test_template_is_valid_except_for_its_example_keys(
     assert get_texts(response, ".stat")[-1] == "Need fixing 2"
 
 
-async def test_preview_lists_problems_first_and_saves_nothing(upload_staff, session):
+async def test_preview_counts_rows_by_outcome(upload_staff):
     response = await upload_staff(VALID_LINE, INVALID_LINE)
 
     assert get_texts(response, ".stat") == ["New 1", "Changed 0", "Unchanged 0", "Need fixing 1"]
+
+
+async def test_preview_lists_problems_first(upload_staff):
+    response = await upload_staff(VALID_LINE, INVALID_LINE)
+
     assert get_table_rows(response) == [
         ["3", "E-mel", "<b>faiz</b>", "This is not an email address."]
     ]
+
+
+async def test_preview_saves_nothing(upload_staff, session):
+    await upload_staff(VALID_LINE)
+
     assert await list_member_numbers(session) == []
 
 
@@ -98,7 +109,7 @@ async def test_long_list_is_paged(admin_client, upload_staff):
 
 
 async def test_preview_names_ignored_columns(upload_file):
-    response = await upload_file(create_csv(f"{HEADINGS},Jabatan", f"{VALID_LINE},Kewangan"))
+    response = await upload_file(build_csv(f"{HEADINGS},Jabatan", f"{VALID_LINE},Kewangan"))
 
     assert get_texts(response, ".notice") == ["Columns not imported: Jabatan"]
 

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
-from tests.support.admin import get_texts, sign_in_administrator
+from tests.support.admin import sign_in_administrator
+from tests.support.pages import get_texts
 
 
 async def test_checklist_marks_completed_steps(admin_client, accounts):

@@ -6,7 +6,8 @@ from sqlmodel import update
 from pulih.heartbeat.service import HEARTBEAT_TIMEOUT, record_worker_heartbeat
 from pulih.mail.models import MailKind, PendingMail
 from pulih.mail.outbox import enqueue_mail
-from tests.support.admin import get_texts, sign_in_administrator
+from tests.support.admin import sign_in_administrator
+from tests.support.pages import get_texts
 
 
 @pytest.fixture(autouse=True)

@@ -3,15 +3,9 @@ from uuid import uuid4
 import pytest
 
 from pulih.task_queue import TaskName
-from tests.support.admin import get_field_errors, get_table_rows, get_texts, parse_page
-from tests.support.payments import PaymentFactory
+from tests.support.pages import get_field_errors, get_table_rows, get_texts, parse_page
 
 PAYMENT = {"paid_on": "15/06/2026", "payment_reference": "EFT-1"}
-
-
-@pytest.fixture
-def payments(app_context, claims, administrator):
-    return PaymentFactory(app_context, claims, administrator)
 
 
 @pytest.fixture
@@ -119,7 +113,7 @@ async def test_discard_after_export_asks_for_a_reason(admin_client, batch_url):
 
 
 @pytest.mark.parametrize("action_path", ["pay", "exports/payroll"])
-async def test_stale_page_learns_that_the_batch_was_discarded(admin_client, batch_url, action_path):
+async def test_action_on_a_discarded_batch_is_a_conflict(admin_client, batch_url, action_path):
     await admin_client.post(f"{batch_url}/discard")
 
     response = await admin_client.post(f"{batch_url}/{action_path}", PAYMENT)

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.admin import get_field_errors, get_table_rows, list_audit_entries
+from tests.support.audit import list_audit_entries
+from tests.support.pages import get_field_errors, get_table_rows
 
 DEPENDANT_VALUES = {"name": "Adam", "relation": "child", "birth_date": "03/04/2015"}
 

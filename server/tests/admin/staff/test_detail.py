@@ -5,7 +5,9 @@ from sqlmodel import select
 from pulih.auth.password_links import find_link_user
 from pulih.mail.models import PendingMail
 from pulih.members.models import Member, User
-from tests.support.admin import get_texts, list_audit_entries, parse_page, sign_in_administrator
+from tests.support.admin import sign_in_administrator
+from tests.support.audit import list_audit_entries
+from tests.support.pages import get_texts, parse_page
 
 
 @pytest.fixture

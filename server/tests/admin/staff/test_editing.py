@@ -5,13 +5,9 @@ from sqlmodel import select
 
 from pulih.mail.models import PendingMail
 from pulih.members.models import User
-from tests.support.admin import (
-    get_field_errors,
-    get_form_values,
-    get_texts,
-    list_audit_entries,
-    sign_in_administrator,
-)
+from tests.support.admin import sign_in_administrator
+from tests.support.audit import list_audit_entries
+from tests.support.pages import get_field_errors, get_form_values, get_texts
 
 NEW_URL = "/admin/staff/new"
 STAFF_VALUES = {

@@ -1,10 +1,10 @@
 import pytest
 from sqlmodel import select
 
-from pulih.admin import paging
+from pulih.admin import pagination
 from pulih.mail.models import PendingMail
 from pulih.task_queue import TaskName
-from tests.support.admin import get_texts, parse_page
+from tests.support.pages import get_texts, parse_page
 
 
 @pytest.fixture(autouse=True)
@@ -35,7 +35,7 @@ async def test_list_is_filtered(admin_client, params, expected_names):
 
 
 async def test_next_page_link_keeps_search(admin_client, monkeypatch):
-    monkeypatch.setattr(paging, "PAGE_SIZE", 3)
+    monkeypatch.setattr(pagination, "PAGE_SIZE", 3)
 
     response = await admin_client.get("/admin/staff", q="example")
 
@@ -43,19 +43,26 @@ async def test_next_page_link_keeps_search(admin_client, monkeypatch):
 
 
 async def test_page_past_end_shows_last_page(admin_client, monkeypatch):
-    monkeypatch.setattr(paging, "PAGE_SIZE", 3)
+    monkeypatch.setattr(pagination, "PAGE_SIZE", 3)
 
     response = await admin_client.get("/admin/staff", page=9)
 
     assert get_texts(response, ".row-link, .pagination p") == ["Zul", "4\u20134 of 4"]
 
 
-async def test_invite_everyone_mails_only_uninvited(admin_client, session, settings, task_queue):
+async def test_bulk_invitation_mails_only_uninvited(admin_client, session, settings):
     settings.mail_server = "127.0.0.1"
 
     await admin_client.post("/admin/staff/invitations")
 
     assert (await session.exec(select(PendingMail.recipient))).all() == ["d@example.org"]
+
+
+async def test_bulk_invitation_triggers_mail_delivery(admin_client, settings, task_queue):
+    settings.mail_server = "127.0.0.1"
+
+    await admin_client.post("/admin/staff/invitations")
+
     assert task_queue.triggered_tasks == [TaskName.DELIVER_MAIL]
 
 

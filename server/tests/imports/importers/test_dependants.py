@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from pulih.members.models import Dependant
-from tests.support.import_files import create_workbook, list_problems, serialize_workbook
+from tests.support.import_files import build_workbook, list_problems, serialize_workbook
 
 HEADINGS = "member_no,name,relation,birth_date"
 
@@ -30,7 +30,7 @@ async def test_malay_file_is_read_day_first(import_lines, select_rows):
 async def test_date_cell_of_a_workbook_is_read(import_content, select_rows):
     rows = [HEADINGS.split(","), ["00123", "Adam", "child", date(2015, 4, 3)]]
 
-    await import_content("dependants", serialize_workbook(create_workbook({"Data": rows})))
+    await import_content("dependants", serialize_workbook(build_workbook({"Data": rows})))
 
     assert await select_rows(Dependant.birth_date) == [date(2015, 4, 3)]
 
@@ -55,7 +55,7 @@ async def test_date_cells_are_ambiguous_if_only_days_up_to_12_were_converted(
 ):
     birth_dates = ["23/04/2012", date(2015, 3, 4), date(2017, 11, 2), last_birth_date]
     rows = [["00123", f"Child {value}", "child", value] for value in birth_dates]
-    workbook = create_workbook({"Data": [HEADINGS.split(","), *rows]})
+    workbook = build_workbook({"Data": [HEADINGS.split(","), *rows]})
 
     report = await import_content("dependants", serialize_workbook(workbook))
 

@@ -6,7 +6,7 @@ from pulih.imports.formats.centres import CENTRE_COLUMNS
 from pulih.imports.formats.staff import STAFF_COLUMNS
 from pulih.imports.reading.tables import read_table
 from pulih.limits import MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT
-from tests.support.import_files import create_csv
+from tests.support.import_files import build_csv
 
 HEADINGS = "member_no,year,limit_rm"
 
@@ -30,15 +30,15 @@ CSV_VARIATIONS = {
 
 REFUSED_FILES = {
     "empty": b"",
-    "no_rows": create_csv(HEADINGS),
-    "no_headings": create_csv("00123,2027,1500"),
-    "missing_columns": create_csv("member_no,year,Limit (sen)", "00123,2027,150000"),
-    "duplicate_column": create_csv(f"{HEADINGS},Peruntukan", "00123,2027,1500,1800"),
-    "malformed_csv": create_csv(HEADINGS, '"00123,2027,1500', "00124,2027,1500"),
+    "no_rows": build_csv(HEADINGS),
+    "no_headings": build_csv("00123,2027,1500"),
+    "missing_columns": build_csv("member_no,year,Limit (sen)", "00123,2027,150000"),
+    "duplicate_column": build_csv(f"{HEADINGS},Peruntukan", "00123,2027,1500,1800"),
+    "malformed_csv": build_csv(HEADINGS, '"00123,2027,1500', "00124,2027,1500"),
     "unknown_format": bytes(range(255, 0, -1)),
     "legacy_or_encrypted_workbook": b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1",
     "damaged_workbook": b"PK\x03\x04 truncated",
-    "too_much_content": create_csv(HEADINGS, "," * 20_000),
+    "too_much_content": build_csv(HEADINGS, "," * 20_000),
 }
 
 
@@ -62,7 +62,7 @@ def test_excel_encodings_are_decoded(encoding):
 
 
 def test_row_numbers_match_a_spreadsheet():
-    content = create_csv("Title", "", f"{HEADINGS},Note", 'S1,2027,1,"two\nlines"', "", "S2,2027,1")
+    content = build_csv("Title", "", f"{HEADINGS},Note", 'S1,2027,1,"two\nlines"', "", "S2,2027,1")
 
     table = read_table(content, ALLOCATION_COLUMNS)
 
@@ -70,7 +70,7 @@ def test_row_numbers_match_a_spreadsheet():
 
 
 def test_rows_without_data_in_known_columns_are_reported_as_ignored():
-    content = create_csv(f"Bil,{HEADINGS}", "KEWANGAN", "1,S1,2027,1", "2,,,", "Disediakan oleh")
+    content = build_csv(f"Bil,{HEADINGS}", "KEWANGAN", "1,S1,2027,1", "2,,,", "Disediakan oleh")
 
     table = read_table(content, ALLOCATION_COLUMNS)
 
@@ -82,11 +82,11 @@ def test_rows_without_data_in_known_columns_are_reported_as_ignored():
 )
 def test_other_amount_is_not_read_as_the_yearly_limit(heading):
     with pytest.raises(ImportFileError, match="missing_columns"):
-        read_table(create_csv(f"member_no,year,{heading}", "S1,2027,100"), ALLOCATION_COLUMNS)
+        read_table(build_csv(f"member_no,year,{heading}", "S1,2027,100"), ALLOCATION_COLUMNS)
 
 
-def test_specific_heading_wins_over_a_generic_one():
-    content = create_csv(
+def test_specific_heading_has_priority_over_a_generic_one():
+    content = build_csv(
         "JENIS_FASILITI,KATEGORI_FASILITI,NAMA,LATITUD,LONGITUD", "KLINIK DESA,KLINIK,KD A,3,101"
     )
 
@@ -99,7 +99,7 @@ def test_specific_heading_wins_over_a_generic_one():
     "lines", [(HEADINGS, "S1,2027,RM 1,500.00"), (f"{HEADINGS},Note", "S1,2027,RM 1,500.00,")]
 )
 def test_unquoted_delimiter_marks_the_row(lines):
-    table = read_table(create_csv(*lines), ALLOCATION_COLUMNS)
+    table = read_table(build_csv(*lines), ALLOCATION_COLUMNS)
 
     assert table.rows[0].has_excess_cells
 
@@ -116,7 +116,7 @@ def test_file_over_the_size_limit_is_refused():
 
 
 def test_file_over_the_row_limit_is_refused():
-    content = create_csv(HEADINGS, *["S1,2027,1"] * (MAX_IMPORT_ROW_COUNT + 1))
+    content = build_csv(HEADINGS, *["S1,2027,1"] * (MAX_IMPORT_ROW_COUNT + 1))
 
     with pytest.raises(ImportFileError, match="too_many_rows"):
         read_table(content, ALLOCATION_COLUMNS)

@@ -6,7 +6,7 @@ import pytest
 from pulih.imports.errors import ImportFileError
 from pulih.imports.formats.allocations import ALLOCATION_COLUMNS
 from pulih.imports.reading.tables import read_table
-from tests.support.import_files import create_workbook, serialize_workbook
+from tests.support.import_files import build_workbook, serialize_workbook
 
 ROWS = [["No. Staf", "Tahun", "Peruntukan"], ["00123", 2027, 1500.1]]
 EXPECTED_CELLS = {"member_no": "00123", "year": "2027", "limit_rm": "1500.1"}
@@ -17,7 +17,7 @@ def read_workbook(workbook):
 
 
 def replace_in_sheet_xml(old, new, compression=zipfile.ZIP_DEFLATED):
-    source_stream = io.BytesIO(serialize_workbook(create_workbook({"Data": ROWS})))
+    source_stream = io.BytesIO(serialize_workbook(build_workbook({"Data": ROWS})))
     target_stream = io.BytesIO()
     with (
         zipfile.ZipFile(source_stream) as source,
@@ -29,13 +29,13 @@ def replace_in_sheet_xml(old, new, compression=zipfile.ZIP_DEFLATED):
 
 
 def test_sheet_with_the_required_columns_is_selected():
-    table = read_workbook(create_workbook({"Nota": [["Sulit"]], "Peruntukan": ROWS}))
+    table = read_workbook(build_workbook({"Nota": [["Sulit"]], "Peruntukan": ROWS}))
 
     assert (table.sheet_name, table.rows[0].cells) == ("Peruntukan", EXPECTED_CELLS)
 
 
 def test_hidden_sheet_is_ignored():
-    workbook = create_workbook({"2027": ROWS, "2026": ROWS})
+    workbook = build_workbook({"2027": ROWS, "2026": ROWS})
     workbook["2026"].sheet_state = "hidden"
 
     assert read_workbook(workbook).sheet_name == "2027"
@@ -43,7 +43,7 @@ def test_hidden_sheet_is_ignored():
 
 def test_several_matching_sheets_are_refused_by_name():
     with pytest.raises(ImportFileError, match=r"several_sheets.*2026, 2027"):
-        read_workbook(create_workbook({"2026": ROWS, "2027": ROWS}))
+        read_workbook(build_workbook({"2026": ROWS, "2027": ROWS}))
 
 
 @pytest.mark.parametrize(
@@ -51,7 +51,7 @@ def test_several_matching_sheets_are_refused_by_name():
     [("General", "123"), ("00000", "00123"), ('"S"00000', "S00123")],
 )
 def test_numeric_staff_number_is_read_as_displayed(number_format, expected_member_no):
-    workbook = create_workbook({"Data": [ROWS[0], [123, 2027, 1500]]})
+    workbook = build_workbook({"Data": [ROWS[0], [123, 2027, 1500]]})
     workbook["Data"]["A2"].number_format = number_format
 
     assert read_workbook(workbook).rows[0].cells["member_no"] == expected_member_no
@@ -68,7 +68,7 @@ def test_workbook_artefacts_do_not_change_the_cells(old, new):
     assert table.rows[0].cells == EXPECTED_CELLS
 
 
-def test_small_workbook_that_expands_hugely_is_refused():
+def test_workbook_over_the_expansion_ratio_is_refused():
     content = replace_in_sheet_xml(b"</sheetData>", b" " * 5_000_000 + b"</sheetData>")
 
     with pytest.raises(ImportFileError, match="too_much_content"):
@@ -90,7 +90,7 @@ def test_malformed_sheet_is_refused():
 
 def test_merged_cell_applies_to_each_row_it_spans():
     rows = [ROWS[0], ["S1", 2027, 1500], ["S2", None, 1500], ["S3", None, 1500]]
-    workbook = create_workbook({"Data": rows})
+    workbook = build_workbook({"Data": rows})
     workbook["Data"].merge_cells("B2:B3")
 
     assert [row.cells["year"] for row in read_workbook(workbook).rows] == ["2027", "2027", ""]

@@ -3,15 +3,11 @@ from uuid import uuid4
 
 import pytest
 
-from dev.push_server import run_push_server
+from pulih.notifications.models import PushPlatform
+from pulih.notifications.push.delivery import deliver_pending_pushes
 from pulih.notifications.push.providers import open_push_senders
 from pulih.notifications.push.sender import PushMessage
-
-
-@pytest.fixture
-async def push_server(tmp_path):
-    async with run_push_server(tmp_path) as server:
-        yield server
+from tests.support.notifications import FakePushSender, register_push_token
 
 
 @pytest.fixture
@@ -29,3 +25,18 @@ def push_message(now):
         data={"claimId": str(uuid4()), "audience": "member"},
         expires_at=now + timedelta(hours=1),
     )
+
+
+@pytest.fixture
+def fake_sender():
+    return FakePushSender()
+
+
+@pytest.fixture
+def deliver_pushes(session_factory, fake_sender, clock):
+    return lambda: deliver_pending_pushes(session_factory, {PushPlatform.IOS: fake_sender}, clock)
+
+
+@pytest.fixture
+async def register_member_device(client, member):
+    await register_push_token(client, member, "member")

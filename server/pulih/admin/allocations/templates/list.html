@@ -40,7 +40,7 @@
 </tr>
 {% endfor %}
 {% endcall %}
-{{ paging(rows) }}
+{{ pagination(rows) }}
 {% elif has_staff %}
 {{ no_matches() }}
 {% else %}

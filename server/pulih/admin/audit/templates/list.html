@@ -20,7 +20,7 @@
 </tr>
 {% endfor %}
 {% endcall %}
-{{ paging(rows) }}
+{{ pagination(rows) }}
 {% elif query %}
 {{ no_matches() }}
 {% else %}

@@ -33,7 +33,7 @@
 </tr>
 {% endfor %}
 {% endcall %}
-{{ paging(rows) }}
+{{ pagination(rows) }}
 {% elif has_centres %}
 {{ no_matches() }}
 {% else %}

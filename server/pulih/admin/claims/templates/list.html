@@ -36,7 +36,7 @@
 </tr>
 {% endfor %}
 {% endcall %}
-{{ paging(rows) }}
+{{ pagination(rows) }}
 {% elif is_filtered %}
 {{ no_matches() }}
 {% else %}

@@ -74,7 +74,7 @@
 {% endfor %}
 {% endcall %}
 {% endif %}
-{{ paging(rows) }}
+{{ pagination(rows) }}
 {% if unlisted_count %}<p class="muted">{{ t("imports.preview.unlisted", unlisted_count=unlisted_count) }}</p>{% endif %}
 {% endif %}
 

@@ -43,13 +43,9 @@
     </div>
     {% if rows.items %}
     {{ member_lines(rows.items) if view == "members" else claim_lines(rows.items) }}
-    {{ paging(rows) }}
+    {{ pagination(rows) }}
     {% else %}
-    <div class="card">
-      {% call ui.empty_state("search-outline", t("admin.no_matches.title"), t("admin.no_matches.text")) %}
-      {{ ui.link_button(t("admin.no_matches.clear"), build_url(q=none), "secondary") }}
-      {% endcall %}
-    </div>
+    {{ no_matches(build_url(q=none)) }}
     {% endif %}
   </div>
 

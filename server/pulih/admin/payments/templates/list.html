@@ -27,7 +27,7 @@
     </tr>
     {% endfor %}
     {% endcall %}
-    {{ paging(rows) }}
+    {{ pagination(rows) }}
     {% else %}
     <div class="card">{{ ui.empty_state("cash-outline", t("payments.list.empty_title"), t("payments.list.empty_text")) }}</div>
     {% endif %}

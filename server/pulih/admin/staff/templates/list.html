@@ -49,7 +49,7 @@
 </tr>
 {% endfor %}
 {% endcall %}
-{{ paging(rows) }}
+{{ pagination(rows) }}
 {% elif staff_count %}
 {{ no_matches() }}
 {% else %}

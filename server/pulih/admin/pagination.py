@@ -11,10 +11,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select, SelectOfScalar
 
 from pulih.fields.text import clean_text
+from pulih.limits import MAX_SEARCH_LENGTH
 
 PAGE_SIZE = 50
 MAX_PAGE_NUMBER = 10_000
-MAX_SEARCH_LENGTH = 200
 
 ItemT = TypeVar("ItemT", covariant=True)
 ColumnTs = TypeVarTuple("ColumnTs")
@@ -84,7 +84,18 @@ async def load_page(
     """Load one page of `statement`. A `page_number` past the end loads the last page."""
     count_statement = select(func.count()).select_from(statement.order_by(None).subquery())
     total_count = (await session.exec(count_statement)).one()
-    last_page_number = max(total_count - 1, 0) // PAGE_SIZE + 1
-    page_number = min(page_number, last_page_number)
+    page_number = _clamp_page_number(page_number, total_count)
     rows = await session.exec(statement.offset(get_page_offset(page_number)).limit(PAGE_SIZE))
     return NumberedPage(rows.all(), page_number, total_count)
+
+
+def slice_page(items: Sequence[ItemT], page_number: int) -> NumberedPage[ItemT]:
+    """Like `load_page`, for `items` that are already in memory."""
+    page_number = _clamp_page_number(page_number, len(items))
+    offset = get_page_offset(page_number)
+    return NumberedPage(items[offset : offset + PAGE_SIZE], page_number, len(items))
+
+
+def _clamp_page_number(page_number: int, total_count: int) -> int:
+    last_page_number = max(total_count - 1, 0) // PAGE_SIZE + 1
+    return min(page_number, last_page_number)
