@@ -4,7 +4,7 @@ import { ms } from '~/i18n/ms';
 
 import { findAccessibilityViolations } from './support/accessibility';
 import { getVisibleText, openTab, signIn } from './support/app';
-import { fillClaimFields, pressButton } from './support/claimForm';
+import { attachReceipt, createPhoto, fillClaimFields, pressButton } from './support/claimForm';
 import { findEnglishText } from './support/findEnglishText';
 import { expect, test } from './support/test';
 
@@ -57,13 +57,14 @@ test('check 12: every signed-in screen and status chip switches to Malay', async
   api,
   openApp,
 }) => {
-  const account = await api.createAccount({ name: 'Zulaikha binti Jamil', roles: ['verifier'] });
+  const account = await api.createAccount({ roles: ['verifier'] });
   await Promise.all(
     Object.keys(STATUS_LABELS).map((status) =>
       api.createClaim(account, { status, claimedSen: 4_500, comment: 'Resit kabur.' }),
     ),
   );
-  await api.createSampleCentres();
+  const colleague = await api.createAccount({ name: 'Zulaikha binti Jamil' });
+  await Promise.all([api.createClaim(colleague), api.createSampleCentres()]);
   const page = await openApp({ permissions: ['camera'] });
   const goBack = () => pressButton(page, ms.common.back);
   const getClaimRow = (label: string) => page.getByRole('button', { name: `, ${label},` });
@@ -103,7 +104,7 @@ test('check 12: every signed-in screen and status chip switches to Malay', async
   await test.step('Review queue, Review detail and the document viewer', async () => {
     await openTab(page, ms.common.tabs.ReviewQueue);
     await expectAccessibleMalay(page, /^RM\d/);
-    await pressButton(page, /RM\d/);
+    await pressButton(page, new RegExp(colleague.name));
     await expectAccessibleMalay(page, ms.review.detail.available);
     await pressButton(page, new RegExp(ms.review.detail.openDocuments));
     await page.getByRole('button', { name: ms.documents.rotate }).waitFor();
@@ -129,8 +130,8 @@ test('check 12: every signed-in screen and status chip switches to Malay', async
     await pressButton(page, ms.claimForm.documents.addFirst);
     await page.getByRole('button', { name: ms.claimForm.documents.sources.camera.title }).click();
     await expectMalay(page, ms.claimForm.camera.hint);
-    await pressButton(page, ms.claimForm.camera.takePhoto);
-    await pressButton(page, ms.claimForm.camera.usePhoto);
+    await pressButton(page, ms.common.close);
+    await attachReceipt(page, createPhoto(), ms);
     await fillClaimFields(page, {}, ms);
     await page.context().setOffline(true);
     await pressButton(page, ms.claimForm.submit);
