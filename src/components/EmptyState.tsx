@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '~/hooks/useAnnouncement';
+import { useIsShortWindow } from '~/hooks/useIsShortWindow';
 import { spacing, type Tone } from '~/theme';
 
 import type { IconName } from './Icon';
@@ -18,9 +19,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps): ReactNode {
+  const isCompact = useIsShortWindow();
   useAnnouncement(title);
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compact]}>
       <IconCircle icon={icon} tone={tone} size={72} />
       <Text variant="subheading" role="heading" isCentred>
         {title}
@@ -42,5 +44,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xxl,
   },
+  compact: { paddingVertical: spacing.lg },
   buttons: { maxWidth: '100%', gap: spacing.sm, paddingTop: spacing.sm },
 });

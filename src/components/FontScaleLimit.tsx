@@ -1,7 +1,7 @@
 import { createContext, type ReactNode } from 'react';
 
 export const MAX_FONT_SCALE = 2;
-const MAX_BAR_FONT_SCALE = 1.3;
+const MAX_BAR_FONT_SCALE = 1.25;
 
 export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 

@@ -40,7 +40,7 @@ export const centres: typeof en = {
     denied: {
       title: 'Cari mengikut bandar atau poskod',
       message:
-        'Pulih tidak mempunyai akses kepada lokasi anda. Taip nama tempat di atas, atau benarkan lokasi untuk melihat yang terdekat.',
+        'Lokasi anda tidak diketahui. Taip nama tempat di atas, atau benarkan lokasi untuk melihat yang terdekat.',
     },
     blocked: {
       title: 'Cari mengikut bandar atau poskod',
