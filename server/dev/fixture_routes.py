@@ -6,7 +6,7 @@ from http import HTTPStatus
 from uuid import UUID, uuid4
 
 from fastapi import APIRouter
-from sqlmodel import func, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.sample_centres import add_sample_centres
@@ -25,6 +25,7 @@ from pulih.claims.models import Claim
 from pulih.claims.queries import get_claim_detail
 from pulih.claims.schemas import ClaimActionRequest, ClaimResponse, CreateClaimRequest
 from pulih.clock import get_malaysia_date
+from pulih.database import select_advisory_lock
 from pulih.dependencies import AppSettings, DatabaseSession, Now, Storage
 from pulih.enums import ClaimStatus, Role
 from pulih.members.models import User
@@ -114,7 +115,7 @@ async def create_claim_fixture(
 @router.post("/centres", status_code=HTTPStatus.NO_CONTENT)
 async def create_centre_fixtures(session: DatabaseSession) -> None:
     # Parallel test workers call this at the same time.
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext("dev.centres"))))
+    await session.exec(select_advisory_lock("dev.centres"))
     if await session.scalar(select(TreatmentCentre.id).limit(1)) is None:
         add_sample_centres(session)
         await session.commit()

@@ -20,6 +20,7 @@ from hypercorn.asyncio import serve
 from hypercorn.config import Config
 from hypercorn.typing import ASGIFramework
 from jose import jwk, jws
+from jose.backends.base import Key
 from pydantic import HttpUrl
 from starlette.applications import Starlette
 from starlette.datastructures import Headers
@@ -154,6 +155,10 @@ def _get_private_key(algorithm: str) -> str:
     return key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()).decode()
 
 
+@cache
+def _get_public_key(algorithm: str) -> Key:
+    return jwk.construct(_get_private_key(algorithm), algorithm).public_key()
+
+
 def _verify_signature(token: str, algorithm: str) -> None:
-    public_key = jwk.construct(_get_private_key(algorithm), algorithm).public_key()
-    jws.verify(token, public_key, algorithm)
+    jws.verify(token, _get_public_key(algorithm), algorithm)

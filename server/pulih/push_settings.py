@@ -19,7 +19,7 @@ class PushSettings(BaseSettings):
     fcm_url: HttpUrl = HttpUrl("https://fcm.googleapis.com")
 
     @model_validator(mode="after")
-    def require_complete_apns_settings(self) -> Self:
+    def validate_apns_settings(self) -> Self:
         values = {
             "APNS_KEY_FILE": self.apns_key_file,
             "APNS_KEY_ID": self.apns_key_id,

@@ -23,7 +23,7 @@ class TaskName(StrEnum):
 
 
 class TaskQueue(Protocol):
-    def trigger(self, task_name: TaskName) -> None:
+    def trigger_task(self, task_name: TaskName) -> None:
         """Ask the worker to run a task. Call it after commit. It never blocks or raises."""
 
 
@@ -36,7 +36,7 @@ class CeleryTaskQueue:
         self._queued_names: set[TaskName] = set()
         Thread(target=self._publish_triggers, name="task-publisher", daemon=True).start()
 
-    def trigger(self, task_name: TaskName) -> None:
+    def trigger_task(self, task_name: TaskName) -> None:
         # One run drains the whole outbox, so a second queued trigger adds nothing.
         if task_name not in self._queued_names:
             self._queued_names.add(task_name)

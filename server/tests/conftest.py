@@ -3,6 +3,7 @@
 import gc
 import secrets
 import socket
+from datetime import UTC, datetime
 
 import pytest
 
@@ -259,3 +260,9 @@ def closed_port():
         socket.create_connection(listener.getsockname(), source_address=address) as connection,
     ):
         yield connection.getsockname()[1]
+
+
+@pytest.fixture
+def use_system_time(clock):
+    """For a test with a `pulih` subprocess, which checks tokens and dates on the system clock."""
+    clock.set_time(datetime.now(UTC))

@@ -1,11 +1,6 @@
 """The phone's HTTP clients have disk caches, which sign-out does not clear."""
 
 import pytest
-from PIL import Image
-
-from tests.support.documents import encode_image
-
-RECEIPT = encode_image(Image.new("L", (100, 100), "white"))
 
 
 @pytest.mark.parametrize(
@@ -19,7 +14,7 @@ RECEIPT = encode_image(Image.new("L", (100, 100), "white"))
 )
 async def test_claim_content_is_not_cacheable(client, claims, member, path):
     draft = await claims.create_empty_draft(member)
-    document = await claims.attach_document(member, draft, RECEIPT)
+    document = await claims.attach_document(member, draft)
 
     url = path.format(claim_id=draft.id, document_id=document.id)
     response = await client.get(url, headers=member.headers)

@@ -8,7 +8,7 @@ from tests.support.polling import wait_until
 async def test_unreachable_broker_is_logged_and_not_raised(caplog, closed_port):
     task_queue = CeleryTaskQueue(build_broker_url(f"postgresql://127.0.0.1:{closed_port}/db"))
 
-    task_queue.trigger(TaskName.DELIVER_MAIL)
+    task_queue.trigger_task(TaskName.DELIVER_MAIL)
 
     assert await wait_until(lambda: "Cannot publish task=pulih.deliver_mail" in caplog.text)
 
@@ -23,11 +23,11 @@ async def test_triggers_are_merged_while_broker_blocks(monkeypatch):
 
     monkeypatch.setattr("celery.Celery.send_task", send_task)
     task_queue = CeleryTaskQueue("memory://")
-    task_queue.trigger(TaskName.DELIVER_PUSHES)
+    task_queue.trigger_task(TaskName.DELIVER_PUSHES)
     await wait_until(lambda: published_names)
 
     for task_name in [TaskName.DELIVER_PUSHES] * 100 + [TaskName.DELIVER_MAIL]:
-        task_queue.trigger(task_name)
+        task_queue.trigger_task(task_name)
 
     broker_unblocked.set()
     await wait_until(lambda: TaskName.DELIVER_MAIL in published_names)

@@ -19,6 +19,8 @@ from tests.support.claims import ClaimsApi
 from tests.support.notifications import commit_transition, register_push_token
 from tests.support.polling import wait_until
 
+pytestmark = pytest.mark.usefixtures("use_system_time")
+
 
 @pytest.fixture(scope="module")
 def broker_url():
@@ -29,12 +31,6 @@ def broker_url():
 @pytest.fixture
 def unreachable_broker_url(closed_port):
     return f"redis://127.0.0.1:{closed_port}"
-
-
-@pytest.fixture(autouse=True)
-def use_system_time(clock):
-    """The worker reads the system clock, and would treat older notifications as expired."""
-    clock.set_time(datetime.now(UTC))
 
 
 @pytest.fixture

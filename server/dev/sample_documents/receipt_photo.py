@@ -24,7 +24,7 @@ _RULE = "-" * _COLUMN_COUNT
 
 def draw_receipt_photo(bill: Bill) -> bytes:
     generator = random.Random(bill.number)
-    paper = _print_paper(_list_lines(bill)).rotate(
+    paper = _render_paper(_list_lines(bill)).rotate(
         generator.uniform(-2, 2), Image.Resampling.BILINEAR, expand=True
     )
     left, top = _TABLE_MARGINS
@@ -68,7 +68,7 @@ def _justify_pair(label: str, value: str) -> str:
     return label + value.rjust(_COLUMN_COUNT - len(label))
 
 
-def _print_paper(lines: list[tuple[str, TextStyle]]) -> Image.Image:
+def _render_paper(lines: list[tuple[str, TextStyle]]) -> Image.Image:
     with pypdfium2.PdfDocument.new() as pdf:
         canvas = PdfCanvas(pdf, _PAPER_WIDTH, len(lines) * _LINE_HEIGHT + 2 * _PAPER_MARGIN)
         for index, (text, style) in enumerate(lines):

@@ -76,7 +76,7 @@ async def request_password_reset(
     """Mails a link that sets a first or a new password. An unknown username also gets 202."""
     await accounts.request_password_reset(session, body.username, now)
     await session.commit()
-    tasks.trigger(TaskName.DELIVER_MAIL)
+    tasks.trigger_task(TaskName.DELIVER_MAIL)
 
 
 def _build_token_response(tokens: sessions.TokenPair) -> TokenResponse:

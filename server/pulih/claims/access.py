@@ -20,7 +20,7 @@ _LOCK_CLAIM = (
 
 
 class ClaimNotFoundError(DomainError):
-    """The one answer for a missing claim and for a claim that the caller may not read."""
+    """The single error for a missing claim and for a claim that the caller may not read."""
 
     def __init__(self) -> None:
         super().__init__(ErrorCode.NOT_FOUND, "no claim matches claimId")
@@ -40,7 +40,7 @@ def can_read_claim(claim: Claim, user: AuthenticatedUser) -> bool:
     return is_claim_owner(claim, user) or can_review_claim(claim, user)
 
 
-def require_owner(claim: Claim, user: AuthenticatedUser) -> None:
+def check_owner(claim: Claim, user: AuthenticatedUser) -> None:
     if not is_claim_owner(claim, user):
         raise DomainError(ErrorCode.ROLE_REQUIRED, f"only the owner can edit claim_id={claim.id}")
 

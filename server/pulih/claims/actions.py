@@ -39,10 +39,10 @@ async def apply_claim_action(
     )
     if await _is_replay(session, user, claim, request, approved_sen):
         return claim
-    workflow.validate_version(request.version, claim.version)
+    workflow.check_version(request.version, claim.version)
     transition = workflow.resolve_transition(claim.status, request.action, build_actor(claim, user))
-    workflow.validate_comment(request.action, request.comment)
-    workflow.validate_approved_amount(claim.claimed_sen, approved_sen)
+    workflow.check_comment(request.action, request.comment)
+    workflow.check_approved_amount(claim.claimed_sen, approved_sen)
 
     event = ClaimEvent(
         claim_id=claim.id,

@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.auth.authentication import AuthenticatedUser
 from pulih.claims import workflow
-from pulih.claims.access import ClaimNotFoundError, is_claim_owner, lock_claim, require_owner
+from pulih.claims.access import ClaimNotFoundError, check_owner, is_claim_owner, lock_claim
 from pulih.claims.documents.service import list_documents
 from pulih.claims.models import Claim, ClaimDocument
 from pulih.claims.schemas import ClaimFields, CreateClaimRequest, UpdateClaimRequest
@@ -33,7 +33,7 @@ async def create_draft(
     session: AsyncSession, user: AuthenticatedUser, request: CreateClaimRequest, now: datetime
 ) -> None:
     """Store a new draft. A repeat of `request.id` by the same member changes nothing."""
-    await _validate_patient(session, user, request.patient_id)
+    await _check_patient(session, user, request.patient_id)
     draft = Claim(
         **request.model_dump(by_alias=False),
         member_id=user.member_id,
@@ -67,10 +67,10 @@ async def update_claim(
     is_unchanged = all(getattr(claim, name) == value for name, value in fields.items())
     if is_unchanged and is_claim_owner(claim, user):
         return
-    workflow.validate_version(request.version, claim.version)
-    require_owner(claim, user)
-    workflow.validate_editable(claim.status)
-    await _validate_patient(session, user, request.patient_id)
+    workflow.check_version(request.version, claim.version)
+    check_owner(claim, user)
+    workflow.check_editable(claim.status)
+    await _check_patient(session, user, request.patient_id)
     claim.sqlmodel_update(fields)
     claim.year = request.treatment_date.year
     claim.version += 1
@@ -82,8 +82,8 @@ async def delete_draft(
 ) -> Sequence[ClaimDocument]:
     """Delete a draft and return its documents, whose files the caller deletes after commit."""
     claim = await lock_claim(session, user, claim_id)
-    workflow.validate_version(expected_version, claim.version)
-    require_owner(claim, user)
+    workflow.check_version(expected_version, claim.version)
+    check_owner(claim, user)
     if claim.status is not ClaimStatus.DRAFT:
         raise DomainError(
             ErrorCode.INVALID_TRANSITION, f"a claim in status={claim.status} cannot be deleted"
@@ -93,7 +93,7 @@ async def delete_draft(
     return documents
 
 
-async def _validate_patient(
+async def _check_patient(
     session: AsyncSession, user: AuthenticatedUser, patient_id: UUID | None
 ) -> None:
     if patient_id is None:

@@ -46,11 +46,11 @@ async def list_claims(
 
 @claims_router.post("", operation_id="createClaim", responses=_READ_ERRORS)
 async def create_claim(
-    request: CreateClaimRequest, session: DatabaseSession, user: CurrentUser, now: Now
+    body: CreateClaimRequest, session: DatabaseSession, user: CurrentUser, now: Now
 ) -> ClaimResponse:
     """Create a draft with the client's `id`. A repeat returns the stored claim."""
-    await drafts.create_draft(session, user, request, now)
-    response = await queries.get_claim_detail(session, user, request.id)
+    await drafts.create_draft(session, user, body, now)
+    response = await queries.get_claim_detail(session, user, body.id)
     await session.commit()
     return response
 
@@ -66,13 +66,13 @@ async def get_claim(
 @claims_router.put("/{claimId}", operation_id="updateClaim", responses=_WRITE_ERRORS)
 async def update_claim(
     claim_id: ClaimId,
-    request: UpdateClaimRequest,
+    body: UpdateClaimRequest,
     session: DatabaseSession,
     user: CurrentUser,
     now: Now,
 ) -> ClaimResponse:
     """Edit a draft or returned claim. Unchanged fields are accepted with any `version`."""
-    await drafts.update_claim(session, user, claim_id, request, now)
+    await drafts.update_claim(session, user, claim_id, body, now)
     response = await queries.get_claim_detail(session, user, claim_id)
     await session.commit()
     return response
@@ -101,17 +101,17 @@ async def delete_claim(
 @claims_router.post("/{claimId}/actions", operation_id="applyClaimAction", responses=_WRITE_ERRORS)
 async def apply_claim_action(
     claim_id: ClaimId,
-    request: ClaimActionRequest,
+    body: ClaimActionRequest,
     session: DatabaseSession,
     user: CurrentUser,
     tasks: Tasks,
     now: Now,
 ) -> ClaimResponse:
     """Change the claim's status. A repeat of an applied action returns the current claim."""
-    await actions.apply_claim_action(session, user, claim_id, request, now)
+    await actions.apply_claim_action(session, user, claim_id, body, now)
     response = await queries.get_claim_detail(session, user, claim_id)
     await session.commit()
-    tasks.trigger(TaskName.DELIVER_PUSHES)
+    tasks.trigger_task(TaskName.DELIVER_PUSHES)
     return response
 
 

@@ -32,7 +32,7 @@ async def prepare_submission(
     """Validate the locked `claim`, reserve its amount and assign its reference number."""
     today = get_malaysia_date(now)
     first_submission_date = get_malaysia_date(claim.submitted_at or now)
-    workflow.validate_treatment_date(claim.treatment_date, today, first_submission_date)
+    workflow.check_treatment_date(claim.treatment_date, today, first_submission_date)
     patient = await _get_covered_patient(session, claim)
     documents = await list_documents(session, claim.id)
     receipts = [document for document in documents if document.kind is DocumentKind.RECEIPT]

@@ -92,7 +92,7 @@ def resolve_approved_amount(
     return claimed_sen if approved_sen is None else approved_sen
 
 
-def validate_approved_amount(claimed_sen: int, approved_sen: int | None) -> None:
+def check_approved_amount(claimed_sen: int, approved_sen: int | None) -> None:
     if approved_sen is not None and not 1 <= approved_sen <= claimed_sen:
         raise DomainError(
             ErrorCode.INVALID_APPROVED_AMOUNT,
@@ -100,12 +100,12 @@ def validate_approved_amount(claimed_sen: int, approved_sen: int | None) -> None
         )
 
 
-def validate_comment(action: ClaimAction, comment: str | None) -> None:
+def check_comment(action: ClaimAction, comment: str | None) -> None:
     if action in (ClaimAction.RETURN, ClaimAction.REJECT) and not comment:
         raise DomainError(ErrorCode.COMMENT_REQUIRED, f"action={action} requires a comment")
 
 
-def validate_version(expected_version: int, current_version: int) -> None:
+def check_version(expected_version: int, current_version: int) -> None:
     if expected_version != current_version:
         raise DomainError(
             ErrorCode.STALE_VERSION,
@@ -113,14 +113,14 @@ def validate_version(expected_version: int, current_version: int) -> None:
         )
 
 
-def validate_editable(status: ClaimStatus) -> None:
+def check_editable(status: ClaimStatus) -> None:
     if status not in EDITABLE_STATUSES:
         raise DomainError(
             ErrorCode.INVALID_TRANSITION, f"a claim in status={status} is not editable"
         )
 
 
-def validate_treatment_date(treatment_date: date, today: date, first_submission_date: date) -> None:
+def check_treatment_date(treatment_date: date, today: date, first_submission_date: date) -> None:
     if treatment_date > today:
         raise DomainError(
             ErrorCode.TREATMENT_DATE_IN_FUTURE,

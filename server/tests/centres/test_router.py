@@ -2,6 +2,7 @@ import pytest
 
 from pulih.centres.models import CentreType
 from tests.support.centres import build_centre, list_centre_names
+from tests.support.responses import get_error
 
 POSITION = {"lat": 3.0, "lng": 101.0}
 
@@ -107,7 +108,7 @@ async def test_pages_cover_equidistant_centres_once(add_centres, fetch_page):
 async def test_invalid_parameters_are_refused(client, member, query_string):
     response = await client.get(f"/centres?{query_string}", headers=member.headers)
 
-    assert (response.status_code, response.json()["code"]) == (422, "validation_failed")
+    assert get_error(response) == (422, "validation_failed")
 
 
 async def test_request_without_a_token_is_refused(client):

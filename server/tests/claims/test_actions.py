@@ -107,11 +107,9 @@ async def test_action_triggers_push_delivery(api, claims, member, task_queue):
     assert task_queue.triggered_tasks == [TaskName.DELIVER_PUSHES]
 
 
-async def test_deactivated_members_claim_can_be_decided(api, claims, session, member, approver):
+async def test_deactivated_members_claim_can_be_decided(api, claims, accounts, member, approver):
     claim = await claims.create_claim(member, "verified")
-    member.user.is_active = False
-    session.add(member.user)
-    await session.commit()
+    await accounts.update_user(member, is_active=False)
 
     response = await api.apply_action(approver, claim, "approve")
 

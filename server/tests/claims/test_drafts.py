@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from pulih.limits import MAX_AMOUNT_SEN, MAX_DRAFTS_PER_MEMBER
-from tests.support.responses import get_error
+from tests.support.responses import get_error, list_invalid_fields
 
 
 async def test_create_returns_draft_with_given_fields(api, claims, accounts, member):
@@ -44,7 +44,7 @@ async def test_invalid_field_is_named(api, claims, member, field, value):
     response = await api.create_claim(member, claims.build_request(), **{field: value})
 
     assert get_error(response) == (422, "validation_failed")
-    assert [error["field"] for error in response.json()["fieldErrors"]] == [field]
+    assert list_invalid_fields(response) == [field]
 
 
 async def test_body_over_limit_is_refused(api, claims, member):

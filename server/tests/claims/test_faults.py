@@ -6,7 +6,6 @@ import struct
 import sys
 import zlib
 from contextlib import asynccontextmanager
-from datetime import UTC, datetime
 
 import httpx
 import psutil
@@ -23,18 +22,13 @@ from tests.support.locks import count_blocked_connections
 from tests.support.polling import wait_until
 from tests.support.responses import get_error
 
+pytestmark = pytest.mark.usefixtures("use_system_time")
+
 MEMORY_LIMIT_BYTES = 400 * 1024 * 1024
 TERMINATE_BLOCKED_CONNECTIONS = text("""
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock'
 """)
-
-
-@pytest.fixture
-def clock(clock):
-    """The server process validates tokens and dates against the system clock."""
-    clock.set_time(datetime.now(UTC))
-    return clock
 
 
 @asynccontextmanager

@@ -152,7 +152,7 @@ async def test_invariants_hold_after_any_request_sequence(app_context, engine, c
             stateful_step_count=15,
             derandomize=True,
             deadline=None,
-            # Every step waits for PostgreSQL, so shrinking a failure would take minutes.
+            # Every step waits for PostgreSQL: generation is slow, and shrinking takes minutes.
             phases=[Phase.generate],
             suppress_health_check=[HealthCheck.too_slow],
         ),

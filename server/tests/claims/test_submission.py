@@ -1,12 +1,11 @@
-from datetime import UTC, date, datetime, timedelta
+from datetime import date, timedelta
 
 import pytest
 
+from tests.support.fakes import NEW_YEAR_IN_MALAYSIA
 from tests.support.responses import get_error
 
 TODAY = date(2026, 6, 15)
-# 00:30 on 1 January 2027 in Malaysia.
-NEW_YEAR_IN_MALAYSIA = datetime(2026, 12, 31, 16, 30, tzinfo=UTC)
 
 
 async def test_claim_equal_to_available_amount_is_accepted(api, claims, accounts):

@@ -1,9 +1,10 @@
-import httpx
 import pytest
 from fastapi import FastAPI
 
 from dev.fixture_routes import router
 from pulih.enums import ClaimStatus
+from tests.support.accounts import sign_in
+from tests.support.clients import create_asgi_client
 
 
 @pytest.fixture
@@ -11,16 +12,16 @@ async def fixture_client(app_context):
     app = FastAPI()
     app.state.context = app_context
     app.include_router(router)
-    transport = httpx.ASGITransport(app)
-    async with httpx.AsyncClient(transport=transport, base_url="http://127.0.0.1") as client:
+    async with create_asgi_client(app) as client:
         yield client
 
 
 async def test_account_fixture_can_sign_in(fixture_client, client):
     account = (await fixture_client.post("/dev/accounts", json={})).json()
 
-    credentials = {"username": account["memberNo"], "password": account["password"]}
-    assert (await client.post("/auth/session", data=credentials)).status_code == 200
+    response = await sign_in(client, account["memberNo"], account["password"])
+
+    assert response.status_code == 200
 
 
 @pytest.mark.parametrize("status", ClaimStatus)

@@ -1,5 +1,3 @@
-from datetime import UTC, datetime
-
 import pytest
 from sqlmodel import func, select
 
@@ -7,14 +5,12 @@ from dev.sample_data.scenario import load_logins, load_scenario
 from dev.sample_data.seed import seed_database
 from pulih.claims.models import Claim
 from pulih.enums import ClaimStatus
-from tests.support.accounts import build_bearer_headers
-
-NEW_YEAR_IN_MALAYSIA = datetime(2026, 12, 31, 16, 30, tzinfo=UTC)
+from tests.support.accounts import build_bearer_headers, sign_in
+from tests.support.fakes import NEW_YEAR_IN_MALAYSIA
 
 
 async def list_items(client, email, path):
-    credentials = {"username": email, "password": load_logins().password}
-    tokens = (await client.post("/auth/session", data=credentials)).json()
+    tokens = (await sign_in(client, email, load_logins().password)).json()
     response = await client.get(path, headers=build_bearer_headers(tokens["access_token"]))
     return response.json()["items"]
 

@@ -1,7 +1,6 @@
 """Serves an application over a loopback socket, in the test's event loop."""
 
 import asyncio
-import socket
 from contextlib import asynccontextmanager
 
 import uvicorn
@@ -12,14 +11,20 @@ from tests.support.polling import wait_until
 @asynccontextmanager
 async def run_live_server(app):
     """Run `app` with its lifespan, and yield its base URL."""
-    config = uvicorn.Config(app, log_config=None, access_log=False, timeout_graceful_shutdown=5)
+    config = uvicorn.Config(
+        app,
+        host="127.0.0.1",
+        port=0,
+        log_config=None,
+        access_log=False,
+        timeout_graceful_shutdown=5,
+    )
     server = uvicorn.Server(config)
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
-        server_task = asyncio.create_task(server.serve(sockets=[listener]))
-        try:
-            await wait_until(lambda: server.started or server_task.done())
-            yield f"http://127.0.0.1:{port}"
-        finally:
-            server.should_exit = True
-            await server_task
+    server_task = asyncio.create_task(server.serve())
+    try:
+        await wait_until(lambda: server.started or server_task.done())
+        host, port = server.servers[0].sockets[0].getsockname()
+        yield f"http://{host}:{port}"
+    finally:
+        server.should_exit = True
+        await server_task

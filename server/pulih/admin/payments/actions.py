@@ -69,7 +69,7 @@ async def mark_batch_paid(
     except service.BatchClosedError as error:
         return _render_conflict(page, error.batch)
     await session.commit()
-    tasks.trigger(TaskName.DELIVER_PUSHES)
+    tasks.trigger_task(TaskName.DELIVER_PUSHES)
     return page.redirect_to_url(get_batch_url(batch_id), "payments.flash.paid")
 
 

@@ -40,7 +40,7 @@ async def invite_staff(
     staff = await get_staff(session, user_id, for_update=True)
     await invitations.invite_staff(session, staff, settings, page.actor_user_id, now)
     await session.commit()
-    tasks.trigger(TaskName.DELIVER_MAIL)
+    tasks.trigger_task(TaskName.DELIVER_MAIL)
     return page.redirect_to_url(
         f"/admin/staff/{user_id}", "staff.flash.invited", email=staff.user.email
     )

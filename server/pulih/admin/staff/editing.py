@@ -73,7 +73,7 @@ async def update_staff(
         form = FormState(merged_values, error.errors_by_field)
         return await _render_form(page, session, form, staff)
     await session.commit()
-    tasks.trigger(TaskName.DELIVER_MAIL)
+    tasks.trigger_task(TaskName.DELIVER_MAIL)
     return page.redirect_to_url(f"/admin/staff/{user_id}", "admin.saved")
 
 

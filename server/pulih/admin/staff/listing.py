@@ -58,7 +58,7 @@ async def invite_remaining_staff(
         session, settings, page.actor_user_id, now
     )
     await session.commit()
-    tasks.trigger(TaskName.DELIVER_MAIL)
+    tasks.trigger_task(TaskName.DELIVER_MAIL)
     return page.redirect_to_url(
         "/admin/staff", "staff.flash.everyone_invited", count=invitation_count
     )

@@ -85,7 +85,7 @@ async def open_page(
     if document.mime == processing.JPEG_MIME:
         return await storage.open_stream(document.storage_key)
     page_key = get_page_key(document.storage_key, page_number)
-    render_image = partial(processing.render_page, page_number=page_number)
+    render_image = partial(processing.render_page_image, page_number=page_number)
     return await _open_rendition(storage, document, page_key, render_image)
 
 

@@ -61,5 +61,5 @@ def render_thumbnail(content: bytes, mime: str) -> bytes:
     return reencode_image(content, _THUMBNAIL_PIXEL_COUNT)
 
 
-def render_page(pdf_content: bytes, page_number: int) -> bytes:
+def render_page_image(pdf_content: bytes, page_number: int) -> bytes:
     return run_converter(Conversion.RENDER_PDF_PAGE, pdf_content, page_number, _PAGE_PIXEL_COUNT)

@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.auth.authentication import AuthenticatedUser
 from pulih.claims import workflow
-from pulih.claims.access import ClaimNotFoundError, can_read_claim, lock_claim, require_owner
+from pulih.claims.access import ClaimNotFoundError, can_read_claim, check_owner, lock_claim
 from pulih.claims.models import Claim, ClaimDocument, ClaimEvent
 from pulih.errors import DomainError, ErrorCode
 from pulih.limits import MAX_DOCUMENTS_PER_CLAIM
@@ -33,7 +33,7 @@ _INSERT_DOCUMENT = (
 
 
 class DocumentNotFoundError(DomainError):
-    """The one answer for a missing document and for a document that the caller may not read."""
+    """The single error for a missing document and for a document that the caller may not read."""
 
     def __init__(self) -> None:
         super().__init__(ErrorCode.NOT_FOUND, "no document matches documentId")
@@ -69,7 +69,7 @@ async def check_upload(
     if claim is None or not can_read_claim(claim, user):
         raise ClaimNotFoundError
     documents = [document for _, document in rows if document is not None]
-    return _validate_upload(user, claim, documents, document_id)
+    return _check_upload_rules(user, claim, documents, document_id)
 
 
 async def add_document(
@@ -78,7 +78,7 @@ async def add_document(
     """Insert `document` and return it, or return the stored document for a replay."""
     claim = await lock_claim(session, user, document.claim_id)
     documents = (await session.exec(_SELECT_ALL_DOCUMENTS, params={"claim_id": claim.id})).all()
-    if stored_document := _validate_upload(user, claim, documents, document.id):
+    if stored_document := _check_upload_rules(user, claim, documents, document.id):
         return stored_document
     result = await session.exec(_INSERT_DOCUMENT, params=document.model_dump())
     if result.one_or_none() is None:
@@ -98,8 +98,8 @@ async def remove_document(
     claim = await lock_claim(session, user, document.claim_id)
     if all(current.id != document_id for current in await list_documents(session, claim.id)):
         raise DocumentNotFoundError
-    require_owner(claim, user)
-    workflow.validate_editable(claim.status)
+    check_owner(claim, user)
+    workflow.check_editable(claim.status)
     if await _was_submitted(session, document):
         document.removed_at = now
         return None
@@ -107,14 +107,14 @@ async def remove_document(
     return document
 
 
-def _validate_upload(
+def _check_upload_rules(
     user: AuthenticatedUser, claim: Claim, documents: Sequence[ClaimDocument], document_id: UUID
 ) -> ClaimDocument | None:
-    require_owner(claim, user)
+    check_owner(claim, user)
     for document in documents:
         if document.id == document_id:
             return document
-    workflow.validate_editable(claim.status)
+    workflow.check_editable(claim.status)
     if sum(document.removed_at is None for document in documents) >= MAX_DOCUMENTS_PER_CLAIM:
         raise DomainError(
             ErrorCode.TOO_MANY_DOCUMENTS,

@@ -5,11 +5,6 @@ from tests.support.responses import get_error
 
 
 @pytest.fixture
-async def returned_claim(claims, member):
-    return await claims.create_claim(member, "returned")
-
-
-@pytest.fixture
 async def removed_receipt_id(api, member, returned_claim):
     [receipt] = (await api.get_detail(member, returned_claim))["documents"]
     (await api.delete_document(member, receipt["id"])).raise_for_status()

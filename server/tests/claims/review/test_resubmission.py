@@ -4,11 +4,6 @@ from tests.support.claims import DEFAULT_COMMENT
 
 
 @pytest.fixture
-async def returned_claim(claims, member):
-    return await claims.create_claim(member, "returned", claimed_sen=15_000)
-
-
-@pytest.fixture
 def resubmit_claim(api, claims, member, verifier):
     async def resubmit_claim(claim, **fields):
         claim = await claims.edit_claim(member, claim, **fields)

@@ -5,7 +5,7 @@ from pulih.imports.formats.allocations import ALLOCATION_COLUMNS
 from pulih.imports.formats.centres import CENTRE_COLUMNS
 from pulih.imports.formats.staff import STAFF_COLUMNS
 from pulih.imports.reading.tables import read_table
-from pulih.limits import MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT
+from pulih.limits import MAX_IMPORT_BYTES
 from tests.support.import_files import build_csv
 
 HEADINGS = "member_no,year,limit_rm"
@@ -115,8 +115,9 @@ def test_file_over_the_size_limit_is_refused():
         read_table(bytes(MAX_IMPORT_BYTES + 1), ALLOCATION_COLUMNS)
 
 
-def test_file_over_the_row_limit_is_refused():
-    content = build_csv(HEADINGS, *["S1,2027,1"] * (MAX_IMPORT_ROW_COUNT + 1))
+def test_file_over_the_row_limit_is_refused(monkeypatch):
+    monkeypatch.setattr("pulih.imports.reading.tables.MAX_IMPORT_ROW_COUNT", 3)
+    content = build_csv(HEADINGS, *["S1,2027,1"] * 4)
 
     with pytest.raises(ImportFileError, match="too_many_rows"):
         read_table(content, ALLOCATION_COLUMNS)
