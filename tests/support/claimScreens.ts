@@ -5,8 +5,6 @@ import { renderApp, setOnline } from './renderApp';
 
 type RenderOptions = Parameters<typeof renderApp>[0];
 
-export { pressControl, typeText };
-
 export async function pickTreatmentDate(date: string) {
   await pressControl(/^Treatment date/);
   fireEvent.changeText(screen.getByTestId('calendar'), date);

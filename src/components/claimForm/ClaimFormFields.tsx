@@ -24,7 +24,10 @@ interface ClaimFormFieldsProps {
 const MIN_COLUMN_WIDTH = 156;
 
 /** Memoized, because the form renders again for every autosave and upload progress event. */
-export const ClaimFormFields = memo(function ClaimFormFields({ form, context }: ClaimFormFieldsProps): ReactNode {
+export const ClaimFormFields = memo(function ClaimFormFields({
+  form,
+  context,
+}: ClaimFormFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const addressInputRef = useRef<TextInput>(null);

@@ -47,7 +47,14 @@ export function ConfirmationSummary({
           <Text variant="small" color="textSecondary" isCentred>
             {highlightLabel}
           </Text>
-          <Text variant="title" color="brand" isCentred selectable>
+          <Text
+            variant="title"
+            color="brand"
+            isCentred
+            selectable
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {highlightValue}
           </Text>
         </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { FontScaleLimit } from '~/components/FontScaleLimit';
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
 import { colors, pressedStyle, radii, sizes, spacing } from '~/theme';
@@ -47,19 +48,21 @@ export function DocumentTile(props: DocumentTileProps): ReactNode {
         ) : (
           <DocumentImage document={document} renderError={() => placeholder} />
         )}
-        {footer ?? (
-          <View style={styles.strip}>
-            <Text
-              variant="captionStrong"
-              color="onBrand"
-              isCentred
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {t(`documents.shortKind.${document.kind}`)}
-            </Text>
-          </View>
-        )}
+        <FontScaleLimit>
+          {footer ?? (
+            <View style={styles.strip}>
+              <Text
+                variant="captionStrong"
+                color="onBrand"
+                isCentred
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {t(`documents.shortKind.${document.kind}`)}
+              </Text>
+            </View>
+          )}
+        </FontScaleLimit>
       </Pressable>
       {onRemove && (
         <Pressable

@@ -39,7 +39,7 @@ export function ViewerHeader({ page, documentCount, onClose }: ViewerHeaderProps
         )}
       </View>
       {position && (
-        <Text variant="label" color="brandTintStrong" style={styles.position}>
+        <Text variant="label" color="brandTintStrong">
           {position}
         </Text>
       )}
@@ -56,6 +56,4 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
   },
   title: { flex: 1 },
-  // With large text, an unbounded label would leave the title no width.
-  position: { maxWidth: '40%', textAlign: 'right' },
 });

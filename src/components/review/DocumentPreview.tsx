@@ -6,6 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { DocumentImage } from '~/components/documents/DocumentImage';
 import { listDocumentPages } from '~/components/documents/documentPages';
 import type { ViewableDocument } from '~/components/documents/ViewableDocument';
+import { FontScaleLimit } from '~/components/FontScaleLimit';
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
 import { colors, pressedStyle, radii, spacing } from '~/theme';
@@ -45,14 +46,16 @@ export function DocumentPreview({ documents }: { documents: ViewableDocument[] }
           </Text>
         )}
       />
-      <View style={styles.badge}>
-        <Icon name="expand" size={14} color="onBrand" />
-        {pageCount > 1 && (
-          <Text variant="captionStrong" color="onBrand">
-            {badgeLabel}
-          </Text>
-        )}
-      </View>
+      <FontScaleLimit>
+        <View style={styles.badge}>
+          <Icon name="expand" size={14} color="onBrand" />
+          {pageCount > 1 && (
+            <Text variant="captionStrong" color="onBrand">
+              {badgeLabel}
+            </Text>
+          )}
+        </View>
+      </FontScaleLimit>
     </Pressable>
   );
 }

@@ -59,7 +59,7 @@ export const claimForm: typeof en = {
     remove: 'Buang fail',
     uploadProgress: 'Memuat naik, {{percentage}}%',
     uploadPercentage: '{{percentage}}%',
-    retryUpload: 'Muat naik semula',
+    retryUpload: 'Cuba muat naik semula',
     refused: 'Ditolak',
     openRefused: 'Lihat fail yang ditolak',
     uploadFailedTitle: 'Fail gagal dimuat naik',

@@ -22,8 +22,8 @@ export const review: typeof en = {
     untilDate: 'Hingga {{date}}',
     reversedRange: 'Pilih tarikh pada atau selepas tarikh mula.',
     apply: 'Papar tuntutan',
-    noMatch: 'Tiada tuntutan yang sepadan dengan tapisan ini',
-    clear: 'Kosongkan tapisan',
+    noMatch: 'Tiada tuntutan yang sepadan dengan penapis ini',
+    clear: 'Kosongkan penapis',
   },
   resubmitted: 'Dihantar semula',
   restrictions: {

@@ -8,6 +8,7 @@ import { type DocumentPage, listDocumentPages } from '~/components/documents/doc
 import { isUnsentPdf } from '~/components/documents/ViewableDocument';
 import { ViewerHeader } from '~/components/documents/ViewerHeader';
 import { ViewerPage } from '~/components/documents/ViewerPage';
+import { FontScaleLimit } from '~/components/FontScaleLimit';
 import { IconButton } from '~/components/IconButton';
 import { LightStatusBar } from '~/components/LightStatusBar';
 import type { RootStackScreenProps } from '~/navigation/types';
@@ -53,7 +54,9 @@ export function DocumentViewerScreen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <LightStatusBar />
-      <ViewerHeader page={page} documentCount={documents.length} onClose={navigation.goBack} />
+      <FontScaleLimit>
+        <ViewerHeader page={page} documentCount={documents.length} onClose={navigation.goBack} />
+      </FontScaleLimit>
 
       <FlatList
         ref={listRef}

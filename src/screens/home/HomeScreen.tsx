@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NewClaimButton } from '~/components/claims/NewClaimButton';
 import { NoClaimsState } from '~/components/claims/NoClaimsState';
 import { createRefreshControl } from '~/components/createRefreshControl';
+import { FontScaleLimit } from '~/components/FontScaleLimit';
 import { AllocationCard } from '~/components/home/AllocationCard';
 import { HomeHeader } from '~/components/home/HomeHeader';
 import { RecentClaims } from '~/components/home/RecentClaims';
@@ -45,7 +46,9 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen>
-      <HomeHeader />
+      <FontScaleLimit>
+        <HomeHeader />
+      </FontScaleLimit>
       <ScrollBody refreshControl={createRefreshControl(refreshState)}>
         <ResourceBanner
           resource={{

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '~/components/Button';
 import { EmptyState } from '~/components/EmptyState';
+import { FontScaleLimit } from '~/components/FontScaleLimit';
 import { PagedList } from '~/components/PagedList';
 import { QueueFilterBar } from '~/components/review/QueueFilterBar';
 import { ReviewQueueRow } from '~/components/review/ReviewQueueRow';
@@ -59,15 +60,17 @@ export function ReviewQueueScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('review.title')} />
-      <View style={styles.controls}>
-        <ReviewStepTabs
-          steps={steps}
-          selectedStep={reviewStep}
-          counts={counts.data}
-          onSelect={setSelectedStep}
-        />
-        <QueueFilterBar filters={filters} onChange={setFilters} />
-      </View>
+      <FontScaleLimit>
+        <View style={styles.controls}>
+          <ReviewStepTabs
+            steps={steps}
+            selectedStep={reviewStep}
+            counts={counts.data}
+            onSelect={setSelectedStep}
+          />
+          <QueueFilterBar filters={filters} onChange={setFilters} />
+        </View>
+      </FontScaleLimit>
       <PagedList
         // Another step or filter starts from the top; a refetch keeps the scroll position.
         key={JSON.stringify(query)}

@@ -4,13 +4,8 @@ import { useEffect } from 'react';
 import { i18n } from '~/i18n';
 
 import { buildClaim } from '../../support/cannedApi';
-import {
-  attachReceipt,
-  openNewClaim,
-  pressControl,
-  selectDocumentSource,
-  typeText,
-} from '../../support/claimScreens';
+import { attachReceipt, openNewClaim, selectDocumentSource } from '../../support/claimScreens';
+import { pressControl, typeText } from '../../support/controls';
 import { createDeferred } from '../../support/createDeferred';
 import { createFakeServices, type FakeServices } from '../../support/createFakeServices';
 import { renderApp, restartApp } from '../../support/renderApp';

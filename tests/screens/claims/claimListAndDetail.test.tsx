@@ -13,13 +13,8 @@ import {
   mockApi,
   network,
 } from '../../support/cannedApi';
-import {
-  openCompletedClaim,
-  openNewClaim,
-  openWaitingClaim,
-  pressControl,
-  typeText,
-} from '../../support/claimScreens';
+import { openCompletedClaim, openNewClaim, openWaitingClaim } from '../../support/claimScreens';
+import { pressControl, typeText } from '../../support/controls';
 import { renderApp } from '../../support/renderApp';
 
 const CLAIM_ROW_LABEL = /^Klinik Seri Mawar,/;

@@ -22,10 +22,9 @@ import {
   openNewClaim,
   openWaitingClaim,
   pickTreatmentDate,
-  pressControl,
   selectDocumentSource,
-  typeText,
 } from '../../support/claimScreens';
+import { pressControl, typeText } from '../../support/controls';
 import { createDeferred } from '../../support/createDeferred';
 import { renderApp, setOnline } from '../../support/renderApp';
 

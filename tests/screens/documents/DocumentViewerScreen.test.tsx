@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { buildClaimDocument } from '../../support/cannedApi';
-import { pressControl } from '../../support/claimScreens';
+import { pressControl } from '../../support/controls';
 import { API_URL } from '../../support/createFakeServices';
 import { openReviewDetail } from '../review/renderReview';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAllocation, buildClaim, buildErrorResponse, mockApi } from '../../support/cannedApi';
-import { pressControl } from '../../support/claimScreens';
+import { pressControl } from '../../support/controls';
 import { createDeferred } from '../../support/createDeferred';
 import { renderApp, setOnline } from '../../support/renderApp';
 

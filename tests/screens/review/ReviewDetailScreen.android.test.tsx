@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openReviewDetail } from './renderReview';
-import { pressControl } from '../../support/claimScreens';
+import { pressControl } from '../../support/controls';
 
 async function openReturnSheet() {
   await openReviewDetail();

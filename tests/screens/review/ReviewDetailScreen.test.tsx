@@ -3,7 +3,7 @@ import { HttpResponse } from 'msw';
 
 import { buildReviewClaim, openReviewDetail } from './renderReview';
 import { buildClaimDocument, buildErrorResponse, mockApi } from '../../support/cannedApi';
-import { pressControl } from '../../support/claimScreens';
+import { pressControl } from '../../support/controls';
 import { createDeferred } from '../../support/createDeferred';
 import { setOnline } from '../../support/renderApp';
 

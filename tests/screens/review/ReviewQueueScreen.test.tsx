@@ -4,7 +4,7 @@ import { addDays, getMalaysiaDate } from '~/utils/dates';
 
 import { mockQueue, openQueue } from './renderReview';
 import { buildErrorResponse, buildReviewQueueItem, mockApi } from '../../support/cannedApi';
-import { pressControl } from '../../support/claimScreens';
+import { pressControl } from '../../support/controls';
 
 test('a row shows the amount and every flag', async () => {
   mockQueue([

@@ -9,7 +9,7 @@ import {
   buildReviewQueueItem,
   mockApi,
 } from '../../support/cannedApi';
-import { pressControl } from '../../support/claimScreens';
+import { pressControl } from '../../support/controls';
 import { renderApp } from '../../support/renderApp';
 
 /** A submitted RM150 claim, as a verifier reads it. */
