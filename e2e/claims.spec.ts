@@ -7,6 +7,7 @@ import {
   fillClaimFields,
   fillNewClaim,
   pressButton,
+  waitForCameraFrame,
 } from './support/claimForm';
 import { expect, test as baseTest } from './support/test';
 import type { TestAccount } from './support/TestApi';
@@ -121,6 +122,7 @@ test('a repeat claim with a camera photo takes at most 8 taps from Home', async 
   await pressButton(page, 'New claim');
   await pressButton(page, 'Add your receipt');
   await pressButton(page, /^Take a photo/);
+  await waitForCameraFrame(page);
   await pressButton(page, 'Take photo');
   await pressButton(page, 'Use photo');
   await page.getByRole('textbox', { name: 'Amount' }).click();

@@ -7,6 +7,7 @@ import {
   attachSupportingPdf,
   fillClaimFields,
   pressButton,
+  waitForCameraFrame,
 } from '../support/claimForm';
 import { definePhoneScenario } from '../support/screenshots';
 import { suspendRequests } from '../support/suspendRequests';
@@ -83,7 +84,7 @@ definePhoneScenario('camera and offline claim', async ({ api, locale, t, openApp
   await pressButton(page, t('claims.newClaim'));
   await pressButton(page, t('claimForm.documents.addFirst'));
   await page.getByRole('button', { name: t('claimForm.documents.sources.camera.title') }).click();
-  await expect(page.getByRole('button', { name: t('claimForm.camera.takePhoto') })).toBeEnabled();
+  await waitForCameraFrame(page);
   await capture(page, 'camera');
   await pressButton(page, t('claimForm.camera.takePhoto'));
   await capture(page, 'camera-review');

@@ -5,8 +5,15 @@ import { en } from '~/i18n/en';
 
 type PickedFiles = Parameters<FileChooser['setFiles']>[0];
 
+const HAVE_ENOUGH_DATA = 4;
+
 export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+/** In a browser, expo-camera reports that it is ready before the video has a frame. */
+export async function waitForCameraFrame(page: Page) {
+  await expect(page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
 }
 
 export function createPhoto({ width = 300, height = 400 } = {}) {
