@@ -54,9 +54,12 @@ async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
 
 
 async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    """Yield the request's session. Whatever the route does not commit is rolled back."""
+    """Yield the request's session. A route that writes commits before it returns."""
     async with get_app_context(connection).session_factory() as session:
         yield session
+        # After a rollback, psycopg discards its prepared statements and each is planned again.
+        if connection.scope.get("method") == "GET":
+            await session.commit()
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
