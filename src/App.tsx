@@ -25,7 +25,7 @@ import { fontFamilies } from '~/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
-const fonts = {
+const FONTS = {
   [fontFamilies.medium]: Raleway_500Medium,
   [fontFamilies.semiBold]: Raleway_600SemiBold,
   [fontFamilies.bold]: Raleway_700Bold,
@@ -37,7 +37,7 @@ function AppContent(): ReactNode {
   const { crashReporter } = useServices();
   const { status } = useSession();
   const { locale } = usePreferences();
-  const [areFontsLoaded, fontError] = useFonts(fonts);
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
   // After a font error the app still starts, in the system font.
   const isReady = status !== 'restoring' && (areFontsLoaded || fontError !== null);
 

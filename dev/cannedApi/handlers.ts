@@ -54,7 +54,7 @@ export function createHandlers(apiUrl: string, data: CannedData): HttpHandler[] 
     const claim = data.claims.find(({ id }) => id === claimId);
     if (!claim) return buildErrorResponse(404, 'not_found');
     const changedClaim = { ...claim, ...changes };
-    data.claims = data.claims.map((each) => (each === claim ? changedClaim : each));
+    data.claims = data.claims.map((stored) => (stored === claim ? changedClaim : stored));
     return HttpResponse.json(changedClaim);
   }
 

@@ -7,9 +7,8 @@ import { loadEnvironmentFile, spawnExpo, spawnPython, stopProcess } from './tool
 /** Emailed links and the card's QR code use this address, so that a phone can open them. */
 function findLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
-  return (
-    addresses.find((each) => each?.family === 'IPv4' && !each.internal)?.address ?? 'localhost'
-  );
+  const lanInterface = addresses.find((info) => info?.family === 'IPv4' && !info.internal);
+  return lanInterface?.address ?? 'localhost';
 }
 
 function printTestLogins(apiPort: string): void {

@@ -14,7 +14,7 @@ definePhoneScenario('review queue', async ({ api, capture, locale, openApp, t })
   await openTab(page, t('review.title'));
   await capture(page, 'review-queue-loading');
   await abortQueueRequests();
-  await expect(page.getByText(t('review.queueError'))).toBeVisible();
+  await expect(page.getByText(t('review.errorTitle'))).toBeVisible();
   await capture(page, 'review-queue-error');
   await page.unrouteAll();
   await page.getByRole('button', { name: t('common.tryAgain') }).click();

@@ -23,7 +23,7 @@ export function createPhoto({ width = 300, height = 400 } = {}) {
 }
 
 /** Presses a row of the open add-document sheet and answers its picker with `files`. */
-export async function pickFiles(page: Page, sourceName: string, files: PickedFiles) {
+async function pickFiles(page: Page, sourceName: string, files: PickedFiles) {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: sourceName }).click();
   await (await fileChooser).setFiles(files);

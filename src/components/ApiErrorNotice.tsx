@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorMessage } from '~/i18n/getErrorMessage';
 import { toApiError } from '~/store/api';
 
 import { Notice } from './Notice';
@@ -10,6 +11,6 @@ export function ApiErrorNotice({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation();
   if (!error) return null;
   return (
-    <Notice tone="error" icon="alert-circle" message={t(`errors.${toApiError(error).code}`)} />
+    <Notice tone="error" icon="alert-circle" message={getErrorMessage(toApiError(error), t)} />
   );
 }

@@ -22,7 +22,7 @@ import { IsInButtonRowContext } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export type ButtonVariant = 'primary' | 'outline' | 'tonal' | 'danger' | 'dangerOutline' | 'link';
+type ButtonVariant = 'primary' | 'outline' | 'tonal' | 'danger' | 'dangerOutline' | 'link';
 
 interface ButtonProps {
   label: string;
@@ -37,7 +37,7 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const labelColors: Record<ButtonVariant, ColorName> = {
+const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   primary: 'onBrand',
   outline: 'brand',
   tonal: 'brand',
@@ -58,7 +58,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const isInButtonRow = useContext(IsInButtonRowContext);
-  const color = labelColors[variant];
+  const color = LABEL_COLORS[variant];
   const isCompact = size === 'compact';
 
   return (

@@ -6,17 +6,14 @@ import { colors, pressedStyle, radii, spacing } from '~/theme';
 interface CardProps {
   children: ReactNode;
   onPress?: () => void;
-  /** The accessible name of a card that has `onPress`. */
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, accessibilityLabel, style }: CardProps): ReactNode {
+export function Card({ children, onPress, style }: CardProps): ReactNode {
   if (!onPress) return <View style={[styles.card, style]}>{children}</View>;
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.card, style, pressed && pressedStyle]}
     >

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { ClaimCategory } from '~/store/api';
 import { colors, createCircleStyle, sizes } from '~/theme';
 
-const categoryGlyphs: Record<ClaimCategory, keyof typeof MaterialCommunityIcons.glyphMap> = {
+const CATEGORY_GLYPHS: Record<ClaimCategory, keyof typeof MaterialCommunityIcons.glyphMap> = {
   outpatient: 'stethoscope',
   dental: 'tooth-outline',
   optical: 'glasses',
@@ -17,7 +17,7 @@ const circleStyle = createCircleStyle(sizes.rowIcon, colors.brandTint);
 
 /** `category` is `null` for a draft that has none yet. */
 export function CategoryIcon({ category }: { category: ClaimCategory | null }): ReactNode {
-  const glyph = category ? categoryGlyphs[category] : 'file-document-outline';
+  const glyph = category ? CATEGORY_GLYPHS[category] : 'file-document-outline';
   return (
     <View style={circleStyle}>
       <MaterialCommunityIcons name={glyph} size={22} color={colors.brand} aria-hidden />

@@ -15,7 +15,6 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  isLoading?: boolean;
   onConfirm: () => void;
   onClose: () => void;
   onClosed?: () => void;
@@ -28,7 +27,6 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
-  isLoading = false,
   onConfirm,
   children,
   ...sheetProps
@@ -41,14 +39,12 @@ export function ConfirmSheet({
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
-          isLoading={isLoading}
           onPress={onConfirm}
         />
         {children}
         <Button
           label={cancelLabel ?? t('common.cancel')}
           variant="tonal"
-          isDisabled={isLoading}
           onPress={sheetProps.onClose}
         />
       </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorMessage } from '~/i18n/getErrorMessage';
 import type { ApiError } from '~/store/api';
 
 import { Button } from './Button';
@@ -30,7 +31,7 @@ export function ErrorState({
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={title}
       message={
-        isOffline ? (offlineMessage ?? t('common.checkConnection')) : t(`errors.${error.code}`)
+        isOffline ? (offlineMessage ?? t('common.checkConnection')) : getErrorMessage(error, t)
       }
     >
       <Button

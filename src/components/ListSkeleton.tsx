@@ -7,11 +7,13 @@ import { ListCard } from './ListCard';
 import { Skeleton } from './Skeleton';
 import { SkeletonGroup } from './SkeletonGroup';
 
-export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }): ReactNode {
+const ROW_COUNT = 4;
+
+export function ListSkeleton(): ReactNode {
   return (
     <SkeletonGroup>
       <ListCard>
-        {Array.from({ length: rowCount }, (_, index) => (
+        {Array.from({ length: ROW_COUNT }, (_, index) => (
           <View key={index} style={styles.row}>
             <Skeleton width={sizes.rowIcon} height={sizes.rowIcon} />
             <View style={styles.leadingColumn}>

@@ -5,14 +5,14 @@ import { type ColorName, colors, type TextVariant, typography } from '~/theme';
 
 import { MaxFontScaleContext } from './FontScaleLimit';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentred?: boolean;
 }
 
 // Text that is already large scales less, so that an amount still fits on one line.
-const maxVariantScales: Partial<Record<TextVariant, number>> = { display: 1.15, title: 1.5 };
+const MAX_VARIANT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.15, title: 1.5 };
 
 export function Text({
   variant = 'body',
@@ -24,7 +24,7 @@ export function Text({
   const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(maxFontScale, maxVariantScales[variant] ?? maxFontScale)}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_VARIANT_SCALES[variant] ?? maxFontScale)}
       style={[typography[variant], { color: colors[color] }, isCentred && styles.centred, style]}
       {...textProps}
     />

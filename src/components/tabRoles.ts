@@ -1,7 +1,7 @@
 import { type AccessibilityProps, Platform } from 'react-native';
 
 /** iOS maps `tab` and `tablist` to no trait. VoiceOver reads a button in a `tabbar` as a tab. */
-export const tabRoles = Platform.select<Record<'list' | 'tab', AccessibilityProps>>({
+export const TAB_ROLES = Platform.select<Record<'list' | 'tab', AccessibilityProps>>({
   ios: { list: { accessibilityRole: 'tabbar' }, tab: { role: 'button' } },
   default: { list: { role: 'tablist' }, tab: { role: 'tab' } },
 });

@@ -12,7 +12,7 @@ type ToastTone = 'success' | 'error';
 
 const VISIBLE_DURATION_MS = 5000;
 
-const toastIcons: Record<ToastTone, IconName> = {
+const TOAST_ICONS: Record<ToastTone, IconName> = {
   success: 'checkmark-circle',
   error: 'alert-circle',
 };
@@ -45,7 +45,7 @@ function renderToast({ isVisible, text1, props, onPress }: ToastConfigParams<{ t
   return (
     <View role="alert" style={styles.container}>
       <Pressable onPress={onPress} style={({ pressed }) => [styles.toast, pressed && pressedStyle]}>
-        <Icon name={toastIcons[props.tone]} size={24} color={props.tone} />
+        <Icon name={TOAST_ICONS[props.tone]} size={24} color={props.tone} />
         <Text variant="label" style={styles.message}>
           {text1}
         </Text>
@@ -54,7 +54,7 @@ function renderToast({ isVisible, text1, props, onPress }: ToastConfigParams<{ t
   );
 }
 
-const toastConfig = { message: renderToast };
+const TOAST_CONFIG = { message: renderToast };
 
 /**
  * A modal covers the app's host, so each open sheet mounts its own. Only the last mounted host is
@@ -76,7 +76,11 @@ export function ToastHost(): ReactNode {
 
   if (!isActive) return null;
   return (
-    <Toast config={toastConfig} topOffset={top + spacing.sm} visibilityTime={VISIBLE_DURATION_MS} />
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={top + spacing.sm}
+      visibilityTime={VISIBLE_DURATION_MS}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { api } from '~/store/api/api';
+import { api, UNTRACKED } from '~/store/api/api';
 import { selectSyncCount } from '~/store/slices/connectivitySlice';
 import { createMutex } from '~/utils/createMutex';
 
@@ -20,7 +20,7 @@ export function usePreferenceSync(): void {
     const request = { profileUpdateRequest: changes };
     void runExclusively(async () => {
       if (client.isClosed) return;
-      await dispatch(api.endpoints.updateProfile.initiate(request, { track: false }));
+      await dispatch(api.endpoints.updateProfile.initiate(request, UNTRACKED));
     });
   }, [changes, client, dispatch, runExclusively, syncCount]);
 }

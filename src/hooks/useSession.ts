@@ -11,7 +11,7 @@ interface SessionActions {
   signIn: (credentials: Credentials) => Promise<void>;
   signOut: (options: { deleteDrafts: boolean }) => Promise<void>;
   /** Shows the system prompt. Resolves to `false` when the user does not pass it. */
-  unlock: Biometrics['authenticate'];
+  unlockSession: Biometrics['authenticate'];
 }
 
 interface Session extends SessionActions {
@@ -28,7 +28,7 @@ export function useSession(): Session {
     () => ({
       signIn: (credentials) => sessionManager.signIn(credentials),
       signOut: (options) => sessionManager.signOut(options),
-      async unlock(prompt) {
+      async unlockSession(prompt) {
         const isAuthenticated = await services.biometrics.authenticate(prompt);
         if (isAuthenticated) store.dispatch(sessionUnlocked());
         return isAuthenticated;

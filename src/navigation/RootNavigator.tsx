@@ -23,7 +23,7 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const navigationTheme: Theme = {
+const NAVIGATION_THEME: Theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.background },
 };
@@ -32,7 +32,7 @@ export function RootNavigator(): ReactNode {
   const { status } = useSession();
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       <AppLock isLocked={status === 'locked'}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {status === 'signedOut' ? (

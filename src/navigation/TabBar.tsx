@@ -3,7 +3,7 @@ import type { Route } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { tabRoles } from '~/components/tabRoles';
+import { TAB_ROLES } from '~/components/tabRoles';
 import { colors, spacing } from '~/theme';
 
 import { TabButton } from './TabButton';
@@ -17,10 +17,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   }
 
   return (
-    <View {...tabRoles.list} style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View {...TAB_ROLES.list} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}
+          // `BottomTabBarProps` takes no param list, so its route names are plain strings.
           routeName={route.name as keyof TabParamList}
           isSelected={index === state.index}
           badgeCount={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}

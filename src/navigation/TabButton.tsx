@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { CountBadge } from '~/components/CountBadge';
 import { Icon } from '~/components/Icon';
-import { tabRoles } from '~/components/tabRoles';
+import { TAB_ROLES } from '~/components/tabRoles';
 import { Text } from '~/components/Text';
 import { colors, pressedStyle, radii, spacing } from '~/theme';
 
@@ -17,7 +17,7 @@ interface TabButtonProps {
   onPress: () => void;
 }
 
-const tabIcons = {
+const TAB_ICONS = {
   Home: 'home',
   ClaimList: 'receipt',
   MemberCard: 'card',
@@ -36,12 +36,12 @@ export function TabButton({
 }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const label = t(`common.tabs.${routeName}`);
-  const icon = tabIcons[routeName];
+  const icon = TAB_ICONS[routeName];
   const color = isSelected ? 'brand' : 'textSecondary';
 
   return (
     <Pressable
-      {...tabRoles.tab}
+      {...TAB_ROLES.tab}
       aria-label={
         badgeCount > 0 ? t('common.tabWithCount', { label, waitingCount: badgeCount }) : label
       }

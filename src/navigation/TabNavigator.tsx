@@ -2,8 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { SignedInEffects } from '~/components/session/SignedInEffects';
-import { useProfile } from '~/hooks/useProfile';
-import { useReviewQueueCounts } from '~/hooks/useReviewQueueCounts';
+import { useIsReviewer } from '~/hooks/review/useIsReviewer';
+import { useReviewQueueCounts } from '~/hooks/review/useReviewQueueCounts';
 import { MemberCardScreen } from '~/screens/card/MemberCardScreen';
 import { NearbyScreen } from '~/screens/centres/NearbyScreen';
 import { ClaimListScreen } from '~/screens/claims/ClaimListScreen';
@@ -16,7 +16,7 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
-  const isReviewer = useProfile().data?.roles.some((role) => role !== 'member');
+  const isReviewer = useIsReviewer();
   const { data: queueCounts } = useReviewQueueCounts();
   const waitingCount = queueCounts && queueCounts.verify + queueCounts.approve;
 

@@ -2,7 +2,7 @@ import type { Claim } from '~/store/api';
 
 import type { ClaimFields, DeviceDocument } from './draft';
 
-export interface UploadOptions {
+interface UploadOptions {
   signal: AbortSignal;
   onProgress: (sentFraction: number) => void;
 }

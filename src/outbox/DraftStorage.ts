@@ -53,18 +53,18 @@ export class DraftStorage {
   }
 
   /**
-   * Replaces a record with the result of `change`, or deletes it when that is `undefined`, and
+   * Replaces a record with the result of `applyChange`, or deletes it when that is `undefined`, and
    * resolves once the write is durable. The record is read from storage, not from memory, so one
    * that cannot be read is never overwritten.
    */
   async updateRecord(
     claimId: string,
-    change: (record: OptionalRecord) => OptionalRecord | Promise<OptionalRecord>,
+    applyChange: (record: OptionalRecord) => OptionalRecord | Promise<OptionalRecord>,
   ): Promise<void> {
     try {
       await this.runExclusively(async () => {
         const stored = await this.readRecord(claimId);
-        const record = await change(stored.record);
+        const record = await applyChange(stored.record);
         if (record !== stored.record) await this.writeRecord(claimId, record, stored);
         if (record) this.records.set(claimId, record);
         else this.records.delete(claimId);

@@ -21,7 +21,7 @@ import { DraftStorage } from './DraftStorage';
 import { OutboxError } from './OutboxError';
 import { SendQueue, type SendQueueOptions } from './SendQueue';
 
-export interface OutboxOptions extends Omit<SendQueueOptions, 'storage' | 'files'> {
+interface OutboxOptions extends Omit<SendQueueOptions, 'storage' | 'files'> {
   userId: string;
   services: Pick<AppServices, 'keyValueStorage' | 'fileStorage' | 'imageEncoder' | 'createUuid'>;
   onRecordsChange: (records: DraftRecord[]) => void;

@@ -1,12 +1,13 @@
 import type { ApiError } from '~/store/api';
 import { createMutex } from '~/utils/createMutex';
+import { MINUTE_MS } from '~/utils/dates';
 import { getBackoffDelayMs } from '~/utils/getBackoffDelayMs';
 
 import type { DraftRecord } from './draft';
 import { OutboxError } from './OutboxError';
 import { type SendContext, sendRecord, type UploadProgress } from './sendRecord';
 
-const MAX_RETRY_DELAY_MS = 5 * 60_000;
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 /** Backoff is keyed by claim id. This key gives a failed read of the records its own. */
 const LOAD_RETRY_KEY = 'load';
 
@@ -74,7 +75,7 @@ export class SendQueue {
     records.sort((left, right) => left.sequenceNumber - right.sequenceNumber);
     for (const { id } of records) {
       // The member may have changed the record during the previous attempt.
-      const record = storage.getRecords().find((each) => each.id === id);
+      const record = storage.getRecords().find((stored) => stored.id === id);
       const isDue = record && record.state !== 'editing' && !this.retryTimers.has(id);
       if (isDue && this.state === 'running') await this.attemptSend(record);
     }

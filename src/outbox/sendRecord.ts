@@ -1,4 +1,4 @@
-import type { Claim } from '~/store/api';
+import type { ApiErrorCode, Claim } from '~/store/api';
 
 import type { ClaimGateway } from './ClaimGateway';
 import {
@@ -32,7 +32,7 @@ export interface SendContext {
 }
 
 /** Codes that say nothing about the claim itself. Every other code is a refusal. */
-const RETRYABLE_CODES = new Set<OutboxError['apiError']['code']>([
+const RETRYABLE_CODES = new Set<ApiErrorCode>([
   'network_error',
   'timeout',
   'server_error',

@@ -10,7 +10,7 @@ export interface UploadRequest {
   onProgress: (sentFraction: number) => void;
 }
 
-export interface UploadResponse {
+interface UploadResponse {
   status: number;
   body: string;
 }

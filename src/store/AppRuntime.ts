@@ -40,7 +40,7 @@ export class AppRuntime {
   /** Resolves once the session status is no longer `restoring`. */
   async start(): Promise<void> {
     this.subscriptions = [
-      startSyncTriggers(this.services, this.store, () => this.synchronize()),
+      startSyncTriggers(this.services, this.store, () => this.runSync()),
       startLockTimer(this.services.appLifecycle, this.store.dispatch),
     ];
     await waitForRehydration(this.persistor);
@@ -54,7 +54,7 @@ export class AppRuntime {
     void this.persistor.flush();
   }
 
-  private synchronize(): void {
+  private runSync(): void {
     void this.sessionManager.revokePendingToken();
     void this.sessionManager.userSession?.outbox.flush();
     this.store.dispatch(api.util.invalidateTags([...TAG_TYPES]));

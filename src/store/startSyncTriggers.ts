@@ -7,11 +7,11 @@ import { connectivityChanged } from './slices/connectivitySlice';
 
 export const PROBE_INTERVAL_MS = 15_000;
 
-/** Calls `synchronize` on reconnect and whenever the app returns from the background. */
+/** Calls `runSync` on reconnect and whenever the app returns from the background. */
 export function startSyncTriggers(
   { apiUrl, appLifecycle, connectivity }: AppServices,
   store: AppStore,
-  synchronize: () => void,
+  runSync: () => void,
 ): Unsubscribe {
   let wasInBackground = appLifecycle.getState() === 'background';
 
@@ -23,7 +23,7 @@ export function startSyncTriggers(
   function handleConnectivity(isConnected: boolean): void {
     const hasReconnected = isConnected && isAwaitingReconnect();
     store.dispatch(connectivityChanged(isConnected));
-    if (hasReconnected) synchronize();
+    if (hasReconnected) runSync();
   }
 
   const unsubscribeFromConnectivity = connectivity.subscribe(handleConnectivity);
@@ -33,7 +33,7 @@ export function startSyncTriggers(
     if (state !== 'active' || !wasInBackground) return;
     wasInBackground = false;
     void connectivity.refresh();
-    synchronize();
+    runSync();
   });
 
   // The device reports no change when the server or a captive portal starts to answer.

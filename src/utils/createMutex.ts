@@ -1,4 +1,4 @@
-export type RunExclusively = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type RunExclusively = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in the order of the calls. */
 export function createMutex(): RunExclusively {

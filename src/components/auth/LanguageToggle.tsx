@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Text } from '~/components/Text';
 import { usePreferences } from '~/hooks/usePreferences';
-import { languageOptions } from '~/i18n/languages';
+import { LANGUAGE_OPTIONS } from '~/i18n/languageOptions';
 import { colors, pressedStyle, radii, sizes, spacing } from '~/theme';
 
 export function LanguageToggle(): ReactNode {
@@ -13,7 +13,7 @@ export function LanguageToggle(): ReactNode {
 
   return (
     <View role="radiogroup" aria-label={t('auth.language')} style={styles.track}>
-      {languageOptions.map(({ value, label }) => (
+      {LANGUAGE_OPTIONS.map(({ value, label }) => (
         <Pressable
           key={value}
           role="radio"

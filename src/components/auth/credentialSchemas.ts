@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 export const MAX_USERNAME_LENGTH = 254;
-export const passwordLimits = { minLength: 10, maxLength: 128 };
+export const PASSWORD_LIMITS = { minLength: 10, maxLength: 128 };
 
 type FormSchema<FieldName extends string> = z.ZodObject<Record<FieldName, z.ZodString>>;
 
@@ -25,12 +25,12 @@ export function createChangePasswordSchema(
       newPassword: z
         .string()
         .min(
-          passwordLimits.minLength,
-          t('settings.changePassword.newPasswordTooShort', passwordLimits),
+          PASSWORD_LIMITS.minLength,
+          t('settings.changePassword.newPasswordTooShort', PASSWORD_LIMITS),
         )
         .max(
-          passwordLimits.maxLength,
-          t('settings.changePassword.newPasswordTooLong', passwordLimits),
+          PASSWORD_LIMITS.maxLength,
+          t('settings.changePassword.newPasswordTooLong', PASSWORD_LIMITS),
         ),
       confirmation: z.string(),
     })

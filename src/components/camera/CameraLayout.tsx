@@ -46,7 +46,7 @@ export function CameraLayout({
         </Text>
         <View style={styles.headerControl}>{headerControl}</View>
       </View>
-      <View style={styles.picture}>{children}</View>
+      <View style={styles.media}>{children}</View>
       <View style={styles.footer}>
         <Text variant="small" color="onBrand" isCentred>
           {hint}
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
   title: { flex: 1 },
   headerControl: { width: sizes.touchTarget },
-  picture: { flex: 1, overflow: 'hidden', borderRadius: radii.card },
+  media: { flex: 1, overflow: 'hidden', borderRadius: radii.card },
   footer: { gap: spacing.md, padding: spacing.lg },
   controls: { minHeight: SHUTTER_SIZE, justifyContent: 'center' },
 });

@@ -10,6 +10,7 @@ import { useFormatters } from '~/i18n/useFormatters';
 import type { Dependant } from '~/store/api';
 import { spacing } from '~/theme';
 import { getMalaysiaDate } from '~/utils/dates';
+import { isCoveredOn } from '~/utils/isCoveredOn';
 import { getShortName } from '~/utils/names';
 
 export function CoveredDependants({ dependants }: { dependants: Dependant[] }): ReactNode {
@@ -18,7 +19,7 @@ export function CoveredDependants({ dependants }: { dependants: Dependant[] }): 
   const hasLargeText = useHasLargeText();
   const today = getMalaysiaDate();
   const coveredNames = dependants
-    .filter(({ coverageEndDate }) => coverageEndDate === null || coverageEndDate >= today)
+    .filter((dependant) => isCoveredOn(dependant, today))
     .map(({ name }) => getShortName(name));
 
   if (coveredNames.length === 0) return null;

@@ -11,7 +11,7 @@ import { showToast } from '~/components/toast';
 import { useServices } from '~/hooks/useServices';
 import type { Centre } from '~/store/api';
 import { spacing } from '~/theme';
-import { parseFirstPhoneNumber } from '~/utils/phoneNumbers';
+import { parseFirstPhoneNumber } from '~/utils/parseFirstPhoneNumber';
 
 /** A shared basis gives both buttons the same width, and stacks them at large text sizes. */
 const BUTTON_FLEX_BASIS = 120;

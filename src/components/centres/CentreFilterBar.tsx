@@ -18,13 +18,13 @@ interface CentreFilterBarProps {
   onChange: (filters: CentreFilters) => void;
 }
 
-const centreTypes: CentreType[] = ['clinic', 'hospital', 'dental', 'optical'];
+const CENTRE_TYPES: CentreType[] = ['clinic', 'hospital', 'dental', 'optical'];
 
 export function CentreFilterBar({ filters, onChange }: CentreFilterBarProps): ReactNode {
   const { t } = useTranslation();
   const typeOptions = [
     { value: undefined, label: t('common.all') },
-    ...centreTypes.map((type) => ({ value: type, label: t(`centres.type.${type}`) })),
+    ...CENTRE_TYPES.map((type) => ({ value: type, label: t(`centres.type.${type}`) })),
   ];
 
   return (

@@ -5,8 +5,8 @@ import { Button } from '~/components/Button';
 import { EmptyState } from '~/components/EmptyState';
 import { PagedList } from '~/components/PagedList';
 import { Text } from '~/components/Text';
+import { useCentres } from '~/hooks/centres/useCentres';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
-import { useCentres } from '~/hooks/useCentres';
 import type { Coordinates } from '~/services/LocationProvider';
 
 import { CentreCard } from './CentreCard';

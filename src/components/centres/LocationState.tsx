@@ -5,7 +5,7 @@ import { Button } from '~/components/Button';
 import { EmptyState } from '~/components/EmptyState';
 import { ScrollBody } from '~/components/ScrollBody';
 import { Text } from '~/components/Text';
-import type { DeviceLocation } from '~/hooks/useDeviceLocation';
+import type { DeviceLocation } from '~/hooks/centres/useDeviceLocation';
 import { useServices } from '~/hooks/useServices';
 
 import { CentreListSkeleton } from './CentreListSkeleton';
@@ -15,7 +15,7 @@ interface LocationStateProps {
   onRequestLocation: () => void;
 }
 
-const appearances = {
+const APPEARANCES = {
   undetermined: { icon: 'location-outline', actionKey: 'centres.location.allow' },
   denied: { icon: 'search-outline', actionKey: 'centres.location.allow' },
   blocked: { icon: 'search-outline', actionKey: 'common.openSettings' },
@@ -39,7 +39,7 @@ export function LocationState({ status, onRequestLocation }: LocationStateProps)
     );
   }
 
-  const { icon, actionKey } = appearances[status];
+  const { icon, actionKey } = APPEARANCES[status];
   return (
     <ScrollBody>
       <EmptyState

@@ -7,7 +7,7 @@ import { Notice } from '~/components/Notice';
 import type { SendStatus } from '~/hooks/claims/useClaimSubmission';
 import type { Draft } from '~/outbox/draft';
 import type { Claim } from '~/store/api';
-import { getRefusedFieldName } from '~/utils/claims/refusal';
+import { getRefusedFieldName } from '~/utils/claims/getRefusedFieldName';
 
 interface ClaimFormNoticesProps {
   draft: Draft;

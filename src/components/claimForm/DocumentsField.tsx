@@ -4,17 +4,17 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
-import { showErrorToast } from '~/components/claims/showErrorToast';
 import { ConfirmSheet } from '~/components/ConfirmSheet';
 import { DOCUMENT_TILE_SIZE } from '~/components/documents/DocumentTile';
 import { Field } from '~/components/form/Field';
+import { showErrorToast } from '~/components/showErrorToast';
 import { Text } from '~/components/Text';
 import type { ClaimFormHandle } from '~/hooks/claims/useClaimForm';
 import type { DocumentPicker } from '~/hooks/claims/useDocumentPicker';
+import { useOutbox } from '~/hooks/claims/useOutbox';
+import { useSendProgress } from '~/hooks/claims/useSendProgress';
 import { useViewableDocuments } from '~/hooks/claims/useViewableDocuments';
 import { useConfirmSheet } from '~/hooks/useConfirmSheet';
-import { useOutbox } from '~/hooks/useOutbox';
-import { useSendProgress } from '~/hooks/useSendProgress';
 import { type Draft, MAX_DOCUMENT_COUNT } from '~/outbox/draft';
 import { colors, radii, spacing } from '~/theme';
 
@@ -48,7 +48,7 @@ export function DocumentsField({
     fieldState,
   } = useController({ control: form.control, name: 'receiptCount' });
 
-  const removal = useConfirmSheet(async (documentId: string) => {
+  const removeSheet = useConfirmSheet(async (documentId: string) => {
     if (!(await saveDraft())) return;
     await outbox.removeDocument(draft.id, documentId).catch((error) => showErrorToast(error, t));
   });
@@ -81,7 +81,7 @@ export function DocumentsField({
             isRefused={draft.refusal?.documentId === document.id}
             onOpen={() => navigation.navigate('DocumentViewer', { documents, initialIndex })}
             onRetry={() => outbox.flush()}
-            onRemove={isLocked ? undefined : () => removal.openSheet(document.id)}
+            onRemove={isLocked ? undefined : () => removeSheet.openSheet(document.id)}
           />
         ))}
         {Array.from({ length: picker.pendingFileCount }, (_, index) => (
@@ -106,7 +106,7 @@ export function DocumentsField({
         onSelect={picker.addDocuments}
       />
       <ConfirmSheet
-        {...removal.sheetProps}
+        {...removeSheet.sheetProps}
         title={t('claimForm.documents.removeTitle')}
         message={t('claimForm.documents.removeMessage')}
         confirmLabel={t('claimForm.documents.remove')}

@@ -6,7 +6,7 @@ import { Field } from '~/components/form/Field';
 import { PillGroup } from '~/components/PillGroup';
 import type { ClaimFormHandle } from '~/hooks/claims/useClaimForm';
 import type { Dependant } from '~/store/api';
-import { isCoveredOn } from '~/utils/claims/claimFormSchema';
+import { isCoveredOn } from '~/utils/isCoveredOn';
 import { getShortName } from '~/utils/names';
 
 interface PatientFieldProps {

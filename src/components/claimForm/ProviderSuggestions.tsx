@@ -6,8 +6,8 @@ import { Keyboard } from 'react-native';
 import { Pill } from '~/components/Pill';
 import { ScrollRow } from '~/components/ScrollRow';
 import type { ClaimFormHandle } from '~/hooks/claims/useClaimForm';
-import { useRecentClaims } from '~/hooks/useRecentClaims';
-import { type ProviderSuggestion, suggestProviders } from '~/utils/claims/providerSuggestions';
+import { useRecentClaims } from '~/hooks/claims/useRecentClaims';
+import { type ProviderSuggestion, suggestProviders } from '~/utils/claims/suggestProviders';
 
 const SUGGESTED_FIELD_NAMES = ['providerName', 'providerAddress', 'category'] as const;
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '~/components/Notice';
-import { statusAppearances } from '~/components/statusAppearance';
+import { STATUS_APPEARANCES } from '~/components/statusAppearances';
 import { useFormatters } from '~/i18n/useFormatters';
 import type { Claim } from '~/store/api';
 
@@ -14,12 +14,12 @@ export function ClaimStatusNotice({ claim }: { claim: Claim }): ReactNode {
 
   if (paidOn) {
     const title = t('claims.notices.paidOn', { date: formatDate(paidOn) });
-    return <Notice {...statusAppearances.paid} title={title} />;
+    return <Notice {...STATUS_APPEARANCES.paid} title={title} />;
   }
   if (status !== 'returned' && status !== 'rejected') return null;
   return (
     <Notice
-      {...statusAppearances[status]}
+      {...STATUS_APPEARANCES[status]}
       title={t(`claims.notices.${status}`)}
       message={events.at(-1)?.comment ?? undefined}
     />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useOutbox } from '~/hooks/useOutbox';
+import { useOutbox } from '~/hooks/claims/useOutbox';
 import type { Claim } from '~/store/api';
 
 import { DestructiveActionButton } from './DestructiveActionButton';

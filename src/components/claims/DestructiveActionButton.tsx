@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/Button';
 import { ConfirmSheet } from '~/components/ConfirmSheet';
+import { showErrorToast } from '~/components/showErrorToast';
 import { showToast } from '~/components/toast';
 import { useConfirmSheet } from '~/hooks/useConfirmSheet';
-
-import { showErrorToast } from './showErrorToast';
 
 interface DestructiveActionButtonProps {
   action: 'cancel' | 'delete' | 'discard';

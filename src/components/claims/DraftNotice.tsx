@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '~/components/Notice';
-import { statusAppearances } from '~/components/statusAppearance';
-import { useSendProgress } from '~/hooks/useSendProgress';
+import { STATUS_APPEARANCES } from '~/components/statusAppearances';
+import { useSendProgress } from '~/hooks/claims/useSendProgress';
+import { getErrorMessage } from '~/i18n/getErrorMessage';
 import type { Draft } from '~/outbox/draft';
-import { getErrorMessage } from '~/utils/claims/refusal';
 
 import { RefusalNotice } from './RefusalNotice';
 
@@ -19,12 +19,12 @@ export function DraftNotice({ draft }: { draft: Draft }): ReactNode {
     const isConnectionError = !error || error.code === 'network_error';
     return (
       <Notice
-        {...statusAppearances.waiting}
+        {...STATUS_APPEARANCES.waiting}
         title={t('claims.notices.waitingTitle')}
         message={isConnectionError ? t('claims.notices.waitingMessage') : getErrorMessage(error, t)}
       />
     );
   }
   if (draft.referenceNo === null) return null;
-  return <Notice {...statusAppearances.draft} message={t('claims.notices.unsentChanges')} />;
+  return <Notice {...STATUS_APPEARANCES.draft} message={t('claims.notices.unsentChanges')} />;
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '~/components/Notice';
+import { getErrorMessage } from '~/i18n/getErrorMessage';
 import type { DraftRefusal } from '~/outbox/draft';
-import { getErrorMessage } from '~/utils/claims/refusal';
 
 export function RefusalNotice({ refusal }: { refusal: DraftRefusal }): ReactNode {
   const { t } = useTranslation();

@@ -2,10 +2,9 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/Button';
-import { useOutbox } from '~/hooks/useOutbox';
-import { useSendProgress } from '~/hooks/useSendProgress';
-
-import { showErrorToast } from './showErrorToast';
+import { showErrorToast } from '~/components/showErrorToast';
+import { useOutbox } from '~/hooks/claims/useOutbox';
+import { useSendProgress } from '~/hooks/claims/useSendProgress';
 
 /** Reports the failure of an attempt that the member asked for. Automatic retries stay silent. */
 export function SendNowButton({ claimId }: { claimId: string }): ReactNode {

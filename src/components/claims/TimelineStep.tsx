@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconCircle } from '~/components/IconCircle';
-import { type DisplayStatus, statusAppearances } from '~/components/statusAppearance';
+import { type DisplayStatus, STATUS_APPEARANCES } from '~/components/statusAppearances';
 import { Text } from '~/components/Text';
 import { colors, createCircleStyle, radii, spacing } from '~/theme';
 
@@ -34,7 +34,7 @@ export function TimelineStep({
     >
       <View style={styles.markerColumn}>
         {status ? (
-          <IconCircle {...statusAppearances[status]} size={MARKER_SIZE} />
+          <IconCircle {...STATUS_APPEARANCES[status]} size={MARKER_SIZE} />
         ) : (
           <View style={styles.upcomingMarker} />
         )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '~/components/OptionSheet';
 import { Pill } from '~/components/Pill';
-import { useAllocations } from '~/hooks/useAllocations';
+import { useAllocations } from '~/hooks/claims/useAllocations';
 
 interface YearFilterProps {
   /** `undefined` selects every year. */

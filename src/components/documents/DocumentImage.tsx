@@ -15,7 +15,7 @@ interface DocumentImageProps extends Pick<
   document: ViewableDocument;
   /** The page to show at full size. Without it, the thumbnail is shown. */
   pageNumber?: number;
-  renderError: (retry: () => void) => ReactNode;
+  renderError: (retryLoad: () => void) => ReactNode;
 }
 
 /** A photo of a till receipt starts with blank paper, whereas a PDF starts with its letterhead. */
@@ -30,8 +30,13 @@ function getImagePath(document: ViewableDocument, pageNumber: number | undefined
 }
 
 /** Fills its parent with a document's image, and renews the access token when it has expired. */
-export function DocumentImage(props: DocumentImageProps): ReactNode {
-  const { document, pageNumber, renderError, onLoad, ...imageProps } = props;
+export function DocumentImage({
+  document,
+  pageNumber,
+  renderError,
+  onLoad,
+  ...imageProps
+}: DocumentImageProps): ReactNode {
   const { apiUrl } = useServices();
   const { headers, renewHeaders } = useAuthorizationHeaders();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');

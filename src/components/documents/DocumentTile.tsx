@@ -22,8 +22,13 @@ interface DocumentTileProps {
   onRemove?: () => void;
 }
 
-export function DocumentTile(props: DocumentTileProps): ReactNode {
-  const { document, onPress, accessibilityLabel, footer, onRemove } = props;
+export function DocumentTile({
+  document,
+  onPress,
+  accessibilityLabel,
+  footer,
+  onRemove,
+}: DocumentTileProps): ReactNode {
   const { t } = useTranslation();
   const placeholder = (
     <View style={styles.placeholder}>

@@ -1,24 +1,25 @@
+import { PDF_MIME } from '~/outbox/DraftFiles';
 import type { ClaimDocument } from '~/store/api';
 
 type DocumentFields = Pick<ClaimDocument, 'id' | 'kind' | 'mime' | 'bytes'>;
 
-interface ServerDocument extends DocumentFields {
+interface ViewableServerDocument extends DocumentFields {
   source: 'server';
   pageCount: number;
   /** Only the member's own documents may be written to the disk cache. */
   isCacheable: boolean;
 }
 
-interface DeviceDocument extends DocumentFields {
+interface ViewableDeviceDocument extends DocumentFields {
   source: 'device';
   uri: string;
   fileName: string | null;
 }
 
-export type ViewableDocument = ServerDocument | DeviceDocument;
+export type ViewableDocument = ViewableServerDocument | ViewableDeviceDocument;
 
 export function isPdf(document: ViewableDocument): boolean {
-  return document.mime === 'application/pdf';
+  return document.mime === PDF_MIME;
 }
 
 /** The server renders PDF pages, so a PDF that is only on the device has no image. */

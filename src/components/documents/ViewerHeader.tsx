@@ -7,7 +7,7 @@ import { Text } from '~/components/Text';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { spacing } from '~/theme';
 
-import type { DocumentPage } from './documentPages';
+import type { DocumentPage } from './listDocumentPages';
 
 interface ViewerHeaderProps {
   page: DocumentPage;

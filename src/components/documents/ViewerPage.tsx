@@ -21,8 +21,14 @@ interface ViewerPageProps {
   onZoomChange: (isZoomed: boolean) => void;
 }
 
-export function ViewerPage(props: ViewerPageProps): ReactNode {
-  const { document, pageNumber, viewport, rotationDegrees, isZoomed, onZoomChange } = props;
+export function ViewerPage({
+  document,
+  pageNumber,
+  viewport,
+  rotationDegrees,
+  isZoomed,
+  onZoomChange,
+}: ViewerPageProps): ReactNode {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
   const [aspectRatio, setAspectRatio] = useState(1);
@@ -59,13 +65,18 @@ export function ViewerPage(props: ViewerPageProps): ReactNode {
           contentFit="contain"
           allowDownscaling={false}
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-          renderError={(retry) => (
+          renderError={(retryLoad) => (
             <ViewerMessage
               icon="cloud-offline-outline"
               title={t('documents.loadFailed')}
               message={t('documents.loadFailedHint')}
             >
-              <Button variant="tonal" size="compact" label={t('common.tryAgain')} onPress={retry} />
+              <Button
+                variant="tonal"
+                size="compact"
+                label={t('common.tryAgain')}
+                onPress={retryLoad}
+              />
             </ViewerMessage>
           )}
         />

@@ -20,8 +20,12 @@ interface ZoomableViewProps {
 }
 
 /** Pinch or double-tap to zoom. It pans only while zoomed, which leaves swipes to its parent. */
-export function ZoomableView(props: ZoomableViewProps): ReactNode {
-  const { bounds, isZoomed, onZoomChange, children } = props;
+export function ZoomableView({
+  bounds,
+  isZoomed,
+  onZoomChange,
+  children,
+}: ZoomableViewProps): ReactNode {
   const transform = useSharedValue(IDENTITY_TRANSFORM);
   const tapScale = getTapScale(bounds);
 

@@ -17,7 +17,6 @@ interface DateFieldProps<Values extends FieldValues, Output> extends ControlledF
 > {
   minimumDate?: string;
   maximumDate?: string;
-  placeholder?: string;
 }
 
 export function DateField<Values extends FieldValues, Output>({
@@ -27,7 +26,6 @@ export function DateField<Values extends FieldValues, Output>({
   hint,
   minimumDate,
   maximumDate,
-  placeholder,
 }: DateFieldProps<Values, Output>): ReactNode {
   const { t, i18n } = useTranslation();
   const { formatDate } = useFormatters();
@@ -68,7 +66,7 @@ export function DateField<Values extends FieldValues, Output>({
         <PickerButton
           label={label}
           valueText={value ? formatDate(value) : undefined}
-          placeholder={placeholder ?? t('common.choose')}
+          placeholder={t('common.choose')}
           icon="calendar-outline"
           isInvalid={fieldState.invalid}
           onPress={openCalendar}

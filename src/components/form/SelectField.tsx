@@ -14,7 +14,6 @@ interface SelectFieldProps<Values extends FieldValues, Output> extends Controlle
   Output
 > {
   options: readonly Option<string>[];
-  placeholder?: string;
 }
 
 export interface SelectProps {
@@ -34,7 +33,6 @@ export function SelectField<Values extends FieldValues, Output>({
   label,
   hint,
   options,
-  placeholder,
 }: SelectFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const {
@@ -48,7 +46,7 @@ export function SelectField<Values extends FieldValues, Output>({
         label={label}
         options={options}
         selectedOption={options.find((option) => option.value === value)}
-        placeholder={placeholder ?? t('common.choose')}
+        placeholder={t('common.choose')}
         isInvalid={fieldState.invalid}
         onChange={onChange}
       />

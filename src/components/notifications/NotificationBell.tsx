@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '~/components/IconButton';
-import { useUnreadCount } from '~/hooks/useUnreadCount';
+import { useUnreadCount } from '~/hooks/notifications/useUnreadCount';
 
 export function NotificationBell(): ReactNode {
   const { t } = useTranslation();

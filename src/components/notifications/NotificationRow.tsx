@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '~/components/Icon';
-import { statusAppearances } from '~/components/statusAppearance';
+import { STATUS_APPEARANCES } from '~/components/statusAppearances';
 import { Text } from '~/components/Text';
 import { useHasLargeText } from '~/hooks/useHasLargeText';
 import { useMalaysiaDate } from '~/hooks/useMalaysiaDate';
@@ -26,7 +26,7 @@ export const NotificationRow = memo(function NotificationRow({
   const { t } = useTranslation();
   const { formatShortDate, formatTime } = useFormatters();
   const { status, title, body } = describeNotification(notification, t);
-  const { icon, tone } = statusAppearances[status];
+  const { icon, tone } = STATUS_APPEARANCES[status];
   const { foreground, background } = tones[tone];
   const hasLargeText = useHasLargeText();
   const today = useMalaysiaDate();

@@ -2,9 +2,9 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '~/components/ConfirmSheet';
+import { usePushPermission } from '~/hooks/notifications/usePushPermission';
 import { useAppDispatch, useAppSelector } from '~/hooks/store';
 import { usePreferences } from '~/hooks/usePreferences';
-import { usePushPermission } from '~/hooks/usePushPermission';
 import { useSession } from '~/hooks/useSession';
 import { pushPromptAnswered } from '~/store/slices/preferencesSlice';
 
@@ -14,23 +14,22 @@ export function PushPromptSheet(): ReactNode {
   const dispatch = useAppDispatch();
   const { status } = useSession();
   const { isPushEnabled } = usePreferences();
-  const { permission, requestPermission } = usePushPermission();
+  const { canRequestPermission, requestPermission } = usePushPermission();
   const hasAnswered = useAppSelector((state) => state.preferences.hasAnsweredPushPrompt);
-  const isAccepted = useRef(false);
-  const canRequest = permission === 'undetermined' || permission === 'denied';
+  const isAcceptedRef = useRef(false);
 
-  function answerPrompt(answer: boolean): void {
-    isAccepted.current = answer;
+  function answerPrompt(isAccepted: boolean): void {
+    isAcceptedRef.current = isAccepted;
     dispatch(pushPromptAnswered());
   }
 
   function requestPermissionIfAccepted(): void {
-    if (isAccepted.current) void requestPermission();
+    if (isAcceptedRef.current) void requestPermission();
   }
 
   return (
     <ConfirmSheet
-      isOpen={status === 'signedIn' && isPushEnabled && canRequest && !hasAnswered}
+      isOpen={status === 'signedIn' && isPushEnabled && canRequestPermission && !hasAnswered}
       title={t('notifications.pushPrompt.title')}
       message={t('notifications.pushPrompt.message')}
       confirmLabel={t('notifications.pushPrompt.confirm')}

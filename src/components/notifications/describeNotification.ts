@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { DisplayStatus } from '~/components/statusAppearance';
+import type { DisplayStatus } from '~/components/statusAppearances';
 import type { notifications } from '~/i18n/en/notifications';
 import type { Notification } from '~/store/api';
 import { formatAmount } from '~/utils/amount';

@@ -12,7 +12,7 @@ import { getShortName } from '~/utils/names';
 
 import { DecisionError } from './DecisionError';
 import { createApprovalSchema, MAX_COMMENT_LENGTH } from './decisionSchemas';
-import type { DecisionSheetProps } from './reviewTypes';
+import type { DecisionSheetProps } from './types';
 
 export function ApproveSheet({
   claim,

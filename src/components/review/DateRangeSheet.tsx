@@ -10,7 +10,7 @@ import { DateField } from '~/components/form/DateField';
 import { PillGroup } from '~/components/PillGroup';
 import { addDays, getMalaysiaDate } from '~/utils/dates';
 
-import type { TreatmentDateRange } from './reviewTypes';
+import type { TreatmentDateRange } from './types';
 
 const PRESET_DAY_COUNTS = [7, 30];
 

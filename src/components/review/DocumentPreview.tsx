@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { DocumentImage } from '~/components/documents/DocumentImage';
-import { listDocumentPages } from '~/components/documents/documentPages';
+import { listDocumentPages } from '~/components/documents/listDocumentPages';
 import type { ViewableDocument } from '~/components/documents/ViewableDocument';
 import { FontScaleLimit } from '~/components/FontScaleLimit';
 import { Icon } from '~/components/Icon';

@@ -18,6 +18,7 @@ export function FieldChangeRow({ change }: { change: FieldChange }): ReactNode {
   function formatValue(value: string | null): string {
     if (!value)
       return t(change.field === 'patient' ? 'review.detail.self' : 'review.changes.blank');
+    // The API sends every field's value as a string, so `field` determines its type.
     if (change.field === 'claimedSen') return formatAmount(Number(value));
     if (change.field === 'treatmentDate') return formatDate(value);
     if (change.field === 'category') return t(`common.category.${value as ClaimCategory}`);

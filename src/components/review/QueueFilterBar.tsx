@@ -8,7 +8,7 @@ import { useFormatters } from '~/i18n/useFormatters';
 import { CLAIM_CATEGORIES } from '~/utils/claims/categories';
 
 import { DateRangeSheet } from './DateRangeSheet';
-import type { QueueFilters } from './reviewTypes';
+import type { QueueFilters } from './types';
 
 interface QueueFilterBarProps {
   filters: QueueFilters;

@@ -13,7 +13,7 @@ import { getShortName } from '~/utils/names';
 
 import { DecisionError } from './DecisionError';
 import { createReasonSchema, MAX_COMMENT_LENGTH } from './decisionSchemas';
-import type { DecisionSheetProps } from './reviewTypes';
+import type { DecisionSheetProps } from './types';
 
 const COMMON_REASONS = {
   return: ['unclearReceipt', 'amountMismatch', 'dateMismatch', 'missingItemisedBill'],

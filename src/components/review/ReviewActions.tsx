@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { ActionBar } from '~/components/ActionBar';
 import { Button } from '~/components/Button';
 import { Notice } from '~/components/Notice';
-import { useReviewDecision } from '~/hooks/useReviewDecision';
+import { useReviewDecision } from '~/hooks/review/useReviewDecision';
 import type { Claim } from '~/store/api';
 
 import { ApproveSheet } from './ApproveSheet';
 import { DecisionError } from './DecisionError';
 import { ReasonSheet } from './ReasonSheet';
-import type { DecisionSheetProps, ReviewAction, ReviewDecision } from './reviewTypes';
+import type { DecisionSheetProps, ReviewAction, ReviewDecision } from './types';
 
 const BUTTONS = [
   { action: 'reject', variant: 'dangerOutline' },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { tabRoles } from '~/components/tabRoles';
+import { TAB_ROLES } from '~/components/tabRoles';
 import { Text } from '~/components/Text';
 import type { ReviewQueueCounts, ReviewStep } from '~/store/api';
 import { colors, pressedStyle, sizes } from '~/theme';
@@ -22,14 +22,14 @@ export function ReviewStepTabs({
 }: ReviewStepTabsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View {...tabRoles.list} style={styles.tabs}>
+    <View {...TAB_ROLES.list} style={styles.tabs}>
       {steps.map((step) => {
         const isSelected = step === selectedStep;
         const label = t(`review.steps.${step}`);
         return (
           <Pressable
             key={step}
-            {...tabRoles.tab}
+            {...TAB_ROLES.tab}
             aria-selected={isSelected}
             onPress={() => onSelect(step)}
             style={({ pressed }) => [

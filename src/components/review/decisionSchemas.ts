@@ -13,11 +13,11 @@ type ApprovalSchema = z.ZodType<
 type ReasonSchema = z.ZodType<{ comment: string }, { comment: string }>;
 
 export function createApprovalSchema(claimedSen: number, t: TFunction): ApprovalSchema {
-  const outOfRange = t('errors.invalid_approved_amount');
+  const outOfRangeMessage = t('errors.invalid_approved_amount');
   const approvedSen = z
     .number(t('review.approve.invalidAmount'))
-    .min(1, outOfRange)
-    .max(claimedSen, outOfRange);
+    .min(1, outOfRangeMessage)
+    .max(claimedSen, outOfRangeMessage);
 
   return z
     .object({
@@ -29,12 +29,12 @@ export function createApprovalSchema(claimedSen: number, t: TFunction): Approval
 
 export function createReasonSchema(t: TFunction): ReasonSchema {
   // A common reason is appended without typing, so the input's `maxLength` does not bound it.
-  const tooLong = t('claimForm.validation.tooLong', { maxLength: MAX_COMMENT_LENGTH });
+  const tooLongMessage = t('claimForm.validation.tooLong', { maxLength: MAX_COMMENT_LENGTH });
   return z.object({
     comment: z
       .string()
       .trim()
       .min(1, t('errors.comment_required'))
-      .max(MAX_COMMENT_LENGTH, tooLong),
+      .max(MAX_COMMENT_LENGTH, tooLongMessage),
   });
 }

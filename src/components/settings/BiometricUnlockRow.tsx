@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '~/components/toast';
+import { showErrorToast } from '~/components/showErrorToast';
 import { usePreferences } from '~/hooks/usePreferences';
 import { useServices } from '~/hooks/useServices';
 import type { BiometricKind } from '~/services/Biometrics';
@@ -16,11 +16,7 @@ export function BiometricUnlockRow({ kind }: { kind: BiometricKind }): ReactNode
   async function changeBiometricUnlock(isEnabled: boolean) {
     const prompt = { message: t('settings.biometricPrompt'), cancelLabel: t('common.cancel') };
     if (!(await biometrics.authenticate(prompt))) return;
-    try {
-      await setBiometricUnlockEnabled(isEnabled);
-    } catch {
-      showToast('error', t('errors.storage_error'));
-    }
+    await setBiometricUnlockEnabled(isEnabled).catch((error) => showErrorToast(error, t));
   }
 
   return (

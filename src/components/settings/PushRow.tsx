@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '~/components/Notice';
+import { usePushPermission } from '~/hooks/notifications/usePushPermission';
 import { usePreferences } from '~/hooks/usePreferences';
-import { usePushPermission } from '~/hooks/usePushPermission';
 import { useServices } from '~/hooks/useServices';
 import { spacing } from '~/theme';
 
@@ -14,8 +14,7 @@ export function PushRow(): ReactNode {
   const { t } = useTranslation();
   const { linkOpener } = useServices();
   const { isPushEnabled, setPushEnabled } = usePreferences();
-  const { permission, requestPermission } = usePushPermission();
-  const canRequestPermission = permission === 'undetermined' || permission === 'denied';
+  const { permission, canRequestPermission, requestPermission } = usePushPermission();
 
   function changePushEnabled(isEnabled: boolean) {
     setPushEnabled(isEnabled);

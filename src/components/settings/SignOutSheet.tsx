@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/components/Button';
 import { ConfirmSheet } from '~/components/ConfirmSheet';
-import { showToast } from '~/components/toast';
-import { useDrafts } from '~/hooks/useDrafts';
+import { showErrorToast } from '~/components/showErrorToast';
+import { useDrafts } from '~/hooks/claims/useDrafts';
 import { useSession } from '~/hooks/useSession';
-import { toApiError } from '~/store/api';
 
 interface SignOutSheetProps {
   isOpen: boolean;
@@ -32,7 +31,7 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactNode 
     try {
       await signOut(confirmedOptions);
     } catch (error) {
-      showToast('error', t(`errors.${toApiError(error).code}`));
+      showErrorToast(error, t);
     }
   }
 

@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast } from '~/components/claims/showErrorToast';
-import { useDraft } from '~/hooks/useDraft';
-import { useOutbox } from '~/hooks/useOutbox';
+import { showErrorToast } from '~/components/showErrorToast';
+
+import { useDraft } from './useDraft';
+import { useOutbox } from './useOutbox';
 
 /** On unmount, deletes a draft that holds no input, such as one saved for a cancelled picker. */
 export function useBlankDraftCleanup(claimId: string, isBlank: boolean): void {

@@ -3,16 +3,18 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAllocations } from '~/hooks/useAllocations';
 import { useMalaysiaDate } from '~/hooks/useMalaysiaDate';
 import { useProfile } from '~/hooks/useProfile';
+import { getErrorMessage } from '~/i18n/getErrorMessage';
 import type { ClaimFields, Draft } from '~/outbox/draft';
 import {
   type ClaimFormContext,
   type ClaimFormValues,
   createClaimFormSchema,
 } from '~/utils/claims/claimFormSchema';
-import { getErrorMessage, getRefusedFieldName } from '~/utils/claims/refusal';
+import { getRefusedFieldName } from '~/utils/claims/getRefusedFieldName';
+
+import { useAllocations } from './useAllocations';
 
 export type ClaimFormHandle = UseFormReturn<ClaimFormValues, unknown, ClaimFields>;
 

@@ -2,16 +2,17 @@ import { StackActions, useIsFocused, useNavigation } from '@react-navigation/nat
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast } from '~/components/claims/showErrorToast';
-import { useDraft } from '~/hooks/useDraft';
+import { showErrorToast } from '~/components/showErrorToast';
 import { useIsOnline } from '~/hooks/useIsOnline';
-import { useOutbox } from '~/hooks/useOutbox';
-import { useSendProgress } from '~/hooks/useSendProgress';
 import type { ClaimFields, Draft, DraftValues } from '~/outbox/draft';
+
+import { useDraft } from './useDraft';
+import { useOutbox } from './useOutbox';
+import { useSendProgress } from './useSendProgress';
 
 export type SendStatus = 'editing' | 'sending' | 'uploadFailed' | 'waiting' | 'sent';
 
-export interface ClaimSubmission {
+interface ClaimSubmission {
   sendStatus: SendStatus;
   queueClaim: (values: DraftValues, fields: ClaimFields) => Promise<void>;
   openConfirmation: () => void;

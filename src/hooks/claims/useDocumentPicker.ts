@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast } from '~/components/claims/showErrorToast';
+import { showErrorToast } from '~/components/showErrorToast';
 import { showToast } from '~/components/toast';
-import { useOutbox } from '~/hooks/useOutbox';
 import { useServices } from '~/hooks/useServices';
 import { type Draft, MAX_DOCUMENT_COUNT } from '~/outbox/draft';
 import type { DocumentKind } from '~/store/api';
+
+import { useOutbox } from './useOutbox';
 
 export type DocumentSource = 'camera' | 'library' | 'pdf';
 

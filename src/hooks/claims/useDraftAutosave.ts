@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast } from '~/components/claims/showErrorToast';
-import { useOutbox } from '~/hooks/useOutbox';
+import { showErrorToast } from '~/components/showErrorToast';
 import { useServices } from '~/hooks/useServices';
 import type { Claim } from '~/store/api';
 import { toDraftValues } from '~/utils/claims/claimFormSchema';
 
 import type { ClaimFormHandle } from './useClaimForm';
+import { useOutbox } from './useOutbox';
 
 const AUTOSAVE_DELAY_MS = 500;
 

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
-import { useDrafts } from '~/hooks/useDrafts';
 import { useProfile } from '~/hooks/useProfile';
 import { type ClaimOverview, createDraftOverview } from '~/utils/claims/claimOverview';
+
+import { useDrafts } from './useDrafts';
 
 export function useDraftOverviews(): ClaimOverview[] {
   const drafts = useDrafts();

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { ConfirmSheet } from '~/components/ConfirmSheet';
 import { useConfirmSheet } from '~/hooks/useConfirmSheet';
-import { useRecentClaims } from '~/hooks/useRecentClaims';
 import { useFormatters } from '~/i18n/useFormatters';
 import type { ClaimFields } from '~/outbox/draft';
 import { formatAmount } from '~/utils/amount';
 import { mergeByRecency } from '~/utils/claims/claimOverview';
-import { findDuplicateClaim } from '~/utils/claims/duplicateClaim';
+import { findDuplicateClaim } from '~/utils/claims/findDuplicateClaim';
 
 import { useDraftOverviews } from './useDraftOverviews';
+import { useRecentClaims } from './useRecentClaims';
 
 interface DuplicateWarning {
   /** Submits at once, or after a confirmation when `fields` match another of the member's claims. */

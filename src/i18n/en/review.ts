@@ -1,8 +1,8 @@
 export const review = {
   title: 'Review',
   steps: { verify: 'To verify', approve: 'To approve' },
-  queueError: 'We couldn’t load the queue',
-  connectionRequired: 'Reviewing needs an internet connection.',
+  errorTitle: 'We couldn’t load the queue',
+  offlineMessage: 'Reviewing needs an internet connection.',
   empty: {
     title: 'All caught up',
     verify: 'Newly submitted claims will appear here.',
@@ -36,7 +36,7 @@ export const review = {
   },
   detail: {
     title: 'Claim',
-    error: 'We couldn’t load this claim',
+    errorTitle: 'We couldn’t load this claim',
     provider: 'Provider',
     address: 'Address',
     treatment: 'Treatment',

@@ -3,8 +3,8 @@ import type { review as en } from '~/i18n/en/review';
 export const review: typeof en = {
   title: 'Semakan',
   steps: { verify: 'Pengesahan', approve: 'Kelulusan' },
-  queueError: 'Senarai semakan tidak dapat dimuatkan',
-  connectionRequired: 'Semakan memerlukan sambungan internet.',
+  errorTitle: 'Senarai semakan tidak dapat dimuatkan',
+  offlineMessage: 'Semakan memerlukan sambungan internet.',
   empty: {
     title: 'Semua telah disemak',
     verify: 'Tuntutan yang baru dihantar akan dipaparkan di sini.',
@@ -38,7 +38,7 @@ export const review: typeof en = {
   },
   detail: {
     title: 'Tuntutan',
-    error: 'Tuntutan ini tidak dapat dimuatkan',
+    errorTitle: 'Tuntutan ini tidak dapat dimuatkan',
     provider: 'Pusat rawatan',
     address: 'Alamat',
     treatment: 'Rawatan',

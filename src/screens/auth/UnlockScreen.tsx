@@ -9,12 +9,12 @@ import { useSession } from '~/hooks/useSession';
 
 export function UnlockScreen(): ReactNode {
   const { t } = useTranslation();
-  const { unlock, signOut } = useSession();
+  const { unlockSession, signOut } = useSession();
   const isAppActive = useIsAppActive();
   const hasPromptedRef = useRef(false);
 
   function promptUnlock() {
-    void unlock({ message: t('auth.unlock.prompt'), cancelLabel: t('common.cancel') });
+    void unlockSession({ message: t('auth.unlock.prompt'), cancelLabel: t('common.cancel') });
   }
 
   // The system prompt itself deactivates the app, so prompting on every activation would loop.

@@ -11,7 +11,7 @@ import { Screen } from '~/components/Screen';
 import { ScreenHeader } from '~/components/ScreenHeader';
 import { ScrollBody } from '~/components/ScrollBody';
 import { Text } from '~/components/Text';
-import { useMaximumBrightness } from '~/hooks/useMaximumBrightness';
+import { useMaximumBrightness } from '~/hooks/card/useMaximumBrightness';
 import { useProfile } from '~/hooks/useProfile';
 import { useFormatters } from '~/i18n/useFormatters';
 

@@ -10,8 +10,8 @@ import { SearchField } from '~/components/form/SearchField';
 import { IconButton } from '~/components/IconButton';
 import { Screen } from '~/components/Screen';
 import { ScreenHeader } from '~/components/ScreenHeader';
-import { useDeviceLocation } from '~/hooks/useDeviceLocation';
-import { useSearchInput } from '~/hooks/useSearchInput';
+import { useDeviceLocation } from '~/hooks/centres/useDeviceLocation';
+import { useSearchInput } from '~/hooks/centres/useSearchInput';
 import { spacing } from '~/theme';
 
 export function NearbyScreen(): ReactNode {

@@ -6,10 +6,10 @@ import { CameraLayout } from '~/components/camera/CameraLayout';
 import { CameraUnavailable } from '~/components/camera/CameraUnavailable';
 import { PhotoReview } from '~/components/camera/PhotoReview';
 import { Viewfinder } from '~/components/camera/Viewfinder';
-import { showErrorToast } from '~/components/claims/showErrorToast';
+import { showErrorToast } from '~/components/showErrorToast';
 import { useCameraPermission } from '~/hooks/claims/useCameraPermission';
+import { useOutbox } from '~/hooks/claims/useOutbox';
 import { useIsScreenVisible } from '~/hooks/useIsScreenVisible';
-import { useOutbox } from '~/hooks/useOutbox';
 import { useServices } from '~/hooks/useServices';
 import type { RootStackScreenProps } from '~/navigation/types';
 

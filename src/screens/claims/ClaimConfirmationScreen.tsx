@@ -11,15 +11,15 @@ import { EmptyState } from '~/components/EmptyState';
 import { ResourceFallback } from '~/components/ResourceFallback';
 import { Screen } from '~/components/Screen';
 import { ScrollBody } from '~/components/ScrollBody';
-import { statusAppearances } from '~/components/statusAppearance';
-import { useClaim } from '~/hooks/useClaim';
-import { useDraft } from '~/hooks/useDraft';
+import { STATUS_APPEARANCES } from '~/components/statusAppearances';
+import { useClaim } from '~/hooks/claims/useClaim';
+import { useDraft } from '~/hooks/claims/useDraft';
+import { getErrorMessage } from '~/i18n/getErrorMessage';
 import { useFormatters } from '~/i18n/useFormatters';
 import type { RootStackScreenProps } from '~/navigation/types';
 import type { Draft } from '~/outbox/draft';
 import { spacing } from '~/theme';
 import { getSubmissionDeadline } from '~/utils/claims/claimWindow';
-import { getErrorMessage } from '~/utils/claims/refusal';
 
 function SubmittedClaim({ claimId }: { claimId: string }): ReactNode {
   const { t } = useTranslation();
@@ -62,7 +62,7 @@ function UnsentClaim({ draft }: { draft: Draft }): ReactNode {
   return (
     <>
       <ConfirmationSummary
-        {...statusAppearances.waiting}
+        {...STATUS_APPEARANCES.waiting}
         title={t('common.status.waiting')}
         claim={fields}
         highlightLabel={t('claimForm.confirmation.deadline')}

@@ -5,8 +5,8 @@ import { DraftDetail } from '~/components/claims/DraftDetail';
 import { ServerClaimDetail } from '~/components/claims/ServerClaimDetail';
 import { Screen } from '~/components/Screen';
 import { ScreenHeader } from '~/components/ScreenHeader';
-import { useClaim } from '~/hooks/useClaim';
-import { useDraft } from '~/hooks/useDraft';
+import { useClaim } from '~/hooks/claims/useClaim';
+import { useDraft } from '~/hooks/claims/useDraft';
 import type { RootStackScreenProps } from '~/navigation/types';
 
 export function ClaimDetailScreen({ route }: RootStackScreenProps<'ClaimDetail'>): ReactNode {

@@ -6,8 +6,8 @@ import { ResourceFallback } from '~/components/ResourceFallback';
 import { Screen } from '~/components/Screen';
 import { ScreenHeader } from '~/components/ScreenHeader';
 import { ScrollBody } from '~/components/ScrollBody';
-import { useClaim } from '~/hooks/useClaim';
-import { useDraft } from '~/hooks/useDraft';
+import { useClaim } from '~/hooks/claims/useClaim';
+import { useDraft } from '~/hooks/claims/useDraft';
 import { useServices } from '~/hooks/useServices';
 import type { RootStackScreenProps } from '~/navigation/types';
 import {

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type DocumentPage, listDocumentPages } from '~/components/documents/documentPages';
+import { type DocumentPage, listDocumentPages } from '~/components/documents/listDocumentPages';
 import { isUnsentPdf } from '~/components/documents/ViewableDocument';
 import { ViewerHeader } from '~/components/documents/ViewerHeader';
 import { ViewerPage } from '~/components/documents/ViewerPage';

@@ -15,10 +15,10 @@ import { Screen } from '~/components/Screen';
 import { ScrollBody } from '~/components/ScrollBody';
 import { Skeleton } from '~/components/Skeleton';
 import { SkeletonGroup } from '~/components/SkeletonGroup';
+import { useAllocations } from '~/hooks/claims/useAllocations';
 import { useDraftOverviews } from '~/hooks/claims/useDraftOverviews';
-import { useAllocations } from '~/hooks/useAllocations';
+import { useRecentClaims } from '~/hooks/claims/useRecentClaims';
 import { useMalaysiaDate } from '~/hooks/useMalaysiaDate';
-import { useRecentClaims } from '~/hooks/useRecentClaims';
 import { radii } from '~/theme';
 import { mergeByRecency } from '~/utils/claims/claimOverview';
 import { getReminders } from '~/utils/claims/reminders';
@@ -39,7 +39,9 @@ export function HomeScreen(): ReactNode {
 
   const refreshState = {
     isRefreshing: allocations.isRefreshing || recentClaims.isRefreshing,
-    refresh: async () => void (await Promise.all([allocations.refresh(), recentClaims.refresh()])),
+    async refresh() {
+      await Promise.all([allocations.refresh(), recentClaims.refresh()]);
+    },
   };
   // The balance's error state retries both requests, so the claims need no second one.
   const hasBalanceFailed = !allocations.data && !allocations.isLoading;

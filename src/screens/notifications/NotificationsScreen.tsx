@@ -9,12 +9,12 @@ import { PagedList } from '~/components/PagedList';
 import { Screen } from '~/components/Screen';
 import { ScreenHeader } from '~/components/ScreenHeader';
 import { SectionLabel } from '~/components/SectionLabel';
-import { showToast } from '~/components/toast';
+import { showErrorToast } from '~/components/showErrorToast';
+import { useMarkNotificationsRead } from '~/hooks/notifications/useMarkNotificationsRead';
+import { useNotifications } from '~/hooks/notifications/useNotifications';
+import { useOpenNotification } from '~/hooks/notifications/useOpenNotification';
+import { useUnreadCount } from '~/hooks/notifications/useUnreadCount';
 import { useMalaysiaDate } from '~/hooks/useMalaysiaDate';
-import { useMarkNotificationsRead } from '~/hooks/useMarkNotificationsRead';
-import { useNotifications } from '~/hooks/useNotifications';
-import { useOpenNotification } from '~/hooks/useOpenNotification';
-import { useUnreadCount } from '~/hooks/useUnreadCount';
 import type { Notification } from '~/store/api';
 import { spacing } from '~/theme';
 import { getMalaysiaDate } from '~/utils/dates';
@@ -28,20 +28,20 @@ export function NotificationsScreen(): ReactNode {
   const today = useMalaysiaDate();
   const notifications = useNotifications();
   const unreadCount = useUnreadCount();
-  const markRead = useMarkNotificationsRead();
+  const markNotificationsRead = useMarkNotificationsRead();
   const openNotification = useOpenNotification();
 
   const handlePress = useCallback(
     (notification: Notification) => {
-      if (!notification.read) void markRead([notification.id]);
+      if (!notification.read) void markNotificationsRead([notification.id]);
       openNotification(notification);
     },
-    [markRead, openNotification],
+    [markNotificationsRead, openNotification],
   );
 
   async function markAllRead(): Promise<void> {
-    const error = await markRead(null);
-    if (error) showToast('error', t(`errors.${error.code}`));
+    const error = await markNotificationsRead(null);
+    if (error) showErrorToast(error, t);
   }
 
   function renderItem({ item, index }: ListRenderItemInfo<Notification>): ReactElement {

@@ -16,8 +16,8 @@ import { ScreenHeader } from '~/components/ScreenHeader';
 import { Skeleton } from '~/components/Skeleton';
 import { SkeletonGroup } from '~/components/SkeletonGroup';
 import { StatusChip } from '~/components/StatusChip';
+import { useReviewClaim } from '~/hooks/review/useReviewClaim';
 import { useIsShortWindow } from '~/hooks/useIsShortWindow';
-import { useReviewClaim } from '~/hooks/useReviewClaim';
 import type { RootStackScreenProps } from '~/navigation/types';
 import type { Claim } from '~/store/api';
 import { radii } from '~/theme';
@@ -80,8 +80,8 @@ export function ReviewDetailScreen({
       </ScreenHeader>
       <ResourceView
         resource={resource}
-        errorTitle={t('review.detail.error')}
-        offlineMessage={t('review.connectionRequired')}
+        errorTitle={t('review.detail.errorTitle')}
+        offlineMessage={t('review.offlineMessage')}
         skeleton={skeleton}
       >
         {renderClaim}

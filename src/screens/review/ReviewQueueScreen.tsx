@@ -9,12 +9,12 @@ import { PagedList } from '~/components/PagedList';
 import { QueueFilterBar } from '~/components/review/QueueFilterBar';
 import { ReviewQueueRow } from '~/components/review/ReviewQueueRow';
 import { ReviewStepTabs } from '~/components/review/ReviewStepTabs';
-import type { QueueFilters } from '~/components/review/reviewTypes';
+import type { QueueFilters } from '~/components/review/types';
 import { Screen } from '~/components/Screen';
 import { ScreenHeader } from '~/components/ScreenHeader';
+import { useReviewQueue } from '~/hooks/review/useReviewQueue';
+import { useReviewQueueCounts } from '~/hooks/review/useReviewQueueCounts';
 import { useProfile } from '~/hooks/useProfile';
-import { useReviewQueue } from '~/hooks/useReviewQueue';
-import { useReviewQueueCounts } from '~/hooks/useReviewQueueCounts';
 import type { ReviewStep } from '~/store/api';
 import { spacing } from '~/theme';
 
@@ -75,8 +75,8 @@ export function ReviewQueueScreen(): ReactNode {
         // Another step or filter starts from the top; a refetch keeps the scroll position.
         key={JSON.stringify(query)}
         resource={{ ...queue, refresh: refreshQueue }}
-        errorTitle={t('review.queueError')}
-        offlineMessage={t('review.connectionRequired')}
+        errorTitle={t('review.errorTitle')}
+        offlineMessage={t('review.offlineMessage')}
         emptyState={emptyState}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ReviewQueueRow claim={item} />}

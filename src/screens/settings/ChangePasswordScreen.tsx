@@ -4,11 +4,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { createChangePasswordSchema, passwordLimits } from '~/components/auth/credentialSchemas';
+import { createChangePasswordSchema, PASSWORD_LIMITS } from '~/components/auth/credentialSchemas';
 import { Button } from '~/components/Button';
 import { PasswordField } from '~/components/form/PasswordField';
 import { FormScreen } from '~/components/FormScreen';
 import { ScreenHeader } from '~/components/ScreenHeader';
+import { showErrorToast } from '~/components/showErrorToast';
 import { showToast } from '~/components/toast';
 import type { RootStackScreenProps } from '~/navigation/types';
 import { toApiError, useChangePasswordMutation } from '~/store/api';
@@ -26,12 +27,12 @@ export function ChangePasswordScreen({
   });
 
   function showRequestError(error: unknown) {
-    const { code, fieldErrors } = toApiError(error);
+    const { fieldErrors } = toApiError(error);
     if (fieldErrors?.some(({ field }) => field === 'currentPassword')) {
       const message = t('settings.changePassword.currentPasswordWrong');
       setError('currentPassword', { message }, { shouldFocus: true });
     } else {
-      showToast('error', t(`errors.${code}`));
+      showErrorToast(error, t);
     }
   }
 
@@ -70,7 +71,7 @@ export function ChangePasswordScreen({
         control={control}
         name="newPassword"
         label={t('settings.changePassword.newPassword')}
-        hint={t('settings.changePassword.newPasswordHint', passwordLimits)}
+        hint={t('settings.changePassword.newPasswordHint', PASSWORD_LIMITS)}
         autoComplete="new-password"
         enterKeyHint="next"
         submitBehavior="submit"

@@ -10,7 +10,7 @@ import { ScreenHeader } from '~/components/ScreenHeader';
 import { ScrollBody } from '~/components/ScrollBody';
 import { SectionLabel } from '~/components/SectionLabel';
 
-const sections = [
+const SECTIONS = [
   {
     name: 'readers',
     topics: [
@@ -37,7 +37,7 @@ export function PrivacyScreen(): ReactNode {
       <ScreenHeader title={t('settings.privacy.title')} hasBackButton />
       {/* Nothing inside takes focus, so a hardware keyboard needs the scroll view itself to. */}
       <ScrollBody tabIndex={0}>
-        {sections.map((section) => (
+        {SECTIONS.map((section) => (
           <Fragment key={section.name}>
             <SectionLabel>{t(`settings.privacy.${section.name}`)}</SectionLabel>
             <ListCard>

@@ -17,7 +17,7 @@ import { Text } from '~/components/Text';
 import { usePreferences } from '~/hooks/usePreferences';
 import { useProfile } from '~/hooks/useProfile';
 import { useServices } from '~/hooks/useServices';
-import { languageOptions } from '~/i18n/languages';
+import { LANGUAGE_OPTIONS } from '~/i18n/languageOptions';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ export function SettingsScreen(): ReactNode {
         <SectionLabel>{t('settings.language')}</SectionLabel>
         <View role="radiogroup" aria-label={t('settings.language')}>
           <ListCard>
-            {languageOptions.map(({ value, label }) => (
+            {LANGUAGE_OPTIONS.map(({ value, label }) => (
               <RadioRow
                 key={value}
                 label={label}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Camera, CameraPreviewProps } from '~/services/Camera';
 
-import { createPermissionRequester } from './permissions';
+import { createPermissionRequester } from './createPermissionRequester';
 
 function CameraPreview({ ref, isTorchOn, onReady, onError }: CameraPreviewProps): ReactNode {
   const viewRef = useRef<CameraView>(null);

@@ -9,7 +9,7 @@ import {
 
 import type { LocationProvider, PositionResult } from '~/services/LocationProvider';
 
-import { createPermissionRequester } from './permissions';
+import { createPermissionRequester } from './createPermissionRequester';
 
 const POSITION_TIMEOUT_MS = 12_000;
 const LAST_POSITION_MAX_AGE_MS = 60_000;
@@ -40,9 +40,9 @@ export const locationProvider: LocationProvider = {
   getPosition: () =>
     new Promise((resolve) => {
       const resolveUnavailable = (): void => resolve({ status: 'unavailable' });
-      const timeoutId = setTimeout(resolveUnavailable, POSITION_TIMEOUT_MS);
+      const timer = setTimeout(resolveUnavailable, POSITION_TIMEOUT_MS);
       void readPosition()
         .then(resolve, resolveUnavailable)
-        .finally(() => clearTimeout(timeoutId));
+        .finally(() => clearTimeout(timer));
     }),
 };

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { PushGateway, PushMessage } from '~/services/PushGateway';
 import type { Unsubscribe } from '~/services/types';
 
-import { createPermissionRequester } from './permissions';
+import { createPermissionRequester } from './createPermissionRequester';
 
 /** The server names the same channel in every FCM message. */
 const ANDROID_CHANNEL_ID = 'claims';

@@ -6,15 +6,15 @@ import {
 import { Platform } from 'react-native';
 
 import type { ScreenBrightness } from '~/services/ScreenBrightness';
+import { createMutex } from '~/utils/createMutex';
 
 export function createScreenBrightness(): ScreenBrightness {
   let originalBrightness: number | null = null;
-  let lastOperation = Promise.resolve();
+  const runExclusively = createMutex();
 
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
     // The card is usable at any brightness, so a failure is not worth showing.
-    lastOperation = lastOperation.then(operation).catch(() => undefined);
-    return lastOperation;
+    return runExclusively(operation).catch(() => undefined);
   }
 
   async function maximizeBrightness(): Promise<void> {

@@ -8,10 +8,10 @@ import {
 import type { SecureStorage } from '~/services/KeyValueStorage';
 
 // Keeps tokens off a phone restored from backup, and lets a refresh finish after the screen locks.
-const options = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const KEYCHAIN_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureStorage: SecureStorage = {
-  getItem: (key) => getItemAsync(key, options),
-  setItem: (key, value) => setItemAsync(key, value, options),
-  removeItem: (key) => deleteItemAsync(key, options),
+  getItem: (key) => getItemAsync(key, KEYCHAIN_OPTIONS),
+  setItem: (key, value) => setItemAsync(key, value, KEYCHAIN_OPTIONS),
+  removeItem: (key) => deleteItemAsync(key, KEYCHAIN_OPTIONS),
 };

@@ -23,6 +23,10 @@ export const CLAIM_TRANSITION_TAGS: TagType[] = [
   'Notifications',
 ];
 
+/** Options for `initiate`, for a mutation and a query whose result no component reads. */
+export const UNTRACKED = { track: false };
+export const UNCACHED = { subscribe: false, forceRefetch: true };
+
 type Cursor = string | null;
 type Filters<Arguments> = Omit<Arguments, 'cursor' | 'limit'>;
 

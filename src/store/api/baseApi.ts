@@ -25,10 +25,11 @@ export const TAG_TYPES = [
 export type TagType = (typeof TAG_TYPES)[number];
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, queryApi) => {
+  // `extra` is the thunk argument that `createStore` sets, which RTK Query types as `unknown`.
   const { apiUrl, getClient } = queryApi.extra as ApiDependencies;
   const client = getClient();
   const result = client
-    ? await client.send((accessToken) => sendRequest(apiUrl, request, accessToken))
+    ? await client.runRequest((accessToken) => sendRequest(apiUrl, request, accessToken))
     : await sendRequest(apiUrl, request);
   if (!client?.isClosed) queryApi.dispatch(connectivityChanged(!isOfflineError(result.error)));
   return result;

@@ -25,7 +25,8 @@ function getTransientErrorCode(status: number): ApiErrorCode | null {
 
 /**
  * A body that the API does not produce, such as a captive portal's page, is a `network_error`:
- * it neither confirms nor refuses the request.
+ * it neither confirms nor refuses the request. `Data` comes from the OpenAPI contract, and is not
+ * validated again here.
  */
 export function parseResponse<Data>(status: number, text: string): ApiResult<Data> {
   const networkError: ApiError = { code: 'network_error', status: null };

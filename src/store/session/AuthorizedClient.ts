@@ -27,7 +27,7 @@ export class AuthorizedClient {
   }
 
   /** Runs `request`, and once more with a new access token if the server refuses the first. */
-  async send<Data>(
+  async runRequest<Data>(
     request: (accessToken: string) => Promise<ApiResult<Data>>,
   ): Promise<ApiResult<Data>> {
     const sendWithToken = async (token: ApiResult<string>): Promise<ApiResult<Data>> => {

@@ -2,15 +2,12 @@ import type { ClaimGateway } from '~/outbox/ClaimGateway';
 import { OutboxError } from '~/outbox/OutboxError';
 import type { AppServices } from '~/services/AppServices';
 import { type ClaimDocument, toApiError } from '~/store/api';
-import { api } from '~/store/api/api';
+import { api, UNCACHED, UNTRACKED } from '~/store/api/api';
 import { buildAuthorizationHeaders } from '~/store/api/sendRequest';
 import { sendUpload } from '~/store/api/sendUpload';
 import type { AppDispatch } from '~/store/createStore';
 
 import type { AuthorizedClient } from './AuthorizedClient';
-
-const UNTRACKED = { track: false };
-const UNCACHED = { subscribe: false, forceRefetch: true };
 
 const { applyClaimAction, createClaim, deleteClaim, deleteDocument, getClaim, updateClaim } =
   api.endpoints;
@@ -28,7 +25,7 @@ export function createClaimGateway(
 ): ClaimGateway {
   type StartRequest<Data> = () => { unwrap: () => Promise<Data> };
 
-  async function runRequest<Data>(startRequest: StartRequest<Data>): Promise<Data> {
+  async function unwrapRequest<Data>(startRequest: StartRequest<Data>): Promise<Data> {
     // The store sends as whoever is signed in, who is another user once this client is closed.
     if (client.isClosed) throw new OutboxError({ code: 'invalid_token' });
     try {
@@ -42,7 +39,7 @@ export function createClaimGateway(
     claimId: string,
     startRequest: StartRequest<Data>,
   ): Promise<Data> {
-    return checkResponseId(await runRequest(startRequest), claimId);
+    return checkResponseId(await unwrapRequest(startRequest), claimId);
   }
 
   return {
@@ -65,13 +62,13 @@ export function createClaimGateway(
     },
 
     deleteClaim: (claimId, version) =>
-      runRequest(() => dispatch(deleteClaim.initiate({ claimId, version }, UNTRACKED))),
+      unwrapRequest(() => dispatch(deleteClaim.initiate({ claimId, version }, UNTRACKED))),
 
     deleteDocument: (documentId) =>
-      runRequest(() => dispatch(deleteDocument.initiate({ documentId }, UNTRACKED))),
+      unwrapRequest(() => dispatch(deleteDocument.initiate({ documentId }, UNTRACKED))),
 
     async uploadDocument(claimId, { id, kind, mime, path }, options) {
-      const { data, error } = await client.send((accessToken) =>
+      const { data, error } = await client.runRequest((accessToken) =>
         sendUpload<ClaimDocument>(fileUploader, {
           ...options,
           url: `${apiUrl}/claims/${claimId}/documents`,

@@ -6,6 +6,7 @@ import type { ClaimFields, DraftValues } from '~/outbox/draft';
 import type { Allocation, Dependant } from '~/store/api';
 import { formatAmount, MAX_AMOUNT_SEN, parseAmountSen } from '~/utils/amount';
 import { getYear } from '~/utils/dates';
+import { isCoveredOn } from '~/utils/isCoveredOn';
 
 import { CLAIM_CATEGORIES } from './categories';
 import { getEarliestTreatmentDate } from './claimWindow';
@@ -74,10 +75,6 @@ const getPatientError: FieldRule = ({ patientId, treatmentDate }, { dependants }
   const dependant = dependants.find(({ id }) => id === patientId);
   return dependant && isCoveredOn(dependant, treatmentDate) ? null : t('errors.invalid_patient');
 };
-
-export function isCoveredOn({ coverageEndDate }: Dependant, date: string): boolean {
-  return coverageEndDate === null || date <= coverageEndDate;
-}
 
 /** The submit rules that the phone can check offline. The server repeats all of them. */
 export function createClaimFormSchema(

@@ -3,7 +3,7 @@ import { getYear } from '~/utils/dates';
 
 import { type ClaimOverview, createClaimOverviews } from './claimOverview';
 
-export interface ClaimListFilters {
+interface ClaimListFilters {
   status?: ClaimStatus;
   year?: number;
 }

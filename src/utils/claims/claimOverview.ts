@@ -1,4 +1,4 @@
-import type { DisplayStatus } from '~/components/statusAppearance';
+import type { DisplayStatus } from '~/components/statusAppearances';
 import type { Draft } from '~/outbox/draft';
 import type { ClaimCategory, ClaimSummary, Dependant } from '~/store/api';
 import { parseAmountSen } from '~/utils/amount';

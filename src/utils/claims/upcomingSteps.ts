@@ -1,4 +1,4 @@
-import type { DisplayStatus } from '~/components/statusAppearance';
+import type { DisplayStatus } from '~/components/statusAppearances';
 
 export type UpcomingStep = 'correction' | 'verification' | 'approval' | 'payment';
 

@@ -6,9 +6,9 @@ import {
   mergeByRecency,
 } from '~/utils/claims/claimOverview';
 import { isPreviousYearClaimable } from '~/utils/claims/claimWindow';
-import { findDuplicateClaim } from '~/utils/claims/duplicateClaim';
-import { suggestProviders } from '~/utils/claims/providerSuggestions';
+import { findDuplicateClaim } from '~/utils/claims/findDuplicateClaim';
 import { getReminders } from '~/utils/claims/reminders';
+import { suggestProviders } from '~/utils/claims/suggestProviders';
 
 import { buildClaim } from '../../../dev/cannedApi/fixtures';
 

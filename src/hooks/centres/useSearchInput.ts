@@ -18,8 +18,8 @@ export function useSearchInput(): SearchInput {
 
   useEffect(() => {
     if (trimmedText.length < MIN_DEBOUNCED_QUERY_LENGTH || trimmedText === query) return;
-    const timeoutId = setTimeout(() => setQuery(trimmedText), DEBOUNCE_MS);
-    return () => clearTimeout(timeoutId);
+    const timer = setTimeout(() => setQuery(trimmedText), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
   }, [trimmedText, query]);
 
   function changeText(nextText: string) {

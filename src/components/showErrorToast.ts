@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { showToast } from '~/components/toast';
+import { getErrorMessage } from '~/i18n/getErrorMessage';
 import { toApiError } from '~/store/api';
-import { getErrorMessage } from '~/utils/claims/refusal';
+
+import { showToast } from './toast';
 
 /** `error` is a rejection from the outbox or from a mutation. */
 export function showErrorToast(error: unknown, t: TFunction): void {

@@ -1,10 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
+import { REFETCH_ON_OPEN, type Resource, useResource } from '~/hooks/resource';
+import { useAppSelector } from '~/hooks/store';
 import type { Claim } from '~/store/api';
 import { api } from '~/store/api/api';
-
-import { REFETCH_ON_OPEN, type Resource, useResource } from './resource';
-import { useAppSelector } from './store';
 
 /** One of the member's own claims. A `null` id sends no request. */
 export function useClaim(claimId: string | null): Resource<Claim> {

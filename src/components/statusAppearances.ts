@@ -6,7 +6,7 @@ import type { IconName } from './Icon';
 /** `waiting` is a claim in the outbox; `paid` is an approved claim with a payment date. */
 export type DisplayStatus = ClaimStatus | 'waiting' | 'paid';
 
-export const statusAppearances: Record<DisplayStatus, { icon: IconName; tone: Tone }> = {
+export const STATUS_APPEARANCES: Record<DisplayStatus, { icon: IconName; tone: Tone }> = {
   draft: { icon: 'create', tone: 'neutral' },
   waiting: { icon: 'cloud-upload', tone: 'warning' },
   submitted: { icon: 'paper-plane', tone: 'info' },

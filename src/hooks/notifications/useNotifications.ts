@@ -1,8 +1,7 @@
+import { type PagedResource, REFETCH_ON_OPEN, usePagedResource } from '~/hooks/resource';
+import { useAppSelector } from '~/hooks/store';
 import type { Notification } from '~/store/api';
 import { api } from '~/store/api/api';
-
-import { type PagedResource, REFETCH_ON_OPEN, usePagedResource } from './resource';
-import { useAppSelector } from './store';
 
 export function useNotifications(): PagedResource<Notification> {
   const cacheEntry = useAppSelector((state) => state.readCache.notifications);

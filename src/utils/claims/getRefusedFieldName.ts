@@ -1,7 +1,5 @@
-import type { TFunction } from 'i18next';
-
 import type { DraftRefusal } from '~/outbox/draft';
-import type { ApiError, ApiErrorCode } from '~/store/api';
+import type { ApiErrorCode } from '~/store/api';
 
 import type { ClaimFormValues } from './claimFormSchema';
 
@@ -19,13 +17,4 @@ export function getRefusedFieldName(
   refusal: DraftRefusal | null,
 ): keyof ClaimFormValues | undefined {
   return refusal ? FIELD_NAMES_BY_CODE[refusal.code] : undefined;
-}
-
-export function getErrorMessage(
-  { code, reason }: Pick<ApiError, 'code' | 'reason'>,
-  t: TFunction,
-): string {
-  // A newer server may send a code or reason that has no translation here.
-  const fallbackKeys = [`errors.${code}`, 'errors.validation_failed'] as const;
-  return t(reason ? [`claims.invalidDocument.${reason}`, ...fallbackKeys] : [...fallbackKeys]);
 }

@@ -1,11 +1,10 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { useIsScreenVisible } from '~/hooks/useIsScreenVisible';
+import { useServices } from '~/hooks/useServices';
 import type { PositionResult } from '~/services/LocationProvider';
 import type { PermissionState } from '~/services/types';
 import { MINUTE_MS } from '~/utils/dates';
-
-import { useIsScreenVisible } from './useIsScreenVisible';
-import { useServices } from './useServices';
 
 export type DeviceLocation =
   PositionResult | { status: 'locating' | Exclude<PermissionState, 'granted'> };

@@ -1,4 +1,4 @@
-import { parseFirstPhoneNumber } from '~/utils/phoneNumbers';
+import { parseFirstPhoneNumber } from '~/utils/parseFirstPhoneNumber';
 
 it.each([
   ['03-0000 0101', '0300000101'],

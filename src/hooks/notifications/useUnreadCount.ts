@@ -1,6 +1,5 @@
+import { useAppSelector } from '~/hooks/store';
 import { api } from '~/store/api/api';
-
-import { useAppSelector } from './store';
 
 export function useUnreadCount(): number {
   const { currentData } = api.useListNotificationPagesInfiniteQuery();

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { useIsScreenVisible } from './useIsScreenVisible';
-import { useServices } from './useServices';
+import { useIsScreenVisible } from '~/hooks/useIsScreenVisible';
+import { useServices } from '~/hooks/useServices';
 
 /** Raises the brightness while `isEnabled` and the calling screen is visible. */
 export function useMaximumBrightness(isEnabled: boolean): void {

@@ -1,6 +1,5 @@
+import { useUserSession } from '~/hooks/store';
 import type { Outbox } from '~/outbox/Outbox';
-
-import { useUserSession } from './store';
 
 export function useOutbox(): Outbox {
   return useUserSession().outbox;

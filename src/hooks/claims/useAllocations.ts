@@ -1,8 +1,7 @@
+import { type Resource, useResource } from '~/hooks/resource';
+import { useAppSelector } from '~/hooks/store';
 import type { Allocation } from '~/store/api';
 import { api } from '~/store/api/api';
-
-import { type Resource, useResource } from './resource';
-import { useAppSelector } from './store';
 
 /** The member's allocation for every year. */
 export function useAllocations(): Resource<Allocation[]> {

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
-import { api, CLAIM_TRANSITION_TAGS } from '~/store/api/api';
+import { useAppDispatch, useAppSelector, useUserSession } from '~/hooks/store';
+import { useServices } from '~/hooks/useServices';
+import { api, CLAIM_TRANSITION_TAGS, UNCACHED } from '~/store/api/api';
 import { pushTapHandled, pushTapped } from '~/store/slices/pushSlice';
 
-import { useAppDispatch, useAppSelector, useUserSession } from './store';
 import { useOpenNotification } from './useOpenNotification';
-import { useServices } from './useServices';
 
 /** Refetches on every push, and opens the claim of a tapped one once the app is unlocked. */
 export function usePushMessages(): void {
@@ -31,8 +31,7 @@ export function usePushMessages(): void {
     if (!pendingTap) return;
     openNotification(pendingTap.message);
     // The request reveals an expired session. The tap then stays pending until the next sign-in.
-    const options = { subscribe: false, forceRefetch: true };
-    void dispatch(api.endpoints.getProfile.initiate(undefined, options)).then(() => {
+    void dispatch(api.endpoints.getProfile.initiate(undefined, UNCACHED)).then(() => {
       if (!client.isClosed) dispatch(pushTapHandled());
     });
   }, [client, dispatch, openNotification, pendingTap]);

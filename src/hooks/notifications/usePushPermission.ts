@@ -1,15 +1,16 @@
 import { useCallback } from 'react';
 
+import { useAppDispatch, useAppSelector } from '~/hooks/store';
+import { useServices } from '~/hooks/useServices';
 import type { PermissionState } from '~/services/types';
 import { pushPermissionChanged } from '~/store/slices/pushSlice';
-
-import { useAppDispatch, useAppSelector } from './store';
-import { useServices } from './useServices';
 
 interface PushPermission {
   /** `null` until the device has been asked. */
   permission: PermissionState | null;
-  requestPermission: () => Promise<PermissionState>;
+  /** Whether a request would show the system prompt. */
+  canRequestPermission: boolean;
+  requestPermission: () => Promise<void>;
 }
 
 export function usePushPermission(): PushPermission {
@@ -18,10 +19,9 @@ export function usePushPermission(): PushPermission {
   const permission = useAppSelector((state) => state.push.permission);
 
   const requestPermission = useCallback(async () => {
-    const answer = await pushGateway.requestPermission();
-    dispatch(pushPermissionChanged(answer));
-    return answer;
+    dispatch(pushPermissionChanged(await pushGateway.requestPermission()));
   }, [dispatch, pushGateway]);
 
-  return { permission, requestPermission };
+  const canRequestPermission = permission === 'undetermined' || permission === 'denied';
+  return { permission, canRequestPermission, requestPermission };
 }

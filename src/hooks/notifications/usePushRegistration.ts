@@ -1,13 +1,13 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api } from '~/store/api/api';
+import { useAppDispatch, useAppSelector, useUserSession } from '~/hooks/store';
+import { useServices } from '~/hooks/useServices';
+import { api, UNTRACKED } from '~/store/api/api';
 import { selectSyncCount } from '~/store/slices/connectivitySlice';
 import { pushPermissionChanged } from '~/store/slices/pushSlice';
 
-import { useAppDispatch, useAppSelector, useUserSession } from './store';
 import { usePushPermission } from './usePushPermission';
-import { useServices } from './useServices';
 
 /** Keeps the server's copy of the device token current. A failure is retried at the next sync. */
 export function usePushRegistration(): void {
@@ -17,7 +17,7 @@ export function usePushRegistration(): void {
   const { client } = useUserSession();
   const { permission } = usePushPermission();
   const syncCount = useAppSelector(selectSyncCount);
-  const registeredToken = useRef<string | null>(null);
+  const registeredTokenRef = useRef<string | null>(null);
   const channelName = t('notifications.channelName');
 
   // The user can change the permission in the phone's settings, so each sync reads it again.
@@ -33,13 +33,13 @@ export function usePushRegistration(): void {
     if (permission !== 'granted') return undefined;
 
     async function registerToken(token: string): Promise<void> {
-      if (client.isClosed || token === registeredToken.current) return;
-      registeredToken.current = token;
+      if (client.isClosed || token === registeredTokenRef.current) return;
+      registeredTokenRef.current = token;
       const request = { pushTokenRequest: { token, platform: pushGateway.platform } };
       const { error } = await dispatch(
-        api.endpoints.registerPushToken.initiate(request, { track: false }),
+        api.endpoints.registerPushToken.initiate(request, UNTRACKED),
       );
-      if (error) registeredToken.current = null;
+      if (error) registeredTokenRef.current = null;
     }
 
     // `register` rejects offline and in a build without push credentials. The list works in both.

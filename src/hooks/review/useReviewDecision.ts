@@ -1,8 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ReviewDecision } from '~/components/review/reviewTypes';
+import type { ReviewDecision } from '~/components/review/types';
 import { showToast } from '~/components/toast';
+import { useIsOnline } from '~/hooks/useIsOnline';
+import { getErrorMessage } from '~/i18n/getErrorMessage';
 import {
   type ApiError,
   type Claim,
@@ -10,9 +12,6 @@ import {
   toApiError,
   useApplyClaimActionMutation,
 } from '~/store/api';
-import { getErrorMessage } from '~/utils/claims/refusal';
-
-import { useIsOnline } from './useIsOnline';
 
 interface ReviewDecisionSender {
   status: 'idle' | 'sending' | 'decided';

@@ -1,9 +1,8 @@
 import { useCallback } from 'react';
 
+import { useAppDispatch } from '~/hooks/store';
 import { type ApiError, toApiError } from '~/store/api';
-import { api } from '~/store/api/api';
-
-import { useAppDispatch } from './store';
+import { api, UNTRACKED } from '~/store/api/api';
 
 /** `null` marks every notification. Resolves to the error when the server does not confirm. */
 type MarkNotificationsRead = (notificationIds: string[] | null) => Promise<ApiError | null>;
@@ -28,7 +27,7 @@ export function useMarkNotificationsRead(): MarkNotificationsRead {
       const { error } = await dispatch(
         api.endpoints.markNotificationsRead.initiate(
           { markNotificationsReadRequest: { notificationIds } },
-          { track: false },
+          UNTRACKED,
         ),
       );
       if (!error) return null;

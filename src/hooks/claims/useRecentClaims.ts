@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
+import type { Resource } from '~/hooks/resource';
 import type { ClaimSummary } from '~/store/api';
 import { PAGE_SIZE } from '~/store/api/api';
 
-import type { Resource } from './resource';
 import { useClaimList } from './useClaimList';
 
 /** The first page of the unfiltered claim list, which is the page that is kept for offline use. */

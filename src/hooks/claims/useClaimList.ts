@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { type PagedResource, usePagedResource } from '~/hooks/resource';
+import { useAppSelector } from '~/hooks/store';
 import type { ClaimFilters, ClaimSummary } from '~/store/api';
 import { api } from '~/store/api/api';
 import { selectDeletedClaimIds } from '~/store/slices/draftsSlice';
-
-import { type PagedResource, usePagedResource } from './resource';
-import { useAppSelector } from './store';
 
 /** Until the server answers, the filters apply to the cached first page of the whole list. */
 export function useClaimList({ status, year }: ClaimFilters): PagedResource<ClaimSummary> {
