@@ -19,7 +19,7 @@ function listAnnouncements() {
 beforeEach(() => void announceForAccessibility.mockClear());
 
 describe('tabs', () => {
-  it('omit Review for a member', async () => {
+  test('omit Review for a member', async () => {
     await renderApp();
 
     await screen.findByText(buildProfile().name);
@@ -27,7 +27,7 @@ describe('tabs', () => {
     expect(screen.queryByLabelText(/Review/)).toBeNull();
   });
 
-  it('show a reviewer the count of both steps', async () => {
+  test('show a reviewer the count of both steps', async () => {
     mockApi('get', '/review-queue/counts', { verify: 7, approve: 5 });
 
     await renderApp({ profile: buildProfile({ roles: ['member', 'verifier', 'approver'] }) });
@@ -35,7 +35,7 @@ describe('tabs', () => {
     expect(await screen.findByLabelText('Review, 12 waiting')).toBeOnTheScreen();
   });
 
-  it('have a role that the platform’s screen reader announces', async () => {
+  test('have a role that the platform’s screen reader announces', async () => {
     await renderApp();
 
     const expectedRole = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -43,7 +43,7 @@ describe('tabs', () => {
   });
 });
 
-it('removes a toast when the session ends', async () => {
+test('removes a toast when the session ends', async () => {
   await renderApp();
   await pressControl('Settings');
   act(() => showToast('success', 'MC-2027-000148 approved'));
@@ -54,7 +54,7 @@ it('removes a toast when the session ends', async () => {
   expect(screen.queryByText('MC-2027-000148 approved')).toBeNull();
 });
 
-it('announces a lost connection once, however many screens are mounted', async () => {
+test('announces a lost connection once, however many screens are mounted', async () => {
   const { services } = await renderApp();
   await pressControl('Card');
   await screen.findByText('Verification code');
@@ -77,7 +77,7 @@ describe('lock', () => {
     await waitFor(() => expect(screen.queryByText('Pulih is locked')).not.toBeOnTheScreen());
   }
 
-  it('does not prompt again when the cancelled prompt reactivates the app', async () => {
+  test('does not prompt again when the cancelled prompt reactivates the app', async () => {
     const { appLifecycle, biometrics } = await launchAndCancelPrompt();
 
     await act(async () => appLifecycle.setState('inactive'));
@@ -86,7 +86,7 @@ describe('lock', () => {
     expect(biometrics.authenticate).toHaveBeenCalledTimes(1);
   });
 
-  it('announces nothing from the screens that it covers', async () => {
+  test('announces nothing from the screens that it covers', async () => {
     await launchAndCancelPrompt();
 
     await screen.findByText('No claims yet', { includeHiddenElements: true });
@@ -94,7 +94,7 @@ describe('lock', () => {
     expect(listAnnouncements()).toEqual([]);
   });
 
-  it('offers the password instead', async () => {
+  test('offers the password instead', async () => {
     await launchAndCancelPrompt();
 
     await pressControl('Sign in with password');
@@ -102,7 +102,7 @@ describe('lock', () => {
     expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
   });
 
-  it('keeps the open screen and its typed text', async () => {
+  test('keeps the open screen and its typed text', async () => {
     const { appLifecycle, biometrics } = await launchAndCancelPrompt();
     await pressControl('Unlock');
     await waitUntilUnlocked();
@@ -137,7 +137,7 @@ describe('a render error', () => {
     await screen.findByText('Something went wrong');
   }
 
-  it('is reported', async () => {
+  test('is reported', async () => {
     const { services } = await renderApp();
 
     await renderMalformedCentre();
@@ -145,7 +145,7 @@ describe('a render error', () => {
     expect(services.crashReporter.reportError).toHaveBeenCalledWith(expect.any(TypeError));
   });
 
-  it('keeps drafts through the restart', async () => {
+  test('keeps drafts through the restart', async () => {
     await renderApp();
     await pressControl('New claim');
     fireEvent.changeText(await screen.findByLabelText('Provider name'), 'Klinik Draf');

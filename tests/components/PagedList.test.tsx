@@ -33,13 +33,13 @@ function renderList(overrides: Partial<PagedResource<string>>) {
   return resource;
 }
 
-it('shows a skeleton while loading', () => {
+test('shows a skeleton while loading', () => {
   renderList({ isLoading: true });
 
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   [{ data: [] }, 'No rows'],
   [{ error }, 'Load failed'],
   [{ isOffline: true }, 'Load failed'],
@@ -52,7 +52,7 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   [{ hasNextPage: true }, 1],
   [{ hasNextPage: false }, 0],
   [{ hasNextPage: true, error }, 0],
@@ -64,7 +64,7 @@ it.each([
   expect(loadNextPage).toHaveBeenCalledTimes(expectedCallCount);
 });
 
-it('retries a failed page from the footer', () => {
+test('retries a failed page from the footer', () => {
   const { loadNextPage } = renderList({ data: ['Row'], hasNextPage: true, error });
 
   fireEvent.press(screen.getByRole('button', { name: 'Load more' }));

@@ -28,7 +28,7 @@ describe('DateField', () => {
     return screen.getByTestId('calendar');
   }
 
-  it.each([
+  test.each([
     ['Done', 'Field, 1 Jan 2027'],
     ['Close', 'Field, Choose'],
   ])('with an inline calendar, %s results in %p', async (buttonLabel, expectedName) => {
@@ -39,7 +39,7 @@ describe('DateField', () => {
     expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
   });
 
-  it('applies the date of a dialog calendar and closes it', async () => {
+  test('applies the date of a dialog calendar and closes it', async () => {
     const calendar = await openCalendar('dialog');
 
     fireEvent.changeText(calendar, '2027-01-01');
@@ -48,7 +48,7 @@ describe('DateField', () => {
     expect(screen.queryByTestId('calendar')).toBeNull();
   });
 
-  it('opens inside the allowed range when today is outside it', async () => {
+  test('opens inside the allowed range when today is outside it', async () => {
     const calendar = await openCalendar('inline', { maximumDate: '2020-06-30' });
 
     expect(calendar).toHaveDisplayValue('2020-06-30');
@@ -64,7 +64,7 @@ describe('SelectField', () => {
   beforeEach(() => void render(<SingleFieldForm component={SelectField} options={options} />));
 
   if (Platform.OS === 'ios') {
-    it('applies the first option when the wheel is not turned', async () => {
+    test('applies the first option when the wheel is not turned', async () => {
       await pressControl('Field, Choose');
 
       await pressControl('Done');
@@ -72,7 +72,7 @@ describe('SelectField', () => {
       expect(screen.getByText('Outpatient')).toBeOnTheScreen();
     });
 
-    it.each([
+    test.each([
       ['Done', 'Dental'],
       ['Close', 'Choose'],
     ])('after a turn of the wheel, %s results in %p', async (buttonLabel, expectedText) => {
@@ -86,7 +86,7 @@ describe('SelectField', () => {
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
     });
   } else {
-    it.each([
+    test.each([
       [0, 'Choose'],
       [1, 'Outpatient'],
       [2, 'Dental'],
@@ -101,11 +101,11 @@ describe('SelectField', () => {
 describe('PasswordField', () => {
   beforeEach(() => void render(<SingleFieldForm component={PasswordField} />));
 
-  it('masks its text', () => {
+  test('masks its text', () => {
     expect(screen.getByLabelText('Field')).toHaveProp('secureTextEntry', true);
   });
 
-  it('reveals its text on request', async () => {
+  test('reveals its text on request', async () => {
     await pressControl('Show password');
 
     expect(screen.getByLabelText('Field')).toHaveProp('secureTextEntry', false);

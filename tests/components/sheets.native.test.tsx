@@ -36,7 +36,7 @@ function renderOpenSheet() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('asks to close on the system back action', () => {
+test('asks to close on the system back action', () => {
   const { onClose } = renderOpenSheet();
 
   fireEvent(screen.getByLabelText(TITLE), 'requestClose');
@@ -44,13 +44,13 @@ it('asks to close on the system back action', () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-it('does not call onClosed on mounting or opening', () => {
+test('does not call onClosed on mounting or opening', () => {
   const { onClosed } = renderOpenSheet();
 
   expect(onClosed).not.toHaveBeenCalled();
 });
 
-it('calls onClosed once after closing', () => {
+test('calls onClosed once after closing', () => {
   const { onClosed, setProps } = renderOpenSheet();
 
   setProps({ isOpen: false });
@@ -58,7 +58,7 @@ it('calls onClosed once after closing', () => {
   expect(onClosed).toHaveBeenCalledTimes(1);
 });
 
-it('scrolls to the focused input when the keyboard shrinks the sheet', () => {
+test('scrolls to the focused input when the keyboard shrinks the sheet', () => {
   renderOpenSheet();
   const inputFrame = { left: 0, top: 200, width: 280, height: 96 };
   jest.mocked(KeyboardController.isVisible).mockReturnValueOnce(true);
@@ -73,7 +73,7 @@ it('scrolls to the focused input when the keyboard shrinks the sheet', () => {
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 132, animated: false });
 });
 
-it('shows a toast above the open sheet', () => {
+test('shows a toast above the open sheet', () => {
   renderOpenSheet();
 
   act(() => showToast('error', 'No connection'));
@@ -81,7 +81,7 @@ it('shows a toast above the open sheet', () => {
   expect(within(screen.getByLabelText(TITLE)).getByText('No connection')).toBeOnTheScreen();
 });
 
-it('moves a visible toast above a sheet that opens', () => {
+test('moves a visible toast above a sheet that opens', () => {
   const { setProps } = renderClosedSheet();
   act(() => showToast('success', 'Draft saved'));
 
@@ -90,7 +90,7 @@ it('moves a visible toast above a sheet that opens', () => {
   expect(within(screen.getByLabelText(TITLE)).getByText('Draft saved')).toBeOnTheScreen();
 });
 
-it('keeps a toast on screen after the sheet closes', () => {
+test('keeps a toast on screen after the sheet closes', () => {
   const { setProps } = renderOpenSheet();
   act(() => showToast('success', 'Draft deleted'));
 
@@ -99,7 +99,7 @@ it('keeps a toast on screen after the sheet closes', () => {
   expect(screen.getByText('Draft deleted')).toBeOnTheScreen();
 });
 
-it('does not repeat a dismissed toast after the sheet closes', () => {
+test('does not repeat a dismissed toast after the sheet closes', () => {
   const { setProps } = renderOpenSheet();
   act(() => showToast('error', 'No connection'));
   fireEvent.press(screen.getByText('No connection'));

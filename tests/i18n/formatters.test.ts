@@ -9,7 +9,7 @@ const formatters = {
 beforeAll(() => jest.useFakeTimers({ now: new Date('2027-03-08T00:30:00+08:00') }));
 afterAll(() => jest.useRealTimers());
 
-it.each([
+test.each([
   ['formatDate', '2027-03-05', '5 Mar 2027', '5 Mac 2027'],
   ['formatShortDate', '2027-01-05', '5 Jan', '5 Jan'],
   ['formatShortDate', '2026-12-18', '18 Dec 2026', '18 Dis 2026'],

@@ -11,11 +11,11 @@ function extractPlaceholders(resource: object | string): object {
   );
 }
 
-it('has the same keys and placeholders in Malay as in English', () => {
+test('has the same keys and placeholders in Malay as in English', () => {
   expect(extractPlaceholders(ms)).toEqual(extractPlaceholders(en));
 });
 
-it('has a message for every error code of the API', () => {
+test('has a message for every error code of the API', () => {
   expect(Object.keys(en.errors)).toEqual(
     expect.arrayContaining(openApi.components.schemas.ErrorCode.enum),
   );

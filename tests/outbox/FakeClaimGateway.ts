@@ -11,12 +11,12 @@ import type { ApiErrorCode, Claim } from '~/store/api';
 import { buildClaim, buildClaimDocument, FIXTURE_REFERENCE_NO } from '../../dev/cannedApi/fixtures';
 import type { FakeFileStorage } from '../support/services/FakeFileStorage';
 
-function refuseIf(condition: boolean, code: ApiErrorCode) {
+function refuseRequestIf(condition: boolean, code: ApiErrorCode) {
   if (condition) throw new OutboxError({ code });
 }
 
-function requireEditable({ allowedActions }: Claim) {
-  refuseIf(!allowedActions.includes('submit'), 'invalid_transition');
+function requireEditableClaim({ allowedActions }: Claim) {
+  refuseRequestIf(!allowedActions.includes('submit'), 'invalid_transition');
 }
 
 /** Applies the checks of `server/pulih/claims` that the outbox relies on, in the same order. */
@@ -43,20 +43,21 @@ export class FakeClaimGateway implements ClaimGateway {
   async updateClaim(claimId: string, version: number, fields: ClaimFields) {
     const claim = this.findClaim(claimId);
     if (areFieldsEqual(claim, fields)) return claim;
-    refuseIf(claim.version !== version, 'stale_version');
-    requireEditable(claim);
+    refuseRequestIf(claim.version !== version, 'stale_version');
+    requireEditableClaim(claim);
     return this.changeClaim(claimId, fields);
   }
 
   async submitClaim(claimId: string, version: number) {
     const claim = this.findClaim(claimId);
-    if (this.submissions.some((each) => each.claimId === claimId && each.version === version)) {
-      return claim;
-    }
-    refuseIf(claim.version !== version, 'stale_version');
-    requireEditable(claim);
-    refuseIf(!claim.documents.some(({ kind }) => kind === 'receipt'), 'receipt_required');
-    refuseIf(claim.claimedSen > this.availableSen, 'over_balance');
+    const isReplay = this.submissions.some(
+      (submission) => submission.claimId === claimId && submission.version === version,
+    );
+    if (isReplay) return claim;
+    refuseRequestIf(claim.version !== version, 'stale_version');
+    requireEditableClaim(claim);
+    refuseRequestIf(!claim.documents.some(({ kind }) => kind === 'receipt'), 'receipt_required');
+    refuseRequestIf(claim.claimedSen > this.availableSen, 'over_balance');
     this.availableSen -= claim.claimedSen;
     this.submissions.push({ claimId, version });
     return this.changeClaim(claimId, {
@@ -68,16 +69,16 @@ export class FakeClaimGateway implements ClaimGateway {
 
   async deleteClaim(claimId: string, version: number) {
     const claim = this.findClaim(claimId);
-    refuseIf(claim.version !== version, 'stale_version');
-    refuseIf(claim.status !== 'draft', 'invalid_transition');
+    refuseRequestIf(claim.version !== version, 'stale_version');
+    refuseRequestIf(claim.status !== 'draft', 'invalid_transition');
     this.claims.delete(claimId);
   }
 
   async uploadDocument(claimId: string, { id, kind, path }: DeviceDocument) {
     const claim = this.findClaim(claimId);
     if (claim.documents.some((document) => document.id === id)) return;
-    requireEditable(claim);
-    refuseIf(claim.documents.length >= MAX_DOCUMENT_COUNT, 'too_many_documents');
+    requireEditableClaim(claim);
+    refuseRequestIf(claim.documents.length >= MAX_DOCUMENT_COUNT, 'too_many_documents');
     this.contentByDocumentId.set(id, this.fileStorage.readFile(path));
     const documents = [...claim.documents, buildClaimDocument({ id, claimId, kind })];
     this.claims.set(claimId, { ...claim, documents });
@@ -87,7 +88,7 @@ export class FakeClaimGateway implements ClaimGateway {
     for (const claim of this.claims.values()) {
       const documents = claim.documents.filter(({ id }) => id !== documentId);
       if (documents.length === claim.documents.length) continue;
-      requireEditable(claim);
+      requireEditableClaim(claim);
       this.claims.set(claim.id, { ...claim, documents });
       return;
     }

@@ -10,12 +10,12 @@ import { buildClaimFields, buildDraftValues, queueClaim } from '../support/draft
 
 type Interceptor = (performCall: () => Promise<unknown>) => Promise<unknown>;
 
-function interceptCalls<Target extends object>(target: Target, intercept: Interceptor): Target {
+function interceptCalls<Target extends object>(target: Target, interceptCall: Interceptor): Target {
   return new Proxy(target, {
     get:
       (_target, name) =>
       (...args: unknown[]) =>
-        intercept(() => Reflect.apply(Reflect.get(target, name) as () => never, target, args)),
+        interceptCall(() => Reflect.apply(Reflect.get(target, name), target, args)),
   });
 }
 
@@ -23,20 +23,21 @@ export function rejectAsOffline(): Promise<never> {
   return Promise.reject(new OutboxError({ code: 'network_error' }));
 }
 
-/** An outbox on a fake device. The device and the server outlive `restart`. */
+/** An outbox on a fake device. The device and the server outlive `restartOutbox`. */
 export class OutboxHarness {
   readonly services = createFakeServices();
   readonly server = new FakeClaimGateway(this.services.fileStorage);
   readonly progressByClaimId = new Map<string, SendProgress>();
   drafts: Draft[] = [];
   isOnline = true;
-  interceptRequest: Interceptor = (send) => (this.isOnline ? send() : rejectAsOffline());
+  interceptRequest: Interceptor = (sendRequest) =>
+    this.isOnline ? sendRequest() : rejectAsOffline();
   interceptStorageCall: Interceptor = (performCall) => performCall();
   private launchCount = 0;
   outbox = this.createOutbox('user-1');
 
   /** Kills the running outbox, whose pending calls then never settle, and starts another. */
-  async restart(userId = 'user-1') {
+  async restartOutbox(userId = 'user-1') {
     this.outbox.stop();
     this.launchCount += 1;
     this.outbox = this.createOutbox(userId);
@@ -66,10 +67,10 @@ export class OutboxHarness {
 
   private createOutbox(userId: string) {
     const { launchCount } = this;
-    const waitUnlessRunning = () =>
+    const suspendStaleCall = () =>
       launchCount === this.launchCount ? undefined : new Promise<never>(() => {});
-    const runCall = (intercept: Interceptor, performCall: () => Promise<unknown>) =>
-      waitUnlessRunning() ?? intercept(performCall).finally(waitUnlessRunning);
+    const runCall = (interceptCall: Interceptor, performCall: () => Promise<unknown>) =>
+      suspendStaleCall() ?? interceptCall(performCall).finally(suspendStaleCall);
 
     return new Outbox({
       userId,
@@ -79,8 +80,8 @@ export class OutboxHarness {
           runCall(this.interceptStorageCall, performCall),
         ),
       },
-      gateway: interceptCalls<ClaimGateway>(this.server, (send) =>
-        runCall(this.interceptRequest, send),
+      gateway: interceptCalls<ClaimGateway>(this.server, (sendRequest) =>
+        runCall(this.interceptRequest, sendRequest),
       ),
       onRecordsChange: (records) => (this.drafts = records.filter(isDraft)),
       onProgressChange: (claimId, progress) => this.progressByClaimId.set(claimId, progress),

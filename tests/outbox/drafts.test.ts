@@ -29,7 +29,7 @@ describe('a draft', () => {
     const values = { ...EMPTY_DRAFT_VALUES, amount: '1,2' };
     await harness.outbox.saveDraft(CLAIM_ID, values);
 
-    await harness.restart();
+    await harness.restartOutbox();
 
     expect(harness.drafts).toMatchObject([{ id: CLAIM_ID, values }]);
   });
@@ -45,7 +45,7 @@ describe('a draft', () => {
   test('is neither listed nor sent for another user', async () => {
     harness.isOnline = false;
     await harness.queueClaim(CLAIM_ID);
-    await harness.restart('user-2');
+    await harness.restartOutbox('user-2');
     harness.isOnline = true;
 
     await harness.outbox.flush();
@@ -115,7 +115,7 @@ describe('an attachment', () => {
     await attachPhoto();
     harness.services.keyValueStorage.items.clear();
 
-    await harness.restart();
+    await harness.restartOutbox();
 
     expect(harness.services.fileStorage.files.size).toBe(0);
   });
@@ -148,7 +148,7 @@ describe.each([
   beforeEach(async () => {
     await attachPhoto();
     harness.services.keyValueStorage.items.set(RECORD_KEY, text);
-    await harness.restart();
+    await harness.restartOutbox();
   });
 
   test('is editable, with its reason and its files', () => {
@@ -180,7 +180,7 @@ test('a record that fails its schema keeps the typed values that are readable', 
   const text = JSON.stringify({ schemaVersion: 2, id: CLAIM_ID, values });
   harness.services.keyValueStorage.items.set(RECORD_KEY, text);
 
-  await harness.restart();
+  await harness.restartOutbox();
 
   expect(harness.drafts).toMatchObject([{ values, refusal: { code: 'unreadable_draft' } }]);
 });
@@ -193,7 +193,7 @@ describe('a record whose read fails', () => {
     await harness.queueClaim(CLAIM_ID);
     getItem = jest.spyOn(harness.services.keyValueStorage, 'getItem');
     getItem.mockRejectedValue(new Error('I/O error'));
-    await harness.restart();
+    await harness.restartOutbox();
     harness.isOnline = true;
     await harness.outbox.flush();
   });

@@ -66,7 +66,7 @@ function createFaultInjector(harness: OutboxHarness, faults: string[]) {
   }
 
   function restartApp() {
-    void harness.restart().then(() => harness.outbox.flush());
+    void harness.restartOutbox().then(() => harness.outbox.flush());
   }
 
   async function injectFault(performCall: () => Promise<unknown>) {
@@ -96,7 +96,7 @@ function createFaultInjector(harness: OutboxHarness, faults: string[]) {
   return { injectFault, deliverDelayedCalls };
 }
 
-async function sendWithFaults(
+async function sendClaimsWithFaults(
   plans: ClaimPlan[],
   requestFaults: string[],
   storageFaults: string[],
@@ -112,7 +112,7 @@ async function sendWithFaults(
   await network.deliverDelayedCalls();
 
   harness.interceptStorageCall = (performCall) => performCall();
-  await harness.restart();
+  await harness.restartOutbox();
   return harness;
 }
 
@@ -154,7 +154,7 @@ test('every queued claim ends submitted exactly once or editable with its reason
       async (claimPlans, requestFaults, storageFaults) => {
         const plans = claimPlans.map((plan, index) => ({ ...plan, id: `claim-${index}` }));
 
-        const harness = await sendWithFaults(plans, requestFaults, storageFaults);
+        const harness = await sendClaimsWithFaults(plans, requestFaults, storageFaults);
 
         for (const plan of plans) expectSubmittedOnceOrEditable(harness, plan);
       },

@@ -88,7 +88,7 @@ describe('a returned claim', () => {
   test('whose draft is unreadable regains its documents instead of deleting them', async () => {
     const { documents, referenceNo } = await startEditingReturnedClaim();
     harness.services.keyValueStorage.items.set(`draft:user-1:${CLAIM_ID}`, '{"schemaVer');
-    await harness.restart();
+    await harness.restartOutbox();
 
     await harness.queueClaim(CLAIM_ID);
 

@@ -47,7 +47,7 @@ describe('a queued claim', () => {
     await harness.queueClaim(CLAIM_ID);
     await harness.services.fileStorage.deleteTemporaryFiles();
     harness.services.fileStorage.documentDirectoryUri = 'file:///moved';
-    await harness.restart();
+    await harness.restartOutbox();
     harness.isOnline = true;
 
     await harness.outbox.flush();
@@ -235,7 +235,7 @@ test('deleting a draft offline deletes its copy on the server after a restart', 
   await harness.queueClaim(CLAIM_ID, 120_000);
   harness.isOnline = false;
   await harness.outbox.deleteDraft(CLAIM_ID);
-  await harness.restart();
+  await harness.restartOutbox();
   harness.isOnline = true;
 
   await harness.outbox.flush();

@@ -2,13 +2,14 @@ import { waitFor } from '@testing-library/react-native';
 
 import { connectLiveUpdates } from '~/store/connectLiveUpdates';
 
-import { enableTimerControl, startSignedIn } from './startRuntime';
+import { startSignedInRuntime } from './startRuntime';
 import { buildErrorResponse, mockApi } from '../support/cannedApi';
+import { enableTimerControl } from '../support/clock';
 import { FakeWebSocket } from '../support/FakeWebSocket';
 
 async function connectSocket() {
   enableTimerControl();
-  const { services, sessionManager, store } = await startSignedIn();
+  const { services, sessionManager, store } = await startSignedInRuntime();
   const client = sessionManager.getOpenClient();
   if (!client) throw new Error('connectSocket requires a session');
   const disconnect = connectLiveUpdates(services.apiUrl, client, store.dispatch);

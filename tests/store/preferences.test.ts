@@ -1,10 +1,16 @@
 import { localeChanged, pushEnabledChanged } from '~/store/slices/preferencesSlice';
 
-import { CREDENTIALS, OTHER_PROFILE, startRuntime, startSignedIn } from './startRuntime';
+import {
+  CREDENTIALS,
+  OTHER_PROFILE,
+  startRuntime,
+  startSignedInRuntime,
+  type TestRuntime,
+} from './startRuntime';
 import { buildProfile, cannedData } from '../support/cannedApi';
 import { createFakeServices } from '../support/createFakeServices';
 
-async function signInAndGetUnsyncedChanges(app: Awaited<ReturnType<typeof startRuntime>>) {
+async function signInAndGetUnsyncedChanges(app: TestRuntime) {
   await app.sessionManager.signIn(CREDENTIALS);
   return app.store.getState().preferences.unsyncedChanges;
 }
@@ -32,7 +38,7 @@ describe('sign-in', () => {
   });
 
   test('does not send the previous user’s language', async () => {
-    const app = await startSignedIn();
+    const app = await startSignedInRuntime();
     app.store.dispatch(localeChanged('ms'));
     await app.sessionManager.signOut({ deleteDrafts: false });
     cannedData.profile = OTHER_PROFILE;
@@ -41,7 +47,7 @@ describe('sign-in', () => {
   });
 
   test('does not send the push setting of a user whose session was unreadable', async () => {
-    const { services, store } = await startSignedIn();
+    const { services, store } = await startSignedInRuntime();
     store.dispatch(pushEnabledChanged(false));
     jest.spyOn(services.secureStorage, 'getItem').mockRejectedValue(new Error('Keystore error'));
     const app = await startRuntime(services);

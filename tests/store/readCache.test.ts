@@ -1,7 +1,7 @@
 import { api } from '~/store/api/api';
 import { MAX_OPENED_CLAIM_COUNT } from '~/store/slices/readCacheSlice';
 
-import { EXPIRED_TOKENS, getStoredText, startRuntime, startSignedIn } from './startRuntime';
+import { EXPIRED_TOKENS, startRuntime, startSignedInRuntime } from './startRuntime';
 import {
   buildCentre,
   buildClaim,
@@ -15,11 +15,12 @@ import {
   network,
 } from '../support/cannedApi';
 import { queueClaim } from '../support/drafts';
+import { readStoredText } from '../support/readStoredText';
 import { storeSession } from '../support/storeSession';
 
-async function startWithCachedData() {
+async function startRuntimeWithCache() {
   cannedData.claims.unshift(buildClaim({ id: 'claim-a' }));
-  const app = await startSignedIn();
+  const app = await startSignedInRuntime();
   await app.fetchProfile();
   await app.fetchClaim('claim-a');
   await app.store.dispatch(api.endpoints.listAllocations.initiate({}));
@@ -27,8 +28,8 @@ async function startWithCachedData() {
   return app;
 }
 
-async function restartWithEditedCache(searchText: string, replacement: string) {
-  const { services } = await startWithCachedData();
+async function rehydrateEditedCache(searchText: string, replacement: string) {
+  const { services } = await startRuntimeWithCache();
   const { items } = services.keyValueStorage;
   jest
     .spyOn(services.keyValueStorage, 'getItem')
@@ -38,7 +39,7 @@ async function restartWithEditedCache(searchText: string, replacement: string) {
 
 describe('the read cache', () => {
   test('serves an offline cold start with an expired access token', async () => {
-    const { services } = await startWithCachedData();
+    const { services } = await startRuntimeWithCache();
     await storeSession(services, cannedData.profile, { tokens: EXPIRED_TOKENS });
     network.isReachable = false;
 
@@ -55,7 +56,7 @@ describe('the read cache', () => {
   });
 
   test('holds a submitted claim by the time its draft is removed', async () => {
-    const { getOutbox, services, store } = await startWithCachedData();
+    const { getOutbox, services, store } = await startRuntimeWithCache();
     mockApi('get', '/claims', buildErrorResponse(500, 'server_error'));
 
     await queueClaim(getOutbox(), services, 'claim-b');
@@ -69,7 +70,7 @@ describe('the read cache', () => {
   test('evicts the least recently opened claim', async () => {
     const newerClaims = Array.from({ length: MAX_OPENED_CLAIM_COUNT }, () => buildClaim());
     cannedData.claims = [...newerClaims];
-    const { fetchClaim, store } = await startWithCachedData();
+    const { fetchClaim, store } = await startRuntimeWithCache();
 
     await Promise.all(newerClaims.map(({ id }) => fetchClaim(id)));
 
@@ -78,7 +79,7 @@ describe('the read cache', () => {
   });
 
   test('stores no review data and no coordinates', async () => {
-    const { fetchClaim, services, store } = await startWithCachedData();
+    const { fetchClaim, services, store } = await startRuntimeWithCache();
     cannedData.claims = [buildClaim({ id: 'reviewed-claim', memberId: 'member-ravi' })];
     cannedData.notifications = [
       buildNotification({ audience: 'reviewer', claimId: 'reviewed-claim' }),
@@ -95,12 +96,12 @@ describe('the read cache', () => {
     ]);
     await startRuntime(services);
 
-    expect(getStoredText(services)).toContain('claim-a');
-    expect(getStoredText(services)).not.toMatch(/reviewed-claim|101\.7/);
+    expect(readStoredText(services)).toContain('claim-a');
+    expect(readStoredText(services)).not.toMatch(/reviewed-claim|101\.7/);
   });
 
   test('is discarded when it belongs to another user', async () => {
-    const { services } = await startWithCachedData();
+    const { services } = await startRuntimeWithCache();
     await storeSession(services, buildProfile({ id: 'user-ravi' }));
 
     const { store } = await startRuntime(services);
@@ -109,13 +110,13 @@ describe('the read cache', () => {
   });
 
   test('is discarded when it has another version', async () => {
-    const readCache = await restartWithEditedCache('{\\"version\\":1,', '{\\"version\\":99,');
+    const readCache = await rehydrateEditedCache('{\\"version\\":1,', '{\\"version\\":99,');
 
     expect(readCache).toMatchObject({ profile: null, allocations: null });
   });
 
   test('loses only the part that fails its schema', async () => {
-    const readCache = await restartWithEditedCache('limitSen', 'renamedField');
+    const readCache = await rehydrateEditedCache('limitSen', 'renamedField');
 
     expect(readCache).toMatchObject({ profile: { data: cannedData.profile }, allocations: null });
   });
@@ -123,7 +124,7 @@ describe('the read cache', () => {
 
 test('a deleted draft leaves a filtered list whose refetch fails', async () => {
   cannedData.claims = [buildClaim({ id: 'claim-a', status: 'draft' })];
-  const { getOutbox, store } = await startSignedIn();
+  const { getOutbox, store } = await startSignedInRuntime();
   const { initiate, select } = api.endpoints.listClaimPages;
   await store.dispatch(initiate({ status: 'draft' }));
   mockApi('get', '/claims', buildErrorResponse(500, 'server_error'));

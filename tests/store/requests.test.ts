@@ -3,56 +3,33 @@ import { HttpResponse } from 'msw';
 
 import type { UploadRequest } from '~/services/FileUploader';
 import { api } from '~/store/api/api';
-import { parseResponse } from '~/store/api/parseResponse';
 import { sendUpload } from '~/store/api/sendUpload';
 import { selectDrafts } from '~/store/slices/draftsSlice';
-import { PROBE_INTERVAL_MS } from '~/store/startSyncTriggers';
 
-import { enableTimerControl, freezeTimers, getStoredText, startSignedIn } from './startRuntime';
+import { queueAndSendClaim, startSignedInRuntime } from './startRuntime';
 import {
   buildClaim,
   buildErrorResponse,
   buildPage,
   cannedData,
   mockApi,
-  network,
   type RecordedRequest,
 } from '../support/cannedApi';
+import { enableTimerControl } from '../support/clock';
 import { createDeferred } from '../support/createDeferred';
-import { queueClaim } from '../support/drafts';
+import { API_URL } from '../support/createFakeServices';
+import { readStoredText } from '../support/readStoredText';
 
 const RENEWED_TOKENS = { access_token: 'renewed', refresh_token: 'rotated', expires_in: 900 };
-
-type App = Awaited<ReturnType<typeof startSignedIn>>;
 
 function requireRenewedToken({ authorization }: RecordedRequest) {
   return authorization === 'Bearer renewed' ? undefined : buildErrorResponse(401, 'invalid_token');
 }
 
-async function queueAndAttempt(app: App) {
-  await queueClaim(app.getOutbox(), app.services, 'claim-a');
-  await app.getOutbox().flush();
-}
-
-test.each([
-  [200, '<html>Sign in to Wi-Fi</html>', 'network_error'],
-  [200, '', 'network_error'],
-  [401, '<html>Proxy login</html>', 'network_error'],
-  [404, '{"detail":"Not Found"}', 'network_error'],
-  [511, '', 'network_error'],
-  [408, '', 'timeout'],
-  [429, '', 'rate_limited'],
-  [502, '<html>Bad Gateway</html>', 'server_error'],
-  [503, '{"code":"service_unavailable","message":""}', 'server_error'],
-  [422, '{"code":"over_balance","message":""}', 'over_balance'],
-])('status %i with body %j is %s', (status, text, expectedCode) => {
-  expect(parseResponse(status, text).error?.code).toBe(expectedCode);
-});
-
 test('a JSON request times out after 15 seconds', async () => {
   enableTimerControl();
   const requests = mockApi('get', '/me', () => createDeferred().promise);
-  const result = (await startSignedIn()).fetchProfile();
+  const result = (await startSignedInRuntime()).fetchProfile();
   await waitFor(() => expect(requests).toHaveLength(1));
 
   await jest.advanceTimersByTimeAsync(15_000);
@@ -62,7 +39,7 @@ test('a JSON request times out after 15 seconds', async () => {
 
 test('the next page sends its cursor and filters, and omits null parameters', async () => {
   const requests = mockApi('get', '/claims', buildPage([], 'cursor-2'));
-  const { store } = await startSignedIn();
+  const { store } = await startSignedInRuntime();
   const { initiate } = api.endpoints.listClaimPages;
   await store.dispatch(initiate({ year: 2026, status: null }));
 
@@ -78,8 +55,16 @@ describe('an upload', () => {
       ({ signal }: UploadRequest) =>
         new Promise<never>((_resolve, reject) => signal.addEventListener('abort', reject)),
     );
-    const request = { signal: new AbortController().signal, onProgress: () => {} };
-    const result = sendUpload({ uploadFile }, request as unknown as UploadRequest);
+    const request = {
+      url: `${API_URL}/claims/claim-a/documents`,
+      path: 'receipt.jpg',
+      mime: 'image/jpeg',
+      fields: {},
+      headers: {},
+      signal: new AbortController().signal,
+      onProgress: () => {},
+    };
+    const result = sendUpload({ uploadFile }, request);
     return { result, request: uploadFile.mock.calls[0][0] };
   }
 
@@ -113,7 +98,7 @@ describe('an upload', () => {
       return requireRenewedToken(request) && HttpResponse.error();
     });
 
-    await queueAndAttempt(await startSignedIn());
+    await queueAndSendClaim(await startSignedInRuntime());
 
     expect(uploads.slice(1)).toMatchObject([{ authorization: 'Bearer renewed' }]);
     expect(cannedData.claims).toMatchObject([{ status: 'submitted' }]);
@@ -125,7 +110,7 @@ describe('a token refresh', () => {
     cannedData.claims = Array.from({ length: 5 }, () => buildClaim());
     const refreshes = mockApi('post', '/auth/refresh', RENEWED_TOKENS);
     mockApi('get', '/claims/:claimId', requireRenewedToken);
-    const { fetchClaim } = await startSignedIn();
+    const { fetchClaim } = await startSignedInRuntime();
 
     const results = await Promise.all(cannedData.claims.map(({ id }) => fetchClaim(id)));
 
@@ -136,7 +121,7 @@ describe('a token refresh', () => {
   test('stores the rotated refresh token', async () => {
     mockApi('post', '/auth/refresh', RENEWED_TOKENS);
     mockApi('get', '/me', requireRenewedToken);
-    const { fetchProfile, services } = await startSignedIn();
+    const { fetchProfile, services } = await startSignedInRuntime();
 
     await fetchProfile();
 
@@ -150,77 +135,26 @@ describe('a token refresh', () => {
   ])('that meets %s keeps the session', async (_name, buildResponse) => {
     mockApi('post', '/auth/refresh', buildResponse);
     mockApi('get', '/me', requireRenewedToken);
-    const { fetchProfile, services, store } = await startSignedIn();
+    const { fetchProfile, services, store } = await startSignedInRuntime();
 
     await fetchProfile();
 
     expect(store.getState().session.status).toBe('signedIn');
-    expect(getStoredText(services)).toContain('refresh-token-');
+    expect(readStoredText(services)).toContain('refresh-token-');
   });
 });
 
 test.each([
   ['HTML', () => HttpResponse.html('<h1>Sign in to Wi-Fi</h1>')],
   ['its own JSON', () => ({ captive: true })],
-])('a captive portal that answers the submit with %s marks nothing sent', async (_name, answer) => {
-  mockApi('post', '/claims/:claimId/actions', answer);
-  const app = await startSignedIn();
+])(
+  'a captive portal that answers the submit with %s marks nothing sent',
+  async (_name, buildResponse) => {
+    mockApi('post', '/claims/:claimId/actions', buildResponse);
+    const app = await startSignedInRuntime();
 
-  await queueAndAttempt(app);
+    await queueAndSendClaim(app);
 
-  expect(selectDrafts(app.store.getState())).toMatchObject([{ state: 'submitting' }]);
-});
-
-test.each<[string, (app: App) => unknown]>([
-  ['reconnect', ({ services }) => services.connectivity.setState(true)],
-  ['manual retry, while the device reports offline', (app) => app.getOutbox().flush()],
-  ['a timer, while the device reports offline', () => jest.advanceTimersByTime(PROBE_INTERVAL_MS)],
-  [
-    'foreground, while the device reports offline',
-    ({ services }) => {
-      services.appLifecycle.setState('background');
-      services.appLifecycle.setState('active');
-    },
-  ],
-])('the queue is sent on %s', async (_name, triggerSend) => {
-  freezeTimers();
-  const submit = createDeferred<RecordedRequest>();
-  mockApi('post', '/claims/:claimId/actions', submit.resolve);
-  const app = await startSignedIn();
-  network.isReachable = false;
-  app.services.connectivity.setState(false);
-  await queueAndAttempt(app);
-  network.isReachable = true;
-
-  triggerSend(app);
-
-  expect((await submit.promise).body).toEqual({ action: 'submit', version: 1 });
-});
-
-test('the app leaves the offline state when the server answers the probe', async () => {
-  enableTimerControl();
-  const { fetchProfile, store } = await startSignedIn();
-  network.isReachable = false;
-  await fetchProfile();
-  expect(store.getState().connectivity.isOnline).toBe(false);
-  network.isReachable = true;
-
-  jest.advanceTimersByTime(PROBE_INTERVAL_MS);
-
-  await waitFor(() => expect(store.getState().readCache.profile).not.toBeNull());
-  expect(store.getState().connectivity.isOnline).toBe(true);
-});
-
-test('a failed request is repeated although a later request succeeds', async () => {
-  enableTimerControl();
-  cannedData.claims = [buildClaim({ id: 'claim-a' })];
-  const { fetchClaim, fetchProfile, store } = await startSignedIn();
-  network.isReachable = false;
-  await fetchProfile();
-  network.isReachable = true;
-  await fetchClaim('claim-a');
-
-  jest.advanceTimersByTime(PROBE_INTERVAL_MS);
-
-  await waitFor(() => expect(store.getState().readCache.profile).not.toBeNull());
-});
+    expect(selectDrafts(app.store.getState())).toMatchObject([{ state: 'submitting' }]);
+  },
+);

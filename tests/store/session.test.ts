@@ -4,13 +4,13 @@ import { LOCK_TIMEOUT_MS } from '~/store/session/startLockTimer';
 
 import {
   CREDENTIALS,
-  enableTimerControl,
   EXPIRED_TOKENS,
   OTHER_PROFILE,
   startRuntime,
-  startSignedIn,
+  startSignedInRuntime,
 } from './startRuntime';
 import { buildErrorResponse, buildProfile, cannedData, mockApi } from '../support/cannedApi';
+import { enableTimerControl } from '../support/clock';
 import { queueClaim } from '../support/drafts';
 
 describe('sign-in', () => {
@@ -36,7 +36,7 @@ describe('sign-in', () => {
   });
 
   test('of an earlier install is cleared from the Keychain', async () => {
-    const { services } = await startSignedIn();
+    const { services } = await startSignedInRuntime();
     services.keyValueStorage.items.clear();
 
     const { store } = await startRuntime(services);
@@ -50,7 +50,7 @@ describe('a Keychain read that fails at launch', () => {
   const KEYCHAIN_ERROR = new Error('User interaction is not allowed');
 
   test('is repeated', async () => {
-    const { services } = await startSignedIn();
+    const { services } = await startSignedInRuntime();
     jest.spyOn(services.secureStorage, 'getItem').mockRejectedValueOnce(KEYCHAIN_ERROR);
 
     const { store } = await startRuntime(services);
@@ -59,7 +59,7 @@ describe('a Keychain read that fails at launch', () => {
   });
 
   test('leaves the session and the member card for the next launch', async () => {
-    const { fetchProfile, services } = await startSignedIn();
+    const { fetchProfile, services } = await startSignedInRuntime();
     await fetchProfile();
     const getItem = jest.spyOn(services.secureStorage, 'getItem').mockRejectedValue(KEYCHAIN_ERROR);
     await startRuntime(services);
@@ -75,16 +75,16 @@ describe('a Keychain read that fails at launch', () => {
 });
 
 describe('session expiry', () => {
-  async function expireWithQueuedClaim() {
+  async function expireSessionWithQueuedClaim() {
     mockApi('post', '/auth/refresh', buildErrorResponse(401, 'invalid_token'));
-    const app = await startSignedIn({ tokens: EXPIRED_TOKENS });
+    const app = await startSignedInRuntime({ tokens: EXPIRED_TOKENS });
     await queueClaim(app.getOutbox(), app.services, 'claim-a');
     await waitFor(() => expect(app.services.secureStorage.items.size).toBe(0));
     return app;
   }
 
   test('signs the user out and records why', async () => {
-    const { store } = await expireWithQueuedClaim();
+    const { store } = await expireSessionWithQueuedClaim();
 
     expect(store.getState().session).toMatchObject({ status: 'signedOut', hasExpired: true });
   });
@@ -93,7 +93,7 @@ describe('session expiry', () => {
     { user: 'the same user', profile: buildProfile(), expectedCount: 1 },
     { user: 'another user', profile: OTHER_PROFILE, expectedCount: 0 },
   ])('delivers $expectedCount earlier push taps to $user', async ({ profile, expectedCount }) => {
-    const { services, sessionManager } = await expireWithQueuedClaim();
+    const { services, sessionManager } = await expireSessionWithQueuedClaim();
     services.pushGateway.emitMessage({ claimId: 'claim-b', audience: 'member', isOpened: true });
     cannedData.profile = profile;
     await sessionManager.signIn(CREDENTIALS);
@@ -105,7 +105,7 @@ describe('session expiry', () => {
   });
 
   test('keeps a queued claim, which the next sign-in sends', async () => {
-    const { sessionManager } = await expireWithQueuedClaim();
+    const { sessionManager } = await expireSessionWithQueuedClaim();
 
     await sessionManager.signIn(CREDENTIALS);
 
@@ -115,7 +115,7 @@ describe('session expiry', () => {
 
 describe('the biometric lock', () => {
   test('applies at launch once it is enabled', async () => {
-    const { services, sessionManager } = await startSignedIn();
+    const { services, sessionManager } = await startSignedInRuntime();
     await sessionManager.setBiometricUnlockEnabled(true);
 
     const { store } = await startRuntime(services);
@@ -132,7 +132,7 @@ describe('the biometric lock', () => {
     'with isEnabled=$isEnabled leaves $expectedStatus after $elapsedMs ms in the background',
     async ({ isEnabled, elapsedMs, expectedStatus }) => {
       enableTimerControl();
-      const { services, sessionManager, store } = await startSignedIn();
+      const { services, sessionManager, store } = await startSignedInRuntime();
       await sessionManager.setBiometricUnlockEnabled(isEnabled);
       services.appLifecycle.setState('background');
       jest.setSystemTime(Date.now() + elapsedMs);

@@ -5,12 +5,10 @@ import { selectDrafts } from '~/store/slices/draftsSlice';
 
 import {
   CREDENTIALS,
-  enableTimerControl,
   EXPIRED_TOKENS,
-  freezeTimers,
-  getStoredText,
   OTHER_PROFILE,
-  startSignedIn,
+  startSignedInRuntime,
+  type TestRuntime,
 } from './startRuntime';
 import {
   buildClaim,
@@ -20,13 +18,16 @@ import {
   mockApi,
   network,
 } from '../support/cannedApi';
+import { enableTimerControl, freezeTimers } from '../support/clock';
 import { createDeferred } from '../support/createDeferred';
 import { buildDraftValues, queueClaim } from '../support/drafts';
+import { readStoredText } from '../support/readStoredText';
 
 describe('sign-out', () => {
   test('clears the tokens, the card and every cache', async () => {
     cannedData.claims = [buildClaim({ id: 'claim-a' })];
-    const { fetchClaim, fetchProfile, services, sessionManager, store } = await startSignedIn();
+    const { fetchClaim, fetchProfile, services, sessionManager, store } =
+      await startSignedInRuntime();
     await fetchProfile();
     await fetchClaim('claim-a');
     services.fileStorage.createTemporaryFile('camera photo');
@@ -34,14 +35,14 @@ describe('sign-out', () => {
 
     await sessionManager.signOut({ deleteDrafts: false });
 
-    await waitFor(() => expect(getStoredText(services)).not.toMatch(personalData));
+    await waitFor(() => expect(readStoredText(services)).not.toMatch(personalData));
     expect(JSON.stringify(store.getState())).not.toMatch(personalData);
     expect(services.imageCache.clear).toHaveBeenCalled();
     expect(services.fileStorage.temporaryFiles.size).toBe(0);
   });
 
   test('keeps drafts for the same user', async () => {
-    const { getOutbox, sessionManager, store } = await startSignedIn();
+    const { getOutbox, sessionManager, store } = await startSignedInRuntime();
     await getOutbox().saveDraft('claim-a', buildDraftValues());
     await sessionManager.signOut({ deleteDrafts: false });
 
@@ -51,20 +52,20 @@ describe('sign-out', () => {
   });
 
   test('deletes queued claims and their files on request', async () => {
-    const { getOutbox, services, sessionManager } = await startSignedIn();
+    const { getOutbox, services, sessionManager } = await startSignedInRuntime();
     network.isReachable = false;
     await queueClaim(getOutbox(), services, 'claim-a');
 
     await sessionManager.signOut({ deleteDrafts: true });
 
-    expect(getStoredText(services)).not.toContain('Klinik');
+    expect(readStoredText(services)).not.toContain('Klinik');
     expect(services.fileStorage.files.size).toBe(0);
   });
 
   test('deletes the server’s copy of a refused claim on request', async () => {
     freezeTimers();
     mockApi('post', '/claims/:claimId/actions', buildErrorResponse(422, 'over_balance'));
-    const { getOutbox, services, sessionManager } = await startSignedIn();
+    const { getOutbox, services, sessionManager } = await startSignedInRuntime();
     await queueClaim(getOutbox(), services, 'claim-a');
     await getOutbox().flush();
 
@@ -76,7 +77,7 @@ describe('sign-out', () => {
   test('completes when the server does not answer the deletion of drafts', async () => {
     enableTimerControl();
     const requests = mockApi('get', '/claims/:claimId', () => createDeferred().promise);
-    const { getOutbox, sessionManager, store } = await startSignedIn();
+    const { getOutbox, sessionManager, store } = await startSignedInRuntime();
     await getOutbox().startDraftFromClaim(buildClaim({ status: 'draft' }));
 
     void sessionManager.signOut({ deleteDrafts: true });
@@ -88,7 +89,7 @@ describe('sign-out', () => {
 
   test('offline keeps only the refresh token, and revokes it on reconnect', async () => {
     const revocations = mockApi('post', '/auth/revoke');
-    const { services, sessionManager } = await startSignedIn();
+    const { services, sessionManager } = await startSignedInRuntime();
     network.isReachable = false;
     services.connectivity.setState(false);
     await sessionManager.signOut({ deleteDrafts: false });
@@ -104,7 +105,7 @@ describe('sign-out', () => {
 });
 
 describe('when one user signs out mid-request and another signs in', () => {
-  async function switchUser({ sessionManager }: Awaited<ReturnType<typeof startSignedIn>>) {
+  async function switchUser({ sessionManager }: TestRuntime) {
     await sessionManager.signOut({ deleteDrafts: false });
     cannedData.profile = OTHER_PROFILE;
     await sessionManager.signIn(CREDENTIALS);
@@ -116,7 +117,7 @@ describe('when one user signs out mid-request and another signs in', () => {
   ])('%s', async (_name, lateResponse) => {
     const response = createDeferred<object>();
     const requests = mockApi('patch', '/me', () => response.promise);
-    const app = await startSignedIn();
+    const app = await startSignedInRuntime();
     const request = { profileUpdateRequest: { pushEnabled: false } };
     const update = app.store.dispatch(api.endpoints.updateProfile.initiate(request));
     await waitFor(() => expect(requests).toHaveLength(1));
@@ -133,7 +134,7 @@ describe('when one user signs out mid-request and another signs in', () => {
     const uploadResponse = createDeferred();
     const uploads = mockApi('post', '/claims/:claimId/documents', () => uploadResponse.promise);
     const actions = mockApi('post', '/claims/:claimId/actions');
-    const app = await startSignedIn();
+    const app = await startSignedInRuntime();
     const firstOutbox = app.getOutbox();
     await queueClaim(firstOutbox, app.services, 'claim-a');
     await waitFor(() => expect(uploads).toHaveLength(1));
@@ -149,7 +150,7 @@ describe('when one user signs out mid-request and another signs in', () => {
   test('a late token refresh does not replace the new user’s tokens', async () => {
     const response = createDeferred<object>();
     const refreshes = mockApi('post', '/auth/refresh', () => response.promise);
-    const app = await startSignedIn({ tokens: EXPIRED_TOKENS });
+    const app = await startSignedInRuntime({ tokens: EXPIRED_TOKENS });
     const refresh = app.sessionManager.getOpenClient()?.getAccessToken();
     await waitFor(() => expect(refreshes).toHaveLength(1));
     await switchUser(app);

@@ -4,6 +4,7 @@ import type { StoredSession } from '~/store/session/SessionStorage';
 
 import { buildProfile, cannedData, FIXTURE_PASSWORD } from '../support/cannedApi';
 import { createFakeServices, type FakeServices } from '../support/createFakeServices';
+import { queueClaim } from '../support/drafts';
 import { storeSession } from '../support/storeSession';
 
 export const CREDENTIALS = { username: 'S10482', password: FIXTURE_PASSWORD };
@@ -15,7 +16,7 @@ export const EXPIRED_TOKENS = {
   expiresAt: 0,
 };
 
-const UNFAKED_APIS = ['nextTick', 'queueMicrotask', 'setImmediate'] as const;
+export type TestRuntime = Awaited<ReturnType<typeof startRuntime>>;
 
 let runningRuntime: AppRuntime | undefined;
 
@@ -24,16 +25,6 @@ afterEach(() => {
   runningRuntime = undefined;
   jest.useRealTimers();
 });
-
-/** Timers advance with real time, which msw needs, and a test can also advance them further. */
-export function enableTimerControl() {
-  jest.useFakeTimers({ advanceTimers: 1, doNotFake: [...UNFAKED_APIS] });
-}
-
-/** Requests still complete, and no timer fires unless the test advances it. */
-export function freezeTimers() {
-  jest.useFakeTimers({ doNotFake: [...UNFAKED_APIS] });
-}
 
 /** Launches the store without React. A second call in one test is a restart. */
 export async function startRuntime(services: FakeServices = createFakeServices()) {
@@ -57,12 +48,13 @@ export async function startRuntime(services: FakeServices = createFakeServices()
   };
 }
 
-export async function startSignedIn(overrides: Partial<StoredSession> = {}) {
+export async function startSignedInRuntime(overrides: Partial<StoredSession> = {}) {
   const services = createFakeServices();
   await storeSession(services, cannedData.profile, overrides);
   return startRuntime(services);
 }
 
-export function getStoredText({ keyValueStorage, secureStorage }: FakeServices) {
-  return JSON.stringify([...keyValueStorage.items, ...secureStorage.items]);
+export async function queueAndSendClaim(app: TestRuntime) {
+  await queueClaim(app.getOutbox(), app.services, 'claim-a');
+  await app.getOutbox().flush();
 }

@@ -3,7 +3,7 @@ import { setupServer } from 'msw/native';
 
 import { API_URL } from './createFakeServices';
 import { buildAllocation, buildProfile } from '../../dev/cannedApi/fixtures';
-import { type CannedData, createHandlers } from '../../dev/cannedApi/handlers';
+import { buildErrorResponse, type CannedData, createHandlers } from '../../dev/cannedApi/handlers';
 
 export * from '../../dev/cannedApi/fixtures';
 export { buildErrorResponse, buildTokenResponse } from '../../dev/cannedApi/handlers';
@@ -80,4 +80,10 @@ export function mockApi(
     }),
   );
   return requests;
+}
+
+/** Refuses the next profile request and the token refresh that follows it. */
+export function mockExpiredSession() {
+  mockApi('get', '/me', buildErrorResponse(401, 'invalid_token'));
+  mockApi('post', '/auth/refresh', buildErrorResponse(401, 'invalid_token'));
 }

@@ -1,9 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl, typeText } from './controls';
-import { renderApp, setOnline } from './renderApp';
-
-type RenderOptions = Parameters<typeof renderApp>[0];
+import { renderApp, type RenderOptions, setOnline } from './renderApp';
 
 export async function pickTreatmentDate(date: string) {
   await pressControl(/^Treatment date/);

@@ -8,7 +8,7 @@ import './FakeWebSocket';
 import { storeSession } from './storeSession';
 import type { CannedData } from '../../dev/cannedApi/handlers';
 
-interface RenderOptions extends Partial<CannedData> {
+export interface RenderOptions extends Partial<CannedData> {
   services?: FakeServices;
   isSignedIn?: boolean;
   isBiometricUnlockEnabled?: boolean;

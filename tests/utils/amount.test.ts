@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { formatAmount, MAX_AMOUNT_SEN, parseAmountSen } from '~/utils/amount';
 
 describe('parseAmountSen', () => {
-  it.each([
+  test.each([
     ['39.80', 3980],
     ['12,50', 1250],
     ['1,007.50', 100750],
@@ -18,7 +18,7 @@ describe('parseAmountSen', () => {
     expect(parseAmountSen(text)).toBe(expectedSen);
   });
 
-  it.each([
+  test.each([
     '',
     'RM',
     '.',
@@ -36,7 +36,7 @@ describe('parseAmountSen', () => {
     expect(parseAmountSen(text)).toBeNull();
   });
 
-  it('is the inverse of formatAmount', () => {
+  test('is the inverse of formatAmount', () => {
     fc.assert(
       fc.property(fc.integer({ min: 0, max: MAX_AMOUNT_SEN }), (amountSen) => {
         expect(parseAmountSen(formatAmount(amountSen))).toBe(amountSen);
@@ -47,7 +47,7 @@ describe('parseAmountSen', () => {
 });
 
 describe('formatAmount', () => {
-  it.each([
+  test.each([
     [0, 'RM0.00'],
     [3, 'RM0.03'],
     [100000, 'RM1,000.00'],

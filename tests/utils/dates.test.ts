@@ -1,6 +1,6 @@
 import { addDays, getAgeInYears, getDaysBetween, getMalaysiaDate } from '~/utils/dates';
 
-it.each([
+test.each([
   ['2026-12-31T15:59:59Z', '2026-12-31'],
   ['2026-12-31T16:30:00Z', '2027-01-01'],
   ['2026-12-31T08:30:00-08:00', '2027-01-01'],
@@ -12,16 +12,16 @@ describe.each([
   ['2027-01-08', -90, '2026-10-10'],
   ['2028-02-28', 2, '2028-03-01'],
 ])('%p plus %p days is %p', (fromDate, dayCount, toDate) => {
-  it('by addDays', () => {
+  test('by addDays', () => {
     expect(addDays(fromDate, dayCount)).toBe(toDate);
   });
 
-  it('by getDaysBetween', () => {
+  test('by getDaysBetween', () => {
     expect(getDaysBetween(fromDate, toDate)).toBe(dayCount);
   });
 });
 
-it.each([
+test.each([
   ['2027-04-02', 11],
   ['2027-04-03', 12],
 ])('getAgeInYears on %p for a birth date of 2015-04-03 is %p', (onDate, expectedAge) => {

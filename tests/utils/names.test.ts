@@ -10,11 +10,11 @@ describe.each([
   ['Lim Wei Bin', 'LW', 'Lim Wei Bin'],
   [' sofea ', 'S', 'sofea'],
 ])('%p', (name, expectedInitials, expectedShortName) => {
-  it(`has the initials ${expectedInitials}`, () => {
+  test(`has the initials ${expectedInitials}`, () => {
     expect(getInitials(name)).toBe(expectedInitials);
   });
 
-  it(`has the short name ${expectedShortName}`, () => {
+  test(`has the short name ${expectedShortName}`, () => {
     expect(getShortName(name)).toBe(expectedShortName);
   });
 });

@@ -1,6 +1,6 @@
 import { parseFirstPhoneNumber } from '~/utils/parseFirstPhoneNumber';
 
-it.each([
+test.each([
   ['03-0000 0101', '0300000101'],
   ['(088) 000 101', '088000101'],
   ['011-0000 0101', '01100000101'],
@@ -19,6 +19,6 @@ it.each([
   expect(parseFirstPhoneNumber(cellText)).toBe(expectedNumber);
 });
 
-it.each([null, '', '-', 'Tiada', '0', 'ext 210'])('finds no number in %p', (cellText) => {
+test.each([null, '', '-', 'Tiada', '0', 'ext 210'])('finds no number in %p', (cellText) => {
   expect(parseFirstPhoneNumber(cellText)).toBeNull();
 });

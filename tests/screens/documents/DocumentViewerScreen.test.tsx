@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { buildClaimDocument } from '../../support/cannedApi';
 import { pressControl } from '../../support/controls';
 import { API_URL } from '../../support/createFakeServices';
-import { openReviewDetail } from '../review/renderReview';
+import { openReviewDetail } from '../../support/reviewScreens';
 
 async function openViewer() {
   await openReviewDetail({

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAllocation, buildClaim, buildErrorResponse, mockApi } from '../../support/cannedApi';
+import { setToday } from '../../support/clock';
 import { pressControl } from '../../support/controls';
 import { createDeferred } from '../../support/createDeferred';
 import { renderApp, setOnline } from '../../support/renderApp';
@@ -9,15 +10,6 @@ const TWO_YEAR_ALLOCATIONS = [
   buildAllocation({ year: 2027 }),
   buildAllocation({ year: 2026, spentSen: 68_000 }),
 ];
-
-/** Shifts the clock instead of freezing it, because timeouts read it too. */
-function setToday(date: string) {
-  const getRealTime = Date.now;
-  const offsetMs = Date.parse(`${date}T12:00:00+08:00`) - getRealTime();
-  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + offsetMs);
-}
-
-afterEach(() => jest.mocked(Date.now).mockRestore?.());
 
 describe('balance', () => {
   test('shows the available, spent, pending and limit amounts', async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openReviewDetail } from './renderReview';
 import { pressControl } from '../../support/controls';
+import { openReviewDetail } from '../../support/reviewScreens';
 
 async function openReturnSheet() {
   await openReviewDetail();

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
-import { buildReviewClaim, openReviewDetail } from './renderReview';
 import { buildClaimDocument, buildErrorResponse, mockApi } from '../../support/cannedApi';
 import { pressControl } from '../../support/controls';
 import { createDeferred } from '../../support/createDeferred';
 import { setOnline } from '../../support/renderApp';
+import { buildReviewClaim, openReviewDetail } from '../../support/reviewScreens';
 
 const ACTIONS_PATH = '/claims/:claimId/actions';
-const verifiedClaim = { status: 'verified', allowedActions: ['approve', 'return', 'reject'] };
+const VERIFIED_CLAIM = { status: 'verified', allowedActions: ['approve', 'return', 'reject'] };
 
 /** A sheet may have the same label as its button. */
 function pressSheetButton(label: string) {
@@ -38,7 +38,7 @@ test('Verify sends the version on screen', async () => {
 });
 
 test('approving a lower amount sends it and returns to the queue', async () => {
-  const { actionRequests } = await openReviewDetail(verifiedClaim);
+  const { actionRequests } = await openReviewDetail(VERIFIED_CLAIM);
 
   await pressControl('Approve');
   fireEvent.changeText(await screen.findByLabelText('Approved amount'), '120');
@@ -52,7 +52,7 @@ test.each([
   ['150.01', /no more than the amount claimed/],
   ['12.345', /Enter an amount such as/],
 ])('an approved amount of %s is refused at its field', async (amount, expectedError) => {
-  const { actionRequests } = await openReviewDetail(verifiedClaim);
+  const { actionRequests } = await openReviewDetail(VERIFIED_CLAIM);
 
   await pressControl('Approve');
   fireEvent.changeText(await screen.findByLabelText('Approved amount'), amount);

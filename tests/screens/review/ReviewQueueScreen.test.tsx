@@ -1,10 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addDays, getMalaysiaDate } from '~/utils/dates';
-
-import { mockQueue, openQueue } from './renderReview';
 import { buildErrorResponse, buildReviewQueueItem, mockApi } from '../../support/cannedApi';
+import { setToday } from '../../support/clock';
 import { pressControl } from '../../support/controls';
+import { mockQueue, openQueue } from '../../support/reviewScreens';
 
 test('a row shows the amount and every flag', async () => {
   mockQueue([
@@ -45,15 +44,14 @@ test('choosing a category filters the queue', async () => {
 });
 
 test('the last 7 days include today', async () => {
+  setToday('2027-01-08');
   const requests = mockQueue([]);
   await openQueue();
 
   await pressControl('Any date');
   await pressControl('Last 7 days');
 
-  await waitFor(() =>
-    expect(requests.at(-1).query.treatmentDateFrom).toBe(addDays(getMalaysiaDate(), -6)),
-  );
+  await waitFor(() => expect(requests.at(-1).query.treatmentDateFrom).toBe('2027-01-02'));
 });
 
 test('a queue that failed to load can be retried', async () => {

@@ -9,7 +9,7 @@ const { createCrashReporter } = jest.requireActual('~/services/expo/crashReporte
 jest.useRealTimers();
 
 const NAME = 'Nur Aisyah binti Rahman';
-const TOKEN = 'eyJhbGciOiJIUzI1NiJ9.planted';
+const TOKEN = 'eyJhbGciOiJIUzI1NiJ9.payload';
 const QUERY_STRING = 'lat=3.158&lng=101.712';
 
 test('Sentry does not start without a DSN', () => {
@@ -46,11 +46,11 @@ describe('a report sent by the real SDK', () => {
     sentryServer.close();
   });
 
-  test.each(['RangeError', '"stacktrace"', 'pulih@1.0.0'])('contains %s', (expected) => {
-    expect(envelopes).toContain(expected);
+  test.each(['RangeError', '"stacktrace"', 'pulih@1.0.0'])('contains %s', (expectedText) => {
+    expect(envelopes).toContain(expectedText);
   });
 
-  test.each([NAME, TOKEN, QUERY_STRING, '"user"', '"breadcrumbs"'])('omits %s', (planted) => {
-    expect(envelopes).not.toContain(planted);
+  test.each([NAME, TOKEN, QUERY_STRING, '"user"', '"breadcrumbs"'])('omits %s', (privateText) => {
+    expect(envelopes).not.toContain(privateText);
   });
 });

@@ -16,7 +16,7 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const native = jest.mocked(Notifications);
-const pushData = { claimId: '0b0e2f6c-7c1d-4d0a-9a55-0e8d1f3b2a41', audience: 'member' };
+const PUSH_DATA = { claimId: '0b0e2f6c-7c1d-4d0a-9a55-0e8d1f3b2a41', audience: 'member' };
 
 function buildNotification(data: object) {
   return { request: { content: { data } } };
@@ -29,7 +29,9 @@ function subscribeHandler() {
 }
 
 function mockUnhandledTap() {
-  native.getLastNotificationResponse.mockReturnValue({ notification: buildNotification(pushData) });
+  native.getLastNotificationResponse.mockReturnValue({
+    notification: buildNotification(PUSH_DATA),
+  });
   native.clearLastNotificationResponse.mockImplementation(() =>
     native.getLastNotificationResponse.mockReturnValue(null),
   );
@@ -52,19 +54,19 @@ test('the notification channel is created on Android only', async () => {
 test('a push received in the foreground is delivered as not opened', () => {
   const handler = subscribeHandler();
 
-  native.addNotificationReceivedListener.mock.lastCall[0](buildNotification(pushData));
+  native.addNotificationReceivedListener.mock.lastCall[0](buildNotification(PUSH_DATA));
 
-  expect(handler).toHaveBeenCalledWith({ ...pushData, isOpened: false });
+  expect(handler).toHaveBeenCalledWith({ ...PUSH_DATA, isOpened: false });
 });
 
 test('a tapped push is delivered as opened', () => {
   const handler = subscribeHandler();
 
   native.addNotificationResponseReceivedListener.mock.lastCall[0]({
-    notification: buildNotification(pushData),
+    notification: buildNotification(PUSH_DATA),
   });
 
-  expect(handler).toHaveBeenCalledWith({ ...pushData, isOpened: true });
+  expect(handler).toHaveBeenCalledWith({ ...PUSH_DATA, isOpened: true });
 });
 
 test('the tap that launched the app reaches the first subscriber only', () => {
@@ -87,7 +89,7 @@ test('a push without a valid claim id is ignored', () => {
   const handler = subscribeHandler();
 
   native.addNotificationReceivedListener.mock.lastCall[0](
-    buildNotification({ ...pushData, claimId: '../me' }),
+    buildNotification({ ...PUSH_DATA, claimId: '../me' }),
   );
 
   expect(handler).not.toHaveBeenCalled();

@@ -1,6 +1,6 @@
 import type { FileStorage } from '~/services/FileStorage';
 
-/** Holds each file's content as a string. */
+/** Holds filePath file's content as a string. */
 export class FakeFileStorage implements FileStorage {
   documentDirectoryUri = 'file:///documents';
   readonly files = new Map<string, string>();
@@ -43,7 +43,7 @@ export class FakeFileStorage implements FileStorage {
 
   async listDirectory(path: string) {
     const names = this.listPathsUnder(path).map(
-      (each) => each.slice(path.length + 1).split('/')[0],
+      (filePath) => filePath.slice(path.length + 1).split('/')[0],
     );
     return [...new Set(names)];
   }
@@ -53,7 +53,7 @@ export class FakeFileStorage implements FileStorage {
   }
 
   async deleteDirectory(path: string) {
-    this.listPathsUnder(path).forEach((each) => this.files.delete(each));
+    this.listPathsUnder(path).forEach((filePath) => this.files.delete(filePath));
   }
 
   async deleteTemporaryFiles() {

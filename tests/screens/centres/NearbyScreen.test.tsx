@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildCentre, buildPage, mockApi } from '../support/cannedApi';
-import { pressControl } from '../support/controls';
-import { createFakeServices, type FakeServices } from '../support/createFakeServices';
-import { readStoredText } from '../support/readStoredText';
-import { renderApp, restartApp, setOnline } from '../support/renderApp';
+import { buildCentre, buildPage, mockApi } from '../../support/cannedApi';
+import { pressControl } from '../../support/controls';
+import { createFakeServices, type FakeServices } from '../../support/createFakeServices';
+import { readStoredText } from '../../support/readStoredText';
+import { renderApp, restartApp, setOnline } from '../../support/renderApp';
 
 function mockCentres(centres = [buildCentre()]) {
   return mockApi('get', '/centres', {
@@ -25,13 +25,13 @@ async function openNearby({ permission = 'granted', positionStatus = 'found' } =
   return services;
 }
 
-async function leaveAndReturn({ appLifecycle }: FakeServices) {
+async function suspendAndResumeApp({ appLifecycle }: FakeServices) {
   await act(async () => appLifecycle.setState('background'));
   await act(async () => appLifecycle.setState('active'));
 }
 
 describe('location', () => {
-  it('explains its use before any prompt', async () => {
+  test('explains its use before any prompt', async () => {
     const { locationProvider } = await openNearby({ permission: 'undetermined' });
 
     await screen.findByText(/used only to list the closest centres/);
@@ -39,7 +39,7 @@ describe('location', () => {
     expect(locationProvider.requestPermission).not.toHaveBeenCalled();
   });
 
-  it('lists the centres within 25 km once allowed', async () => {
+  test('lists the centres within 25 km once allowed', async () => {
     const requests = mockCentres();
     await openNearby({ permission: 'undetermined' });
 
@@ -49,7 +49,7 @@ describe('location', () => {
     expect(requests[0].query).toMatchObject({ lat: '3.158', lng: '101.712', radius: '25' });
   });
 
-  it.each([
+  test.each([
     [{ permission: 'denied' }, /doesn’t have your location/],
     [{ permission: 'blocked' }, 'Open phone settings'],
     [{ positionStatus: 'servicesOff' }, 'Location is switched off'],
@@ -62,28 +62,28 @@ describe('location', () => {
     expect(screen.getByLabelText('Town or postcode')).toBeOnTheScreen();
   });
 
-  it('uses a permission granted in the phone settings', async () => {
+  test('uses a permission granted in the phone settings', async () => {
     mockCentres();
     const services = await openNearby({ permission: 'blocked' });
     await pressControl('Open phone settings');
     services.locationProvider.getPermission.mockResolvedValue('granted');
 
-    await leaveAndReturn(services);
+    await suspendAndResumeApp(services);
 
     expect(await screen.findByText('Poliklinik Aman')).toBeOnTheScreen();
   });
 
-  it('is not read again after a short absence', async () => {
+  test('is not read again after a short absence', async () => {
     mockCentres();
     const services = await openNearby();
     await screen.findByText('Poliklinik Aman');
 
-    await leaveAndReturn(services);
+    await suspendAndResumeApp(services);
 
     expect(services.locationProvider.getPosition).toHaveBeenCalledTimes(1);
   });
 
-  it('is never stored on the device', async () => {
+  test('is never stored on the device', async () => {
     mockCentres();
     const services = await openNearby();
     await screen.findByText('Poliklinik Aman');
@@ -96,7 +96,7 @@ describe('location', () => {
 });
 
 describe('search', () => {
-  it('sends the query without the position, and names its state', async () => {
+  test('sends the query without the position, and names its state', async () => {
     const requests = mockCentres();
     await openNearby();
 
@@ -107,7 +107,7 @@ describe('search', () => {
     expect(requests.at(-1)?.query).not.toHaveProperty('lat');
   });
 
-  it('returns to the position when cleared', async () => {
+  test('returns to the position when cleared', async () => {
     await openNearby();
     const searchField = await screen.findByLabelText('Town or postcode');
     fireEvent.changeText(searchField, 'Atlantis');
@@ -119,7 +119,7 @@ describe('search', () => {
     expect(await screen.findByText('No centres within 25 km')).toBeOnTheScreen();
   });
 
-  it('combines the panel and type filters', async () => {
+  test('combines the panel and type filters', async () => {
     const requests = mockCentres();
     await openNearby();
 
@@ -131,7 +131,7 @@ describe('search', () => {
     );
   });
 
-  it('shows an error state offline', async () => {
+  test('shows an error state offline', async () => {
     const services = await openNearby({ permission: 'undetermined' });
     await setOnline(services, false);
 
@@ -142,7 +142,7 @@ describe('search', () => {
 });
 
 describe('a centre', () => {
-  it('dials the first of several numbers', async () => {
+  test('dials the first of several numbers', async () => {
     mockCentres([buildCentre({ phone: '03-0000 0103 / 03-0000 0104' })]);
     const { linkOpener } = await openNearby();
 
@@ -151,7 +151,7 @@ describe('a centre', () => {
     expect(linkOpener.openDialler).toHaveBeenCalledWith('0300000103');
   });
 
-  it('shows the number when the device cannot dial', async () => {
+  test('shows the number when the device cannot dial', async () => {
     mockCentres();
     const { linkOpener } = await openNearby();
     linkOpener.openDialler.mockRejectedValue(new Error('No activity handles tel:'));
@@ -161,7 +161,7 @@ describe('a centre', () => {
     expect(await screen.findByText(/The number is 03-8000 0000/)).toBeOnTheScreen();
   });
 
-  it('opens directions to its coordinates', async () => {
+  test('opens directions to its coordinates', async () => {
     mockCentres();
     const { linkOpener } = await openNearby();
 
@@ -174,7 +174,7 @@ describe('a centre', () => {
     });
   });
 
-  it('has no Call button or separator without a phone and hours', async () => {
+  test('has no Call button or separator without a phone and hours', async () => {
     mockCentres([buildCentre({ phone: null, hours: null })]);
 
     await openNearby();

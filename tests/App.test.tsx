@@ -3,15 +3,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildAllocation,
   buildClaim,
-  buildErrorResponse,
   cannedData,
   mockApi,
-} from '../support/cannedApi';
-import { openNewClaim } from '../support/claimScreens';
-import { pressControl, typeText } from '../support/controls';
-import { createDeferred } from '../support/createDeferred';
-import { FakeWebSocket } from '../support/FakeWebSocket';
-import { renderApp, restartApp, setOnline } from '../support/renderApp';
+  mockExpiredSession,
+} from './support/cannedApi';
+import { openNewClaim } from './support/claimScreens';
+import { pressControl, typeText } from './support/controls';
+import { createDeferred } from './support/createDeferred';
+import { FakeWebSocket } from './support/FakeWebSocket';
+import { renderApp, restartApp, setOnline } from './support/renderApp';
 
 test('a cold start renders the cached Home before any response', async () => {
   const allocations = [buildAllocation({ spentSen: 42_000 })];
@@ -56,8 +56,7 @@ test('the socket closes in the background and reopens in the foreground', async 
 test('a session that expires during typing keeps the form as a draft', async () => {
   const { services } = await openNewClaim();
   typeText('Provider name', 'Klinik Ri');
-  mockApi('get', '/me', buildErrorResponse(401, 'invalid_token'));
-  mockApi('post', '/auth/refresh', buildErrorResponse(401, 'invalid_token'));
+  mockExpiredSession();
 
   await setOnline(services, false);
   await setOnline(services, true);

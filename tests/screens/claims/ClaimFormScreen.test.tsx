@@ -1,9 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { i18n } from '~/i18n';
-import { createFormatters } from '~/i18n/formatters';
-import { addDays, getMalaysiaDate } from '~/utils/dates';
-
 import {
   buildAllocation,
   buildClaim,
@@ -24,12 +20,21 @@ import {
   pickTreatmentDate,
   selectDocumentSource,
 } from '../../support/claimScreens';
+import { setToday } from '../../support/clock';
 import { pressControl, typeText } from '../../support/controls';
 import { createDeferred } from '../../support/createDeferred';
 import { renderApp, setOnline } from '../../support/renderApp';
 
+// An automatic retry would race with the controls under test, and could pass in their place.
+jest.mock('~/utils/getBackoffDelayMs', () => ({ getBackoffDelayMs: () => 3_600_000 }));
+
 const ACTIONS_PATH = '/claims/:claimId/actions';
 const UPLOAD_PATH = '/claims/:claimId/documents';
+
+beforeEach(() => {
+  setToday('2027-01-08');
+  cannedData.allocations = [buildAllocation({ year: 2027 })];
+});
 
 async function openReturnedClaim() {
   const events = [
@@ -70,7 +75,7 @@ describe('validation', () => {
   });
 
   test('checks coverage again when the treatment date changes', async () => {
-    const coverageEndDate = addDays(getMalaysiaDate(), -1);
+    const coverageEndDate = '2027-01-07';
     await openNewClaim({
       profile: buildProfile({ dependants: [buildDependant({ coverageEndDate })] }),
     });
@@ -191,9 +196,8 @@ describe('offline', () => {
 
     await pressControl('Submit');
 
-    const deadline = createFormatters(i18n.t).formatDate(addDays(getMalaysiaDate(), 90));
     expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
-    expect(screen.getByText(deadline)).toBeOnTheScreen();
+    expect(screen.getByText('8 Apr 2027')).toBeOnTheScreen();
   });
 
   test('makes a claim refused after reconnecting editable, with the reason', async () => {

@@ -2,15 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Claim, ReviewQueueItem, Role } from '~/store/api';
 
-import {
-  buildClaim,
-  buildPage,
-  buildProfile,
-  buildReviewQueueItem,
-  mockApi,
-} from '../../support/cannedApi';
-import { pressControl } from '../../support/controls';
-import { renderApp } from '../../support/renderApp';
+import { buildClaim, buildPage, buildProfile, buildReviewQueueItem, mockApi } from './cannedApi';
+import { pressControl } from './controls';
+import { renderApp } from './renderApp';
 
 /** A submitted RM150 claim, as a verifier reads it. */
 export function buildReviewClaim(overrides: Partial<Claim> = {}) {

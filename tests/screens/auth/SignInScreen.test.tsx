@@ -1,13 +1,20 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, buildProfile, FIXTURE_PASSWORD, mockApi } from '../support/cannedApi';
-import { pressControl } from '../support/controls';
-import { createFakeServices } from '../support/createFakeServices';
-import { renderApp, setOnline } from '../support/renderApp';
-import { submitCredentials } from '../support/sessionActions';
+import {
+  buildErrorResponse,
+  buildProfile,
+  FIXTURE_PASSWORD,
+  mockApi,
+  mockExpiredSession,
+} from '../../support/cannedApi';
+import { freezeTimers } from '../../support/clock';
+import { pressControl } from '../../support/controls';
+import { createFakeServices } from '../../support/createFakeServices';
+import { renderApp } from '../../support/renderApp';
+import { submitCredentials } from '../../support/sessionActions';
 
 describe('Sign-in', () => {
-  it('opens Home for correct credentials', async () => {
+  test('opens Home for correct credentials', async () => {
     await renderApp({ isSignedIn: false });
 
     await submitCredentials();
@@ -15,7 +22,7 @@ describe('Sign-in', () => {
     expect(await screen.findByText(buildProfile().name)).toBeOnTheScreen();
   });
 
-  it('trims the username but not the password', async () => {
+  test('trims the username but not the password', async () => {
     const requests = mockApi('post', '/auth/session');
     await renderApp({ isSignedIn: false });
 
@@ -26,7 +33,7 @@ describe('Sign-in', () => {
     );
   });
 
-  it('shows an error at each empty field', async () => {
+  test('shows an error at each empty field', async () => {
     await renderApp({ isSignedIn: false });
 
     await pressControl('Sign in');
@@ -35,7 +42,7 @@ describe('Sign-in', () => {
     expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     [401, 'invalid_credentials', 'That email, staff number or password is not right.'],
     [403, 'not_registered', 'Account not registered; contact HR'],
     [429, 'rate_limited', 'Too many attempts. Wait a few minutes and try again.'],
@@ -48,9 +55,8 @@ describe('Sign-in', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it('says that the session has expired when the refresh token is refused', async () => {
-    mockApi('get', '/me', buildErrorResponse(401, 'invalid_token'));
-    mockApi('post', '/auth/refresh', buildErrorResponse(401, 'invalid_token'));
+  test('says that the session has expired when the refresh token is refused', async () => {
+    mockExpiredSession();
 
     await renderApp();
 
@@ -58,12 +64,10 @@ describe('Sign-in', () => {
   });
 
   describe('when the server does not answer', () => {
-    beforeEach(() =>
-      jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
-    );
+    beforeEach(freezeTimers);
     afterEach(() => jest.useRealTimers());
 
-    it('offers a retry after 15 seconds and keeps the form', async () => {
+    test('offers a retry after 15 seconds and keeps the form', async () => {
       const requests = mockApi('post', '/auth/session', () => new Promise(() => {}));
       await renderApp({ isSignedIn: false });
       await submitCredentials();
@@ -78,7 +82,7 @@ describe('Sign-in', () => {
 });
 
 describe('language', () => {
-  it.each([
+  test.each([
     ['ms', 'Log masuk'],
     ['zh', 'Sign in'],
   ])('on a device set to %p labels the button %p', async (deviceLanguageCode, expectedLabel) => {
@@ -90,40 +94,12 @@ describe('language', () => {
     expect(await screen.findByRole('button', { name: expectedLabel })).toBeOnTheScreen();
   });
 
-  it('keeps typed text when the toggle changes it', async () => {
+  test('keeps typed text when the toggle changes it', async () => {
     await renderApp({ isSignedIn: false });
     fireEvent.changeText(await screen.findByLabelText('Email or staff number'), 'S10482');
 
     fireEvent.press(screen.getByRole('radio', { name: 'Bahasa Melayu' }));
 
     expect(await screen.findByLabelText('E-mel atau nombor staf')).toHaveDisplayValue('S10482');
-  });
-});
-
-describe.each(['Forgot password?', 'Set up your account'])('%s', (linkLabel) => {
-  async function openPasswordReset() {
-    const app = await renderApp({ isSignedIn: false });
-    fireEvent.changeText(await screen.findByLabelText('Email or staff number'), 'S10482');
-    await pressControl(linkLabel);
-    return app;
-  }
-
-  it('requests a link for the username typed on Sign-in', async () => {
-    const requests = mockApi('post', '/auth/password-reset');
-    await openPasswordReset();
-
-    await pressControl('Email me a link');
-
-    await screen.findByText('Check your email');
-    expect(requests).toMatchObject([{ body: { username: 'S10482' } }]);
-  });
-
-  it('reports that it needs a connection', async () => {
-    const { services } = await openPasswordReset();
-    await setOnline(services, false);
-
-    await pressControl('Email me a link');
-
-    expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
   });
 });

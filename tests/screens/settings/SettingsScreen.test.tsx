@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, mockApi } from '../support/cannedApi';
-import { pressControl } from '../support/controls';
-import { createFakeServices } from '../support/createFakeServices';
-import { renderApp } from '../support/renderApp';
-import { signOut, submitCredentials } from '../support/sessionActions';
+import { buildErrorResponse, mockApi } from '../../support/cannedApi';
+import { pressControl } from '../../support/controls';
+import { createFakeServices } from '../../support/createFakeServices';
+import { renderApp } from '../../support/renderApp';
+import { signOut, submitCredentials } from '../../support/sessionActions';
 
 const BIOMETRIC_SWITCH = { name: 'Unlock with fingerprint' };
 
@@ -14,7 +14,7 @@ async function openSettings(services = createFakeServices()) {
 }
 
 describe('preferences', () => {
-  it('switches every label to Malay', async () => {
+  test('switches every label to Malay', async () => {
     await openSettings();
 
     fireEvent.press(await screen.findByRole('radio', { name: 'Bahasa Melayu' }));
@@ -22,7 +22,7 @@ describe('preferences', () => {
     expect(await screen.findByRole('heading', { name: 'Tetapan' })).toBeOnTheScreen();
   });
 
-  it('sends the notification preference to the server', async () => {
+  test('sends the notification preference to the server', async () => {
     const requests = mockApi('patch', '/me');
     await openSettings();
 
@@ -31,7 +31,7 @@ describe('preferences', () => {
     await waitFor(() => expect(requests).toMatchObject([{ body: { pushEnabled: false } }]));
   });
 
-  it('links to the phone settings when notifications are blocked', async () => {
+  test('links to the phone settings when notifications are blocked', async () => {
     const services = createFakeServices();
     jest.spyOn(services.pushGateway, 'getPermission').mockResolvedValue('blocked');
     await openSettings(services);
@@ -41,7 +41,7 @@ describe('preferences', () => {
     expect(services.linkOpener.openAppSettings).toHaveBeenCalled();
   });
 
-  it.each([true, false])(
+  test.each([true, false])(
     'sets biometric unlock to the prompt result %p',
     async (isAuthenticated) => {
       const services = createFakeServices();
@@ -57,7 +57,7 @@ describe('preferences', () => {
     },
   );
 
-  it('omits biometric unlock when none is enrolled', async () => {
+  test('omits biometric unlock when none is enrolled', async () => {
     const services = createFakeServices();
     services.biometrics.getEnrolledKind.mockResolvedValue(null);
 
@@ -78,7 +78,7 @@ describe('Change password', () => {
     await pressControl('Save password');
   }
 
-  it('sends both passwords and confirms', async () => {
+  test('sends both passwords and confirms', async () => {
     const requests = mockApi('put', '/me/password');
 
     await submitPasswords('new password');
@@ -90,7 +90,7 @@ describe('Change password', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['Use at least 10 characters.', '123456789', '123456789'],
     ['Use at most 128 characters.', 'x'.repeat(129), 'x'.repeat(129)],
     ['The two new passwords are different.', 'new password', 'new passwork'],
@@ -100,7 +100,7 @@ describe('Change password', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it('shows a wrong current password at its field', async () => {
+  test('shows a wrong current password at its field', async () => {
     const fieldErrors = [{ field: 'currentPassword', message: 'does not match' }];
     mockApi('put', '/me/password', buildErrorResponse(422, 'validation_failed', { fieldErrors }));
 
@@ -110,7 +110,7 @@ describe('Change password', () => {
   });
 });
 
-it('says on the Privacy screen what HR cannot see', async () => {
+test('says on the Privacy screen what HR cannot see', async () => {
   await openSettings();
 
   await pressControl('Privacy');
@@ -119,7 +119,7 @@ it('says on the Privacy screen what HR cannot see', async () => {
 });
 
 describe('sign-out', () => {
-  it('returns to Sign-in after confirmation', async () => {
+  test('returns to Sign-in after confirmation', async () => {
     await openSettings();
 
     await signOut();
@@ -127,7 +127,7 @@ describe('sign-out', () => {
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['Keep and sign out', 'Klinik Draf'],
     ['Delete and sign out', 'No claims yet'],
   ])('with a draft, %p shows %p at the next sign-in', async (confirmLabel, expectedText) => {

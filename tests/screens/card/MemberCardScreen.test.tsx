@@ -2,7 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { getBrightnessAsync, setBrightnessAsync } from 'expo-brightness';
 
 import { createScreenBrightness } from '~/services/expo/screenBrightness';
-import { addDays, getMalaysiaDate } from '~/utils/dates';
 
 import {
   buildDependant,
@@ -10,12 +9,13 @@ import {
   buildProfile,
   cannedData,
   mockApi,
-} from '../support/cannedApi';
-import { pressControl } from '../support/controls';
-import { createFakeServices } from '../support/createFakeServices';
-import { readStoredText } from '../support/readStoredText';
-import { renderApp, restartApp, setOnline } from '../support/renderApp';
-import { signOut, submitCredentials } from '../support/sessionActions';
+} from '../../support/cannedApi';
+import { setToday } from '../../support/clock';
+import { pressControl } from '../../support/controls';
+import { createFakeServices } from '../../support/createFakeServices';
+import { readStoredText } from '../../support/readStoredText';
+import { renderApp, restartApp, setOnline } from '../../support/renderApp';
+import { signOut, submitCredentials } from '../../support/sessionActions';
 
 jest.mock('expo-brightness', () => {
   let brightness = 0;
@@ -36,7 +36,7 @@ async function openCard(options = {}) {
 }
 
 describe('content', () => {
-  it('shows the name, member number, staff category and validity year', async () => {
+  test('shows the name, member number, staff category and validity year', async () => {
     await openCard();
 
     for (const text of [
@@ -49,12 +49,12 @@ describe('content', () => {
     }
   });
 
-  it('lists only the dependants who are covered today', async () => {
-    const today = getMalaysiaDate();
+  test('lists only the dependants who are covered today', async () => {
+    setToday('2027-01-08');
     const dependants = [
       buildDependant({ name: 'Hafiz bin Ismail' }),
-      buildDependant({ name: 'Adam bin Hafiz', coverageEndDate: addDays(today, -1) }),
-      buildDependant({ name: 'Sofea binti Hafiz', coverageEndDate: addDays(today, 1) }),
+      buildDependant({ name: 'Adam bin Hafiz', coverageEndDate: '2027-01-07' }),
+      buildDependant({ name: 'Sofea binti Hafiz', coverageEndDate: '2027-01-08' }),
     ];
 
     await openCard({ profile: buildProfile({ dependants }) });
@@ -62,7 +62,7 @@ describe('content', () => {
     expect(screen.getByText('Hafiz and Sofea')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     [-1, true],
     [0, false],
   ])(
@@ -76,7 +76,7 @@ describe('content', () => {
     },
   );
 
-  it('loads on retry after a failure', async () => {
+  test('loads on retry after a failure', async () => {
     mockApi('get', '/me', buildErrorResponse(500, 'server_error'));
     await renderApp();
     await pressControl('Card');
@@ -90,7 +90,7 @@ describe('content', () => {
 });
 
 describe('cache', () => {
-  it('shows the card with its last update after an offline restart', async () => {
+  test('shows the card with its last update after an offline restart', async () => {
     const { services } = await openCard();
     await setOnline(services, false);
 
@@ -101,7 +101,7 @@ describe('cache', () => {
     expect(screen.getByText(/Offline\. Last updated/)).toBeOnTheScreen();
   });
 
-  it('holds only the new card after a change of user', async () => {
+  test('holds only the new card after a change of user', async () => {
     const { services } = await openCard();
     await pressControl('Home');
     await pressControl('Settings');
@@ -136,7 +136,7 @@ describe('brightness', () => {
     return app;
   }
 
-  it('is restored when the tab is left', async () => {
+  test('is restored when the tab is left', async () => {
     await openCardAtFullBrightness();
 
     await pressControl('Home');
@@ -144,15 +144,18 @@ describe('brightness', () => {
     await waitForBrightness(0.3);
   });
 
-  it.each(['inactive', 'background'] as const)('is restored when the app is %s', async (state) => {
-    const { services } = await openCardAtFullBrightness();
+  test.each(['inactive', 'background'] as const)(
+    'is restored when the app is %s',
+    async (state) => {
+      const { services } = await openCardAtFullBrightness();
 
-    act(() => services.appLifecycle.setState(state));
+      act(() => services.appLifecycle.setState(state));
 
-    await waitForBrightness(0.3);
-  });
+      await waitForBrightness(0.3);
+    },
+  );
 
-  it('is raised again when the app returns', async () => {
+  test('is raised again when the app returns', async () => {
     const { services } = await openCardAtFullBrightness();
     await act(async () => services.appLifecycle.setState('background'));
 
