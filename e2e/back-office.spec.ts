@@ -1,9 +1,9 @@
-import { findAccessibilityViolations } from './support/accessibility';
 import { signInToBackOffice } from './support/backOffice';
+import { findAccessibilityViolations } from './support/findAccessibilityViolations';
 import { expect, test } from './support/test';
 
 test.beforeEach(async ({ api, page }) => {
-  const administrator = await api.createAccount({ isAdministrator: true, isMember: false });
+  const administrator = await api.createAdministrator();
   await signInToBackOffice(page, administrator);
 });
 

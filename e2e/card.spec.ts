@@ -2,8 +2,11 @@ import type { Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
-import { getVisibleText, openTab, restartApp, signIn } from './support/app';
+import { getVisibleText, openTab, restartApp, signIn, waitForPersistedText } from './support/app';
 import { expect, test } from './support/test';
+
+// Each account has a random code. At this density no pattern is too blurred to decode.
+const PHONE_DENSITY = { deviceScaleFactor: 2 };
 
 /** Reads the whole screen, as a clinic's camera does. */
 async function scanQrCode(page: Page) {
@@ -17,12 +20,9 @@ async function scanQrCode(page: Page) {
 test('check 9: the card and its QR code show offline from the cache', async ({ api, openApp }) => {
   const account = await api.createAccount();
   const { member } = await api.sendRequest(account, 'GET', '/me');
-  const page = await openApp();
+  const page = await openApp(PHONE_DENSITY);
   await signIn(page, account);
-  await page.waitForFunction(
-    (code) => JSON.stringify(localStorage).includes(code),
-    member.cardVerificationCode,
-  );
+  await waitForPersistedText(page, member.cardVerificationCode);
   await page.context().setOffline(true);
   await restartApp(page);
 
@@ -39,7 +39,7 @@ test('the QR code on the smallest phone opens a valid check page', async ({
   page,
 }) => {
   const account = await api.createAccount({ name: 'Kavitha a/p Subramaniam' });
-  const phone = await openApp({ viewport: { width: 320, height: 568 } });
+  const phone = await openApp({ ...PHONE_DENSITY, viewport: { width: 320, height: 568 } });
   await signIn(phone, account);
   await openTab(phone, 'Card');
 

@@ -1,8 +1,8 @@
 import type { Browser, Page } from '@playwright/test';
 
-import { getVisibleText, signIn } from './support/app';
-import { attachSupportingPdf, fillNewClaim, pressButton } from './support/claimForm';
-import { openReviewDetail } from './support/review';
+import { getVisibleText, pressButton, signIn } from './support/app';
+import { attachSupportingPdf, fillNewClaim } from './support/claimForm';
+import { openReviewDetail } from './support/openReviewDetail';
 import { expect, test } from './support/test';
 
 async function createPdf(browser: Browser, pageCount: number) {
@@ -41,7 +41,7 @@ test('a photo and a three-page PDF go from the picker to an approved claim', asy
 
   await test.step('a verifier reads every page and verifies', async () => {
     const page = await openApp();
-    await signIn(page, await api.createAccount({ roles: ['member', 'verifier'] }));
+    await signIn(page, await api.createAccount({ roles: ['verifier'] }));
     await openReviewDetail(page, member.name);
     await pressButton(page, 'View documents');
     await expectViewerImage(page, 'Receipt');
@@ -57,7 +57,7 @@ test('a photo and a three-page PDF go from the picker to an approved claim', asy
 
   await test.step('an approver approves', async () => {
     const page = await openApp();
-    await signIn(page, await api.createAccount({ roles: ['member', 'approver'] }));
+    await signIn(page, await api.createAccount({ roles: ['approver'] }));
     await openReviewDetail(page, member.name);
     await pressButton(page, 'Approve');
     await pressButton(page, 'Approve RM43.70');

@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { getVisibleText, signIn } from './support/app';
+import { getVisibleText, pressButton, signIn } from './support/app';
 import {
   attachReceipt,
   createPhoto,
   fillClaimFields,
   fillNewClaim,
-  pressButton,
   waitForCameraFrame,
 } from './support/claimForm';
 import { expect, test as baseTest } from './support/test';
@@ -20,6 +19,8 @@ const test = baseTest.extend<{ member: TestAccount; openHome: () => Promise<Page
     provide(async () => {
       const page = await openApp({ permissions: ['camera'] });
       await signIn(page, member);
+      // The form checks an amount only against a balance that has loaded.
+      await getBalanceFigure(page, 'Available').waitFor();
       return page;
     }),
 });

@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { ms } from '~/i18n/ms';
 
-import { findAccessibilityViolations } from './support/accessibility';
-import { getVisibleText, openTab, signIn } from './support/app';
-import { attachReceipt, createPhoto, fillClaimFields, pressButton } from './support/claimForm';
+import { getVisibleText, openTab, pressButton, signIn } from './support/app';
+import { attachReceipt, createPhoto, fillClaimFields } from './support/claimForm';
+import { findAccessibilityViolations } from './support/findAccessibilityViolations';
 import { findEnglishText } from './support/findEnglishText';
 import { expect, test } from './support/test';
 

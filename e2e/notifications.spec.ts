@@ -6,7 +6,7 @@ test('check 5: the verifier’s step appears in the member’s open timeline', a
   openApp,
 }) => {
   const member = await api.createAccount();
-  const verifier = await api.createAccount({ roles: ['member', 'verifier'] });
+  const verifier = await api.createAccount({ roles: ['verifier'] });
   const { id, version } = await api.createClaim(member, { providerName: 'Klinik Ria' });
   const page = await openApp();
   const socketReady = page
@@ -22,7 +22,7 @@ test('check 5: the verifier’s step appears in the member’s open timeline', a
   await expect(getVisibleText(page, 'Verified by verifier')).toBeVisible();
 });
 
-test('a notification opens its claim and leaves the bell’s count', async ({ api, openApp }) => {
+test('a notification opens its claim and lowers the unread count', async ({ api, openApp }) => {
   const member = await api.createAccount();
   const claim = await api.createClaim(member, { status: 'verified' });
   const page = await openApp();

@@ -1,6 +1,5 @@
-import { getVisibleText, openTab, restartApp, signIn } from './support/app';
+import { getVisibleText, openTab, restartApp, signIn, waitForPersistedText } from './support/app';
 import { fillNewClaim } from './support/claimForm';
-import { waitForPersistedText } from './support/readCache';
 import { expect, test } from './support/test';
 
 test('check 10: a claim submitted offline survives a restart and is sent on reconnect', async ({
@@ -47,11 +46,12 @@ test('an offline cold start shows the balance, the list and an opened claim', as
   api,
   openApp,
 }) => {
-  const member = await api.createAccount({ roles: ['member', 'verifier'] });
+  const member = await api.createAccount({ roles: ['verifier'] });
   await api.createClaim(member, { claimedSen: 15_000, providerName: 'Klinik Ria', notes: 'Demam' });
   const page = await openApp();
   await signIn(page, member);
   await getVisibleText(page, 'Klinik Ria').click();
+  await waitForPersistedText(page, 'limitSen');
   await waitForPersistedText(page, 'Demam');
 
   await page.context().setOffline(true);

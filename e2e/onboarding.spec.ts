@@ -1,8 +1,9 @@
+import { getMalaysiaDate, getYear } from '~/utils/dates';
+
 import { getVisibleText, signIn } from './support/app';
-import { signInToBackOffice } from './support/backOffice';
-import { uploadCsv } from './support/importFiles';
-import { expect, test as sharedServerTest } from './support/test';
-import { TestServer } from './support/TestServer';
+import { signInToBackOffice, uploadCsv } from './support/backOffice';
+import { isolatedTest as test } from './support/isolatedTest';
+import { expect } from './support/test';
 
 const STAFF_LINES = [
   'Senarai Staf',
@@ -14,33 +15,15 @@ const STAFF_LINES = [
 const INVITATION_PATTERN = /Mail to aminah@contoh\.example.*?(http:\S+)/gs;
 const PASSWORD = 'durian teh tarik pagi';
 
-// Overriding the worker fixture gives this file a database that no other test has written to.
-const test = sharedServerTest.extend({
-  server: [
-    async ({ isSeeded }, provide) => {
-      const server = await TestServer.start({ isSeeded });
-      server.startWorker();
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 240_000 },
-  ],
-});
-
 test('an imported and invited member sees the imported balance', async ({
   api,
   openApp,
   page,
-  server,
+  isolatedServer,
 }) => {
-  const year = new Date().toLocaleDateString('en', {
-    timeZone: 'Asia/Kuala_Lumpur',
-    year: 'numeric',
-  });
-  await signInToBackOffice(
-    page,
-    await api.createAccount({ isAdministrator: true, isMember: false }),
-  );
+  const year = getYear(getMalaysiaDate());
+  isolatedServer.startWorker();
+  await signInToBackOffice(page, await api.createAdministrator());
 
   await test.step('import staff, skipping the invalid row', async () => {
     await page.getByRole('link', { name: 'Import', exact: true }).click();
@@ -59,13 +42,13 @@ test('an imported and invited member sees the imported balance', async ({
     await page.getByRole('link', { name: 'Invite staff' }).click();
     await page.getByRole('button', { name: 'Invite 1 person' }).click();
     await page.getByRole('dialog').getByRole('button', { name: 'Invite 1 person' }).click();
-    await expect.poll(() => server.output, { timeout: 60_000 }).toMatch(INVITATION_PATTERN);
+    await expect.poll(() => isolatedServer.output, { timeout: 60_000 }).toMatch(INVITATION_PATTERN);
   });
 
   const phone = await openApp();
 
   await test.step('set the password', async () => {
-    const [[, invitationUrl]] = server.output.matchAll(INVITATION_PATTERN);
+    const [[, invitationUrl]] = isolatedServer.output.matchAll(INVITATION_PATTERN);
     await phone.goto(invitationUrl);
     await phone.getByLabel('New password').fill(PASSWORD);
     await phone.getByLabel('Repeat the password').fill(PASSWORD);

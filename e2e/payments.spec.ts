@@ -15,13 +15,10 @@ test('an exported and paid batch shows as paid on the member’s open claim', as
     providerName: 'Klinik Desa Murni',
     approvedSen: 12_000,
   });
-  const app = await openApp();
-  await signIn(app, member);
-  await getVisibleText(app, 'Klinik Desa Murni').click();
-  await signInToBackOffice(
-    backOffice,
-    await api.createAccount({ isAdministrator: true, isMember: false }),
-  );
+  const phone = await openApp();
+  await signIn(phone, member);
+  await getVisibleText(phone, 'Klinik Desa Murni').click();
+  await signInToBackOffice(backOffice, await api.createAdministrator());
 
   await backOffice.getByRole('link', { name: 'Payments', exact: true }).click();
   await backOffice.getByRole('button', { name: 'Create batch' }).click();
@@ -36,5 +33,5 @@ test('an exported and paid batch shows as paid on the member’s open claim', as
   const payrollCsv = await readFile(await download.path(), 'utf8');
   expect(payrollCsv).toContain(`${member.memberNo},Kavitha a/p Maniam,1,120.00`);
   await expect(backOffice.getByText('Batch marked as paid.')).toBeVisible();
-  await expect(getVisibleText(app, /Paid on \d/).first()).toBeVisible();
+  await expect(getVisibleText(phone, /Paid on \d/).first()).toBeVisible();
 });

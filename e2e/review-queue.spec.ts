@@ -1,4 +1,4 @@
-import { openTab, signIn } from './support/app';
+import { openTab, pressButton, signIn } from './support/app';
 import { expect, test } from './support/test';
 
 const ROW_COUNT = 100;
@@ -10,7 +10,7 @@ test('acting on row 40 of 100 keeps the filter and the scroll position', async (
 }) => {
   const member = await api.createAccount({ name: 'Wong Mei Fong' });
   const claim = await api.createClaim(member, { category: 'dental', claimedSen: 4000 });
-  const verifier = await api.createAccount({ roles: ['member', 'verifier'] });
+  const verifier = await api.createAccount({ roles: ['verifier'] });
   const findQueueItem = async () => {
     const { items } = await api.sendRequest(verifier, 'GET', '/review-queue?category=dental');
     return items.find(({ id }) => id === claim.id);
@@ -47,7 +47,7 @@ test('acting on row 40 of 100 keeps the filter and the scroll position', async (
   }).toPass({ intervals: [100] });
 
   await targetRow.click();
-  await page.getByRole('button', { name: 'Verify', exact: true }).click();
+  await pressButton(page, 'Verify');
 
   await expect(page.getByRole('button', { name: 'Dental', exact: true })).toBeVisible();
   await expect(targetRow).toHaveCount(0);

@@ -1,53 +1,59 @@
-import { getVisibleText, openTab, restartApp, signIn, submitCredentials } from '../support/app';
-import { pressButton } from '../support/claimForm';
+import {
+  getVisibleText,
+  openTab,
+  pressButton,
+  restartApp,
+  signIn,
+  submitCredentials,
+} from '../support/app';
 import { definePhoneScenario } from '../support/screenshots';
 import { expect } from '../support/test';
 
-definePhoneScenario('sign-in', async ({ api, t, openApp, capture }) => {
+definePhoneScenario('sign-in', async ({ api, t, openApp, captureScreen }) => {
   const page = await openApp();
   await getVisibleText(page, t('auth.tagline')).waitFor();
-  await capture(page, 'auth-sign-in');
+  await captureScreen(page, 'auth-sign-in');
 
   await pressButton(page, t('auth.signIn'));
-  await capture(page, 'auth-sign-in-invalid');
+  await captureScreen(page, 'auth-sign-in-invalid');
 
   await submitCredentials(page, await api.createAccount({ isMember: false }));
   await getVisibleText(page, t('errors.not_registered')).waitFor();
-  await capture(page, 'auth-sign-in-not-registered');
+  await captureScreen(page, 'auth-sign-in-not-registered');
 
   await pressButton(page, t('auth.setUpAccount'));
-  await capture(page, 'auth-set-up');
+  await captureScreen(page, 'auth-set-up');
 
   await pressButton(page, t('auth.passwordReset.send'));
   await getVisibleText(page, t('auth.passwordReset.sentTitle')).waitFor();
-  await capture(page, 'auth-set-up-sent');
+  await captureScreen(page, 'auth-set-up-sent');
 
   await pressButton(page, t('auth.passwordReset.backToSignIn'));
   await pressButton(page, t('auth.forgotPassword'));
   await page.context().setOffline(true);
   await pressButton(page, t('auth.passwordReset.send'));
-  await capture(page, 'auth-reset-offline');
+  await captureScreen(page, 'auth-reset-offline');
 });
 
-definePhoneScenario('settings', async ({ api, t, openApp, capture }) => {
+definePhoneScenario('settings', async ({ api, t, openApp, captureScreen }) => {
   const account = await api.createAccount({ name: 'Nur Aisyah binti Rahman' });
   const page = await openApp();
   await signIn(page, account);
   await pressButton(page, t('settings.title'));
-  await capture(page, 'settings');
+  await captureScreen(page, 'settings');
 
   await pressButton(page, t('settings.signOut.action'));
-  await capture(page, 'settings-sign-out');
+  await captureScreen(page, 'settings-sign-out');
   await pressButton(page, t('common.cancel'));
 
   await pressButton(page, t('settings.privacy.title'));
-  await capture(page, 'settings-privacy');
+  await captureScreen(page, 'settings-privacy');
   await pressButton(page, t('common.back'));
 
   await pressButton(page, t('settings.changePassword.title'));
-  await capture(page, 'settings-password');
+  await captureScreen(page, 'settings-password');
   await pressButton(page, t('settings.changePassword.save'));
-  await capture(page, 'settings-password-invalid');
+  await captureScreen(page, 'settings-password-invalid');
   await pressButton(page, t('common.back'));
 
   await pressButton(page, t('common.back'));
@@ -56,7 +62,7 @@ definePhoneScenario('settings', async ({ api, t, openApp, capture }) => {
   await pressButton(page, t('claimForm.saveDraft'));
   await pressButton(page, t('settings.title'));
   await pressButton(page, t('settings.signOut.action'));
-  await capture(page, 'settings-sign-out-drafts');
+  await captureScreen(page, 'settings-sign-out-drafts');
   await pressButton(page, t('common.cancel'));
 
   const biometricSwitch = { name: t('settings.biometricUnlock.fingerprint') };
@@ -65,16 +71,16 @@ definePhoneScenario('settings', async ({ api, t, openApp, capture }) => {
   await page.getByRole('switch', { ...biometricSwitch, checked: true }).waitFor();
   await restartApp(page);
   await getVisibleText(page, t('auth.unlock.title')).waitFor();
-  await capture(page, 'auth-unlock');
+  await captureScreen(page, 'auth-unlock');
 });
 
-definePhoneScenario('account failures', async ({ api, t, openApp, capture }) => {
+definePhoneScenario('account failures', async ({ api, t, openApp, captureScreen }) => {
   const page = await openApp();
   await page.evaluate("pushGateway.permission = 'blocked'");
   await signIn(page, await api.createAccount());
   await pressButton(page, t('settings.title'));
   await getVisibleText(page, t('settings.notificationsBlocked')).scrollIntoViewIfNeeded();
-  await capture(page, 'settings-notifications-blocked');
+  await captureScreen(page, 'settings-notifications-blocked');
 
   await page.route(/\/(me|auth\/refresh)$/, (route) =>
     route.fulfill({
@@ -84,10 +90,10 @@ definePhoneScenario('account failures', async ({ api, t, openApp, capture }) => 
   );
   await restartApp(page);
   await getVisibleText(page, t('auth.sessionExpired')).waitFor();
-  await capture(page, 'auth-session-expired');
+  await captureScreen(page, 'auth-session-expired');
 });
 
-definePhoneScenario('crash', async ({ api, t, openApp, capture }) => {
+definePhoneScenario('crash', async ({ api, t, openApp, captureScreen }) => {
   const page = await openApp();
   await signIn(page, await api.createAccount());
   await openTab(page, t('common.tabs.Nearby'));
@@ -103,6 +109,6 @@ definePhoneScenario('crash', async ({ api, t, openApp, capture }) => {
   await page.getByRole('searchbox').fill('Kajang');
 
   await getVisibleText(page, t('common.crash.title')).waitFor();
-  await capture(page, 'crash');
+  await captureScreen(page, 'crash');
   expect(await loggedErrors.jsonValue()).toEqual([expect.stringContaining('toFixed')]);
 });

@@ -3,7 +3,7 @@ import { definePhoneScenario } from '../support/screenshots';
 
 const LONG_NAME = 'Tengku Nur Aisyah Qistina Humaira binti Tengku Abdul Rahman Al-Haj Shah';
 
-definePhoneScenario('member card', async ({ api, t, openApp, capture }) => {
+definePhoneScenario('member card', async ({ api, t, openApp, captureScreen }) => {
   const account = await api.createAccount({
     name: 'Nur Aisyah binti Rahman',
     roles: ['verifier'],
@@ -22,22 +22,22 @@ definePhoneScenario('member card', async ({ api, t, openApp, capture }) => {
 
   await signIn(page, account);
   await openTab(page, t('common.tabs.MemberCard'));
-  await capture(page, 'card');
+  await captureScreen(page, 'card');
 
   await page.context().setOffline(true);
   await getVisibleText(page, t('common.offline')).scrollIntoViewIfNeeded();
-  await capture(page, 'card-offline');
+  await captureScreen(page, 'card-offline');
   await page.context().setOffline(false);
 
   await page.addInitScript(() => localStorage.removeItem('persist:readCache'));
   await page.route('**/me', () => undefined);
   await reopenCard();
-  await capture(page, 'card-loading');
+  await captureScreen(page, 'card-loading');
 
   await page.route('**/me', (route) => route.abort());
   await reopenCard();
   await getVisibleText(page, t('card.errorTitle')).waitFor();
-  await capture(page, 'card-error');
+  await captureScreen(page, 'card-error');
 
   const profile = await api.sendRequest(account, 'GET', '/me');
   const member = {
@@ -50,5 +50,5 @@ definePhoneScenario('member card', async ({ api, t, openApp, capture }) => {
   );
   await reopenCard();
   await getVisibleText(page, t('card.expiredTitle')).waitFor();
-  await capture(page, 'card-expired-long-name');
+  await captureScreen(page, 'card-expired-long-name');
 });

@@ -11,7 +11,7 @@ const DEVICE_ONLY_STATES = [
   { name: 'centres-timeout', status: 'unavailable', permission: 'granted' },
 ] as const;
 
-definePhoneScenario('nearby', async ({ api, t, openApp, capture }) => {
+definePhoneScenario('nearby', async ({ api, t, openApp, captureScreen }) => {
   const account = await api.createAccount();
 
   async function openNearby(options: BrowserContextOptions) {
@@ -21,10 +21,10 @@ definePhoneScenario('nearby', async ({ api, t, openApp, capture }) => {
     return page;
   }
 
-  await capture(await openNearby({}), 'centres-introduction');
+  await captureScreen(await openNearby({}), 'centres-introduction');
 
   const deniedPage = await openNearby({ permissions: [] });
-  await capture(deniedPage, 'centres-denied');
+  await captureScreen(deniedPage, 'centres-denied');
   for (const { name, status, permission } of DEVICE_ONLY_STATES) {
     await openTab(deniedPage, t('common.tabs.Home'));
     await deniedPage.evaluate(`
@@ -33,12 +33,12 @@ definePhoneScenario('nearby', async ({ api, t, openApp, capture }) => {
     `);
     await openTab(deniedPage, t('common.tabs.Nearby'));
     await getVisibleText(deniedPage, t(`centres.location.${status}.message`)).waitFor();
-    await capture(deniedPage, name);
+    await captureScreen(deniedPage, name);
   }
 
   const remotePage = await openNearby({ permissions: ['geolocation'], geolocation: TAMAN_NEGARA });
   await getVisibleText(remotePage, t('centres.empty.nearbyTitle')).waitFor();
-  await capture(remotePage, 'centres-empty');
+  await captureScreen(remotePage, 'centres-empty');
 
   const page = await openNearby({ permissions: ['geolocation'], geolocation: KAJANG });
 
@@ -48,23 +48,23 @@ definePhoneScenario('nearby', async ({ api, t, openApp, capture }) => {
   }
 
   await getVisibleText(page, t('centres.directions')).first().waitFor();
-  await capture(page, 'centres');
+  await captureScreen(page, 'centres');
 
   await searchCentres('Sg Buloh');
   await page.getByRole('checkbox').click();
   await getVisibleText(page, /Sg Buloh, Selangor/).waitFor();
-  await capture(page, 'centres-search');
+  await captureScreen(page, 'centres-search');
 
   await searchCentres('Atlantis');
   await getVisibleText(page, t('centres.empty.clearFilters')).waitFor();
-  await capture(page, 'centres-search-empty');
+  await captureScreen(page, 'centres-search-empty');
 
   await page.route('**/centres?*', () => undefined, { times: 1 });
   await searchCentres('Ipoh');
-  await capture(page, 'centres-loading');
+  await captureScreen(page, 'centres-loading');
 
   await page.context().setOffline(true);
   await searchCentres('Kuching');
   await getVisibleText(page, t('centres.errorTitle')).waitFor();
-  await capture(page, 'centres-offline');
+  await captureScreen(page, 'centres-offline');
 });

@@ -1,13 +1,12 @@
 import { getMalaysiaDate } from '~/utils/dates';
 
-import devAccounts from '../../dev/accounts.json';
-import { getVisibleText, openTab, signIn } from '../support/app';
-import { pressButton } from '../support/claimForm';
+import testLogins from '../../dev/accounts.json';
+import { getVisibleText, openTab, pressButton, signIn } from '../support/app';
 import { definePhoneScenario } from '../support/screenshots';
 import { suspendRequests } from '../support/suspendRequests';
 import { expect } from '../support/test';
 
-const SEEDED_MEMBER = { email: 'member@example.org', password: devAccounts.password };
+const SEEDED_MEMBER = { email: 'member@example.org', password: testLogins.password };
 const DETAIL_STATUSES = [
   'draft',
   'returned',
@@ -19,17 +18,17 @@ const DETAIL_STATUSES = [
 ] as const;
 const MEMBER_DATA_URL = /\/(allocations|claims)(\?|$)/;
 
-definePhoneScenario('home, claim list and details', async ({ t, openApp, capture }) => {
+definePhoneScenario('home, claim list and details', async ({ t, openApp, captureScreen }) => {
   const page = await openApp();
   await signIn(page, SEEDED_MEMBER);
-  await capture(page, 'home');
+  await captureScreen(page, 'home');
   await openTab(page, t('common.tabs.ClaimList'));
-  await capture(page, 'claims-list');
+  await captureScreen(page, 'claims-list');
   await pressButton(
     page,
     t('claims.list.yearFilterWithValue', { year: t('claims.list.allYears') }),
   );
-  await capture(page, 'claims-year-sheet');
+  await captureScreen(page, 'claims-year-sheet');
   await page.getByRole('radio', { name: t('claims.list.allYears') }).click();
 
   async function openFirstClaim(status: (typeof DETAIL_STATUSES)[number]) {
@@ -40,24 +39,24 @@ definePhoneScenario('home, claim list and details', async ({ t, openApp, capture
   for (const status of DETAIL_STATUSES) {
     await openFirstClaim(status);
     await expect(getVisibleText(page, t('claims.detail.documents'))).toBeVisible();
-    await capture(page, `claim-detail-${status}`);
+    await captureScreen(page, `claim-detail-${status}`);
     await pressButton(page, t('common.back'));
   }
 
   await openFirstClaim('draft');
   await pressButton(page, t('claims.actions.delete.label'));
-  await capture(page, 'claim-detail-delete-sheet');
+  await captureScreen(page, 'claim-detail-delete-sheet');
   await pressButton(page, t('claims.actions.delete.dismiss'));
   await pressButton(page, t('common.back'));
 
   await openFirstClaim('returned');
   await pressButton(page, t('claims.actions.editAndResubmit'));
   await page.getByRole('textbox', { name: t('claimForm.fields.amount') }).fill('32.90');
-  await capture(page, 'claim-form-returned');
+  await captureScreen(page, 'claim-form-returned');
   await pressButton(page, t('common.back'));
-  await capture(page, 'claim-detail-unsent-changes');
+  await captureScreen(page, 'claim-detail-unsent-changes');
   await pressButton(page, t('claims.actions.discard.label'));
-  await capture(page, 'claim-detail-discard-sheet');
+  await captureScreen(page, 'claim-detail-discard-sheet');
 
   // Only the back office can pay a claim, so the payment date is added to the responses.
   await page.route('**/claims/*', async (route) => {
@@ -67,41 +66,44 @@ definePhoneScenario('home, claim list and details', async ({ t, openApp, capture
   await page.reload();
   await openTab(page, t('common.tabs.ClaimList'));
   await pressButton(page, new RegExp(`, ${t('common.status.approved')},`));
-  await capture(page, 'claim-detail-paid');
+  await captureScreen(page, 'claim-detail-paid');
 });
 
-definePhoneScenario('claim states and long text', async ({ api, locale, t, openApp, capture }) => {
-  const name = 'Tengku Puteri Nur Aisyah Khadijah binti Tengku Abdul Rahman Shah Al-Haj';
-  const member = await api.createAccount({ locale, name, limitSen: 1_000_000_000 });
-  const page = await openApp();
-  const abortHomeRequests = await suspendRequests(page, MEMBER_DATA_URL);
-  await signIn(page, member);
-  await capture(page, 'home-loading');
+definePhoneScenario(
+  'claim states and long text',
+  async ({ api, locale, t, openApp, captureScreen }) => {
+    const name = 'Tengku Puteri Nur Aisyah Khadijah binti Tengku Abdul Rahman Shah Al-Haj';
+    const member = await api.createAccount({ locale, name, limitSen: 1_000_000_000 });
+    const page = await openApp();
+    const abortHomeRequests = await suspendRequests(page, MEMBER_DATA_URL);
+    await signIn(page, member);
+    await captureScreen(page, 'home-loading');
 
-  await abortHomeRequests();
-  await capture(page, 'home-error');
-  await openTab(page, t('common.tabs.ClaimList'));
-  await capture(page, 'claims-error');
+    await abortHomeRequests();
+    await captureScreen(page, 'home-error');
+    await openTab(page, t('common.tabs.ClaimList'));
+    await captureScreen(page, 'claims-error');
 
-  await openTab(page, t('common.tabs.Home'));
-  await page.unroute(MEMBER_DATA_URL);
-  await pressButton(page, t('common.tryAgain'));
-  await capture(page, 'home-empty');
-  await openTab(page, t('common.tabs.ClaimList'));
-  await capture(page, 'claims-empty');
+    await openTab(page, t('common.tabs.Home'));
+    await page.unroute(MEMBER_DATA_URL);
+    await pressButton(page, t('common.tryAgain'));
+    await captureScreen(page, 'home-empty');
+    await openTab(page, t('common.tabs.ClaimList'));
+    await captureScreen(page, 'claims-empty');
 
-  const providerName = 'Pusat Perubatan Pakar Wanita dan Kanak-Kanak Bandar Baru Bangi Sdn Bhd';
-  await api.createClaim(member, { providerName, claimedSen: 123_456_789 });
-  await page.getByRole('radio', { name: t('common.status.submitted') }).click();
-  await capture(page, 'claims-long-text');
-  const abortDetailRequests = await suspendRequests(page, '**/claims/*');
-  await pressButton(page, /^Pusat Perubatan/);
-  await capture(page, 'claim-detail-loading');
-  await abortDetailRequests();
-  await capture(page, 'claim-detail-error');
-  await page.unrouteAll();
-  await pressButton(page, t('common.tryAgain'));
-  await capture(page, 'claim-detail-long-text');
-  await pressButton(page, t('claims.actions.cancel.label'));
-  await capture(page, 'claim-detail-cancel-sheet');
-});
+    const providerName = 'Pusat Perubatan Pakar Wanita dan Kanak-Kanak Bandar Baru Bangi Sdn Bhd';
+    await api.createClaim(member, { providerName, claimedSen: 123_456_789 });
+    await page.getByRole('radio', { name: t('common.status.submitted') }).click();
+    await captureScreen(page, 'claims-long-text');
+    const abortDetailRequests = await suspendRequests(page, '**/claims/*');
+    await pressButton(page, /^Pusat Perubatan/);
+    await captureScreen(page, 'claim-detail-loading');
+    await abortDetailRequests();
+    await captureScreen(page, 'claim-detail-error');
+    await page.unrouteAll();
+    await pressButton(page, t('common.tryAgain'));
+    await captureScreen(page, 'claim-detail-long-text');
+    await pressButton(page, t('claims.actions.cancel.label'));
+    await captureScreen(page, 'claim-detail-cancel-sheet');
+  },
+);

@@ -1,5 +1,4 @@
-import { signInToBackOffice } from '../support/backOffice';
-import { uploadCsv } from '../support/importFiles';
+import { signInToBackOffice, uploadCsv } from '../support/backOffice';
 import { captureScreenshot, LOCALES } from '../support/screenshots';
 import { test } from '../support/test';
 
@@ -13,7 +12,7 @@ for (const locale of LOCALES) {
       test.use({ locale: `${locale}-MY`, viewport: { width, height: 800 } });
 
       test(`import ${variant}`, async ({ api, page }) => {
-        const capture = (name: string) =>
+        const captureScreen = (name: string) =>
           captureScreenshot(page, `${variant}/admin-import-${name}`, { fullPage: true });
         const member = await api.createAccount({ name: 'Lee Wei Jie' });
         const lines = [
@@ -30,23 +29,23 @@ for (const locale of LOCALES) {
         await signInToBackOffice(page, await api.createAccount({ isAdministrator: true }));
 
         await page.goto('/admin/imports');
-        await capture('upload');
+        await captureScreen('upload');
         await uploadCsv(page, 'Senarai Staf.csv', ['No. Staf,Nama', 'S1,Aminah']);
-        await capture('refused');
+        await captureScreen('refused');
         await uploadCsv(page, 'Senarai Staf.csv', lines);
-        await capture('problems');
+        await captureScreen('problems');
         for (const tab of ['new', 'changed']) {
           await page.locator(`a[href$="tab=${tab}"]`).click();
-          await capture(tab);
+          await captureScreen(tab);
         }
         await page.locator('button[name="skip_invalid"]').click();
-        await capture('result');
+        await captureScreen('result');
 
         await page.goto('/admin/imports');
         await uploadCsv(page, 'Senarai Staf.csv', lines.slice(0, 6));
-        await capture('unchanged');
+        await captureScreen('unchanged');
         await page.goto(`/admin/imports/${crypto.randomUUID()}`);
-        await capture('expired');
+        await captureScreen('expired');
       });
     });
   }

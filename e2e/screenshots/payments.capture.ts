@@ -1,9 +1,5 @@
-import {
-  clickAndWaitForLoad,
-  isolatedTest as test,
-  signInToBackOffice,
-  submitForm,
-} from '../support/backOffice';
+import { clickAndWaitForLoad, signInToBackOffice, submitForm } from '../support/backOffice';
+import { isolatedTest as test } from '../support/isolatedTest';
 import { captureScreenshot, LOCALES } from '../support/screenshots';
 
 const VIEWPORTS = [
@@ -21,7 +17,7 @@ for (const locale of LOCALES) {
     test.use({ locale: `${locale}-MY` });
 
     test(`payments ${locale}`, async ({ api, page }) => {
-      async function capturePage(name: string) {
+      async function captureScreen(name: string) {
         for (const viewport of VIEWPORTS) {
           await page.setViewportSize(viewport);
           const fileName = `${locale}-${viewport.width}/admin-payments-${name}`;
@@ -33,37 +29,36 @@ for (const locale of LOCALES) {
         const member = await api.createAccount({ name });
         await api.createClaim(member, { status: 'approved', claimedSen: 8_650 * (index + 1) });
       }
-      const options = { isAdministrator: true, isMember: false, locale };
-      await signInToBackOffice(page, await api.createAccount(options));
+      await signInToBackOffice(page, await api.createAdministrator({ locale }));
 
       await page.goto('/admin/payments');
-      await capturePage('empty');
+      await captureScreen('empty');
       await submitForm(page);
       const exportButton = page.locator('[action$=workbook] button');
       await Promise.all([page.waitForEvent('download'), exportButton.click()]);
       await clickAndWaitForLoad(page, '[href$=discard]');
       await submitForm(page);
-      await capturePage('discard-error');
+      await captureScreen('discard-error');
       await page.locator('#discard_reason').fill('Payroll had already closed for this month.');
       await submitForm(page);
       await clickAndWaitForLoad(page, '.row-link');
-      await capturePage('discarded');
+      await captureScreen('discarded');
 
       await page.goto('/admin/payments');
       await submitForm(page);
       const batchUrl = page.url();
-      await capturePage('unpaid');
+      await captureScreen('unpaid');
       await clickAndWaitForLoad(page, '[href$=pay]');
-      await capturePage('pay');
+      await captureScreen('pay');
       await page.locator('#payment_reference').fill('EFT-2041');
       await submitForm(page);
       await page.goto(`${batchUrl}?view=claims`);
-      await capturePage('paid');
+      await captureScreen('paid');
       await page.goto(`${batchUrl}/discard`);
-      await capturePage('closed');
+      await captureScreen('closed');
       await page.goto('/admin/payments');
       await submitForm(page);
-      await capturePage('list-error');
+      await captureScreen('list-error');
     });
   });
 }

@@ -9,7 +9,6 @@ import { captureScreenshot, LOCALES } from '../support/screenshots';
 import { expect, test } from '../support/test';
 
 const NEW_PASSWORD = 'tiga ekor kucing oren';
-const ADMINISTRATOR = { isAdministrator: true, isMember: false };
 
 async function submitStaffForm(page: Page, valuesByFieldId: Record<string, string>) {
   for (const [fieldId, value] of Object.entries(valuesByFieldId)) {
@@ -45,7 +44,7 @@ for (const locale of LOCALES) {
     test('expired card', async ({ api, page }) => {
       const account = await api.createAccount();
       const { member } = await api.sendRequest(account, 'GET', '/me');
-      await signInToBackOffice(page, await api.createAccount(ADMINISTRATOR));
+      await signInToBackOffice(page, await api.createAdministrator());
       await page.goto(`/admin/staff/${account.userId}/edit`);
       await submitStaffForm(page, { card_valid_year: String(member.cardValidYear - 1) });
 
@@ -54,7 +53,7 @@ for (const locale of LOCALES) {
     });
 
     test('first password', async ({ api, page }) => {
-      await signInToBackOffice(page, await api.createAccount(ADMINISTRATOR));
+      await signInToBackOffice(page, await api.createAdministrator());
       await page.goto('/admin/staff/new');
       await page.locator('#locale').selectOption(locale);
       await submitStaffForm(page, {

@@ -1,42 +1,41 @@
-import { openTab, signIn } from '../support/app';
+import { openTab, pressButton, signIn } from '../support/app';
 import { definePhoneScenario } from '../support/screenshots';
 import { suspendRequests } from '../support/suspendRequests';
 import { expect } from '../support/test';
 
-const REVIEWER_ROLES = ['member', 'verifier', 'approver'];
+const REVIEWER_ROLES = ['verifier', 'approver'];
 
-definePhoneScenario('review queue', async ({ api, capture, locale, openApp, t }) => {
+definePhoneScenario('review queue', async ({ api, captureScreen, locale, openApp, t }) => {
   const page = await openApp();
   const isQueueUrl = ({ pathname }: URL) => pathname === '/review-queue';
   const abortQueueRequests = await suspendRequests(page, isQueueUrl);
   await signIn(page, await api.createAccount({ roles: REVIEWER_ROLES, locale }));
 
   await openTab(page, t('review.title'));
-  await capture(page, 'review-queue-loading');
+  await captureScreen(page, 'review-queue-loading');
   await abortQueueRequests();
   await expect(page.getByText(t('review.errorTitle'))).toBeVisible();
-  await capture(page, 'review-queue-error');
+  await captureScreen(page, 'review-queue-error');
   await page.unrouteAll();
   await page.getByRole('button', { name: t('common.tryAgain') }).click();
   await expect(page.getByText(t('review.duplicates.title')).first()).toBeVisible();
-  await capture(page, 'review-queue');
+  await captureScreen(page, 'review-queue');
 
   await page.getByRole('button', { name: t('review.filters.anyDate') }).click();
-  await capture(page, 'review-queue-date-filter');
+  await captureScreen(page, 'review-queue-date-filter');
   await page.route(isQueueUrl, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
   await page.getByRole('radio', { name: t('review.filters.lastDays', { dayCount: 7 }) }).click();
   await page.getByRole('button', { name: t('review.filters.allCategories') }).click();
-  await capture(page, 'review-queue-category-filter');
+  await captureScreen(page, 'review-queue-category-filter');
   await page.getByRole('radio', { name: t('common.category.optical') }).click();
-  await capture(page, 'review-queue-no-match');
+  await captureScreen(page, 'review-queue-no-match');
   await page.getByRole('button', { name: t('review.filters.clear') }).click();
   await page.getByRole('tab', { name: t('review.steps.approve') }).click();
-  await capture(page, 'review-queue-empty');
+  await captureScreen(page, 'review-queue-empty');
 });
 
-definePhoneScenario('review detail', async ({ api, capture, locale, openApp, t }) => {
+definePhoneScenario('review detail', async ({ api, captureScreen, locale, openApp, t }) => {
   const page = await openApp();
-  const clickButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   const openRow = (text: string) => page.getByRole('button', { name: text }).first().click();
   const name = 'Tengku Puteri Nur Syazwani Khairunnisa binti Tengku Abdul Rahman Shah';
   const reviewer = await api.createAccount({ name, roles: REVIEWER_ROLES, locale });
@@ -46,73 +45,72 @@ definePhoneScenario('review detail', async ({ api, capture, locale, openApp, t }
 
   const abortDetailRequests = await suspendRequests(page, '**/claims/*');
   await openRow(t('review.duplicates.title'));
-  await capture(page, 'review-detail-loading');
+  await captureScreen(page, 'review-detail-loading');
   await abortDetailRequests();
-  await capture(page, 'review-detail-error');
+  await captureScreen(page, 'review-detail-error');
   await page.unrouteAll();
-  await clickButton(t('common.tryAgain'));
+  await pressButton(page, t('common.tryAgain'));
   await expect(page.getByText(t('review.detail.available'), { exact: true })).toBeVisible();
-  await capture(page, 'review-detail-duplicate');
-  await clickButton(t('review.actions.return'));
+  await captureScreen(page, 'review-detail-duplicate');
+  await pressButton(page, t('review.actions.return'));
   await page.getByRole('checkbox').first().click();
-  await capture(page, 'review-return-sheet');
+  await captureScreen(page, 'review-return-sheet');
   await page.keyboard.press('Escape');
-  await clickButton(t('review.actions.reject'));
-  await clickButton(t('review.reject.confirm'));
-  await capture(page, 'review-reject-sheet-error');
+  await pressButton(page, t('review.actions.reject'));
+  await pressButton(page, t('review.reject.confirm'));
+  await captureScreen(page, 'review-reject-sheet-error');
   await page.keyboard.press('Escape');
   await page.route('**/actions', (route) => route.abort());
-  await clickButton(t('review.actions.verify'));
-  await capture(page, 'review-detail-unconfirmed');
+  await pressButton(page, t('review.actions.verify'));
+  await captureScreen(page, 'review-detail-unconfirmed');
   await page.route('**/actions', (route) =>
     route.fulfill({
       status: 409,
       json: { code: 'stale_version', message: '', fieldErrors: null, reason: null },
     }),
   );
-  await clickButton(t('review.actions.verify'));
-  await capture(page, 'review-detail-conflict');
-  await clickButton(t('common.back'));
+  await pressButton(page, t('review.actions.verify'));
+  await captureScreen(page, 'review-detail-conflict');
+  await pressButton(page, t('common.back'));
 
   await openRow(t('review.resubmitted'));
   await page
     .getByText(t('review.changes.addedDocuments'))
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await capture(page, 'review-detail-resubmitted');
-  await clickButton(t('common.back'));
+  await captureScreen(page, 'review-detail-resubmitted');
+  await pressButton(page, t('common.back'));
 
   await page.getByRole('tab', { name: t('review.steps.approve') }).click();
   await openRow(t('review.restrictions.own_claim.label'));
-  await capture(page, 'review-detail-own-claim');
-  await clickButton(t('common.back'));
+  await captureScreen(page, 'review-detail-own-claim');
+  await pressButton(page, t('common.back'));
   await openRow('RM');
-  await clickButton(t('review.actions.approve'));
+  await pressButton(page, t('review.actions.approve'));
   await page.getByRole('textbox', { name: t('review.approve.amount') }).fill('30.00');
-  await capture(page, 'review-approve-sheet');
+  await captureScreen(page, 'review-approve-sheet');
   await page.context().setOffline(true);
-  await clickButton(t('review.approve.confirm', { amount: 'RM30.00' }));
-  await capture(page, 'review-approve-offline');
+  await pressButton(page, t('review.approve.confirm', { amount: 'RM30.00' }));
+  await captureScreen(page, 'review-approve-offline');
 });
 
-definePhoneScenario('document viewer', async ({ api, capture, locale, openApp, t }) => {
+definePhoneScenario('document viewer', async ({ api, captureScreen, locale, openApp, t }) => {
   const page = await openApp();
-  const clickButton = (name: string) => page.getByRole('button', { name }).first().click();
   await signIn(page, await api.createAccount({ roles: REVIEWER_ROLES, locale }));
   await openTab(page, t('review.title'));
-  await clickButton(t('common.category.specialist'));
+  await pressButton(page, new RegExp(t('common.category.specialist')));
 
-  await clickButton(t('review.detail.openDocuments'));
-  await capture(page, 'viewer-receipt');
-  await clickButton(t('documents.zoomIn'));
-  await capture(page, 'viewer-zoomed');
-  await clickButton(t('documents.zoomOut'));
-  await clickButton(t('documents.rotate'));
-  await capture(page, 'viewer-rotated');
-  await clickButton(t('documents.next'));
-  await capture(page, 'viewer-pdf');
-  await clickButton(t('common.close'));
+  await pressButton(page, t('review.detail.openDocuments'));
+  await captureScreen(page, 'viewer-receipt');
+  await pressButton(page, t('documents.zoomIn'));
+  await captureScreen(page, 'viewer-zoomed');
+  await pressButton(page, t('documents.zoomOut'));
+  await pressButton(page, t('documents.rotate'));
+  await captureScreen(page, 'viewer-rotated');
+  await pressButton(page, t('documents.next'));
+  await captureScreen(page, 'viewer-pdf');
+  await pressButton(page, t('common.close'));
 
   await page.route('**/documents/**', (route) => route.abort());
-  await clickButton(t('review.detail.openDocuments'));
-  await capture(page, 'viewer-error');
+  await pressButton(page, t('review.detail.openDocuments'));
+  await captureScreen(page, 'viewer-error');
 });

@@ -5,7 +5,6 @@ export interface TestAccount {
   memberNo: string;
   password: string;
   accessToken: string;
-  refreshToken: string;
 }
 
 /** Arranges and inspects server state without the user interface. */
@@ -15,6 +14,10 @@ export class TestApi {
   /** By default, a member with RM1,000 for this year and for last year. */
   createAccount(options = {}): Promise<TestAccount> {
     return this.sendRequest(null, 'POST', '/dev/accounts', options);
+  }
+
+  createAdministrator(options = {}) {
+    return this.createAccount({ isAdministrator: true, isMember: false, ...options });
   }
 
   /** Creates a claim with one receipt and takes it to `options.status`. */
@@ -32,6 +35,8 @@ export class TestApi {
     const response = await fetch(this.serverUrl + path, {
       method,
       headers: {
+        // The server may close an idle connection just as the next request reuses it.
+        Connection: 'close',
         'Content-Type': 'application/json',
         ...(account && { Authorization: `Bearer ${account.accessToken}` }),
       },

@@ -33,7 +33,7 @@ export class TestServer {
 
   private constructor(
     readonly url: string,
-    readonly environment: Record<string, string>,
+    private readonly environment: Record<string, string>,
   ) {}
 
   static async start({ isSeeded = false } = {}) {

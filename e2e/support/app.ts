@@ -39,3 +39,15 @@ export async function restartApp(page: Page) {
   );
   await page.goto('/');
 }
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+/** The read cache is written shortly after a response arrives, so a restart waits for the write. */
+export async function waitForPersistedText(page: Page, text: string) {
+  await page.waitForFunction(
+    (expectedText) => localStorage.getItem('persist:readCache')?.includes(expectedText),
+    text,
+  );
+}

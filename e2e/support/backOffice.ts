@@ -1,21 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { test } from './test';
-import { TestApi } from './TestApi';
-import { TestServer } from './TestServer';
-
-/** For a test that changes organisation-wide state, and so needs a database of its own. */
-export const isolatedTest = test.extend<{ hasSampleData: boolean; serverUrl: string }>({
-  hasSampleData: [false, { option: true }],
-  serverUrl: async ({ hasSampleData }, provide) => {
-    const server = await TestServer.start({ isSeeded: hasSampleData });
-    await provide(server.url);
-    await server.stop();
-  },
-  baseURL: ({ serverUrl }, provide) => provide(serverUrl),
-  api: ({ serverUrl }, provide) => provide(new TestApi(serverUrl)),
-});
-
 /** Locates the fields by id, so that it works in either language. */
 export async function signInToBackOffice(page: Page, account: { email: string; password: string }) {
   await page.goto('/admin/sign-in');
@@ -32,4 +16,15 @@ export async function clickAndWaitForLoad(page: Page, selector: string) {
 export async function submitForm(page: Page, valuesById: Record<string, string> = {}) {
   for (const [id, value] of Object.entries(valuesById)) await page.locator(`#${id}`).fill(value);
   await clickAndWaitForLoad(page, 'form[novalidate] [type=submit]');
+}
+
+/** Uploads `lines` as a CSV file on the open Import page, in either language. */
+export async function uploadCsv(page: Page, fileName: string, lines: string[]) {
+  await page.locator('input[type="file"]').setInputFiles({
+    name: fileName,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\r\n')),
+  });
+  await page.getByText(fileName).waitFor();
+  await page.getByRole('button', { name: /^(Check file|Semak fail)$/ }).click();
 }

@@ -3,13 +3,11 @@ import { PNG } from 'pngjs';
 
 import { en } from '~/i18n/en';
 
+import { pressButton } from './app';
+
 type PickedFiles = Parameters<FileChooser['setFiles']>[0];
 
 const HAVE_ENOUGH_DATA = 4;
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 /** In a browser, expo-camera reports that it is ready before the video has a frame. */
 export async function waitForCameraFrame(page: Page) {

@@ -6,7 +6,7 @@ import { createInstance, type TFunction } from 'i18next';
 import { en } from '~/i18n/en';
 import { ms } from '~/i18n/ms';
 
-import { findAccessibilityViolations } from './accessibility';
+import { findAccessibilityViolations } from './findAccessibilityViolations';
 import { expect, test } from './test';
 import type { TestApi } from './TestApi';
 import { ROOT_DIRECTORY } from '../../dev/scripts/toolchain';
@@ -26,7 +26,7 @@ interface PhoneScenario {
   locale: (typeof LOCALES)[number];
   t: TFunction;
   openApp: (options?: BrowserContextOptions) => Promise<Page>;
-  capture: (page: Page, name: string) => Promise<void>;
+  captureScreen: (page: Page, name: string) => Promise<void>;
 }
 
 /** Saves `screenshots/<name>.png` and checks the page with axe. */
@@ -43,7 +43,7 @@ export async function captureScreenshot(page: Page, name: string, { fullPage = f
 /** Runs a scenario once for each language and phone size. */
 export function definePhoneScenario(
   title: string,
-  run: (scenario: PhoneScenario) => Promise<void>,
+  runScenario: (scenario: PhoneScenario) => Promise<void>,
 ) {
   for (const locale of LOCALES) {
     for (const viewport of VIEWPORTS) {
@@ -55,12 +55,12 @@ export function definePhoneScenario(
           interpolation: { escapeValue: false },
         });
         const device = { viewport, locale: `${locale}-MY`, deviceScaleFactor: 2 };
-        await run({
+        await runScenario({
           api,
           locale,
           t,
           openApp: (options) => openApp({ ...device, ...options }),
-          capture: (page, name) => captureScreenshot(page, `${variant}/${name}`),
+          captureScreen: (page, name) => captureScreenshot(page, `${variant}/${name}`),
         });
       });
     }
