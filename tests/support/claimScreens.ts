@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl, typeText } from './controls';
+import type { FakeServices } from './createFakeServices';
 import { renderApp, type RenderOptions, setOnline } from './renderApp';
 
 export async function pickTreatmentDate(date: string) {
@@ -44,4 +45,8 @@ export async function openWaitingClaim() {
   await pressControl('View claim');
   await waitFor(() => expect(screen.getByLabelText('Send now')).toBeEnabled());
   return app;
+}
+
+export function getStoredFiles({ fileStorage }: FakeServices) {
+  return [...fileStorage.files.values()];
 }

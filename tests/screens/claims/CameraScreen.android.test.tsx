@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
-import { openNewClaim, selectDocumentSource } from '../../support/claimScreens';
+import { getStoredFiles, openNewClaim, selectDocumentSource } from '../../support/claimScreens';
 import { pressControl } from '../../support/controls';
 import { createFakeServices } from '../../support/createFakeServices';
 

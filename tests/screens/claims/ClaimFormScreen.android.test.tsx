@@ -3,17 +3,18 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { i18n } from '~/i18n';
 
 import { buildClaim } from '../../support/cannedApi';
-import { attachReceipt, openNewClaim, selectDocumentSource } from '../../support/claimScreens';
+import {
+  attachReceipt,
+  getStoredFiles,
+  openNewClaim,
+  selectDocumentSource,
+} from '../../support/claimScreens';
 import { pressControl, typeText } from '../../support/controls';
 import { createDeferred } from '../../support/createDeferred';
 import { createFakeServices, type FakeServices } from '../../support/createFakeServices';
 import { renderApp, restartApp } from '../../support/renderApp';
 
 const DRAFT_ROW_LABEL = /^Farmasi Cahaya, Draft/;
-
-function getStoredFiles({ fileStorage }: FakeServices) {
-  return [...fileStorage.files.values()];
-}
 
 /** Restarts from a copy of the storage, so that no unmount handler can save anything. */
 async function killAndRestartApp(services: FakeServices) {
