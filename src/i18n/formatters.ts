@@ -78,7 +78,8 @@ export function createFormatters(t: TFunction): Formatters {
   function formatTime(instant: Instant): string {
     const { hour, minute } = getMalaysiaTime(instant);
     const dayPeriod = t(`common.dayPeriod.${getDayPeriod(hour)}`);
-    return `${hour % 12 || 12}:${String(minute).padStart(2, '0')} ${dayPeriod}`;
+    // The no-break space keeps the time on one line.
+    return `${hour % 12 || 12}:${String(minute).padStart(2, '0')}\u00a0${dayPeriod}`;
   }
 
   function formatDateTime(instant: Instant): string {
