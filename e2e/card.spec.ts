@@ -29,7 +29,7 @@ test('check 9: the card and its QR code show offline from the cache', async ({ a
   await openTab(page, 'Card');
 
   await expect(getVisibleText(page, account.memberNo)).toBeVisible();
-  await expect(getVisibleText(page, /^Offline\. Last updated .+ [ap]m$/)).toBeVisible();
+  await expect(getVisibleText(page, /^Offline\. Last updated .+\s[ap]m$/)).toBeVisible();
   expect(await scanQrCode(page)).toBe(member.cardUrl);
 });
 
