@@ -60,8 +60,6 @@ async def submitted_claim(app_context, claims, member):
     return claim
 
 
-# Kombu's SQLAlchemy transport uses a loader strategy that SQLAlchemy 2.1 deprecates.
-@pytest.mark.filterwarnings("ignore:The ``noload``:sqlalchemy.exc.SADeprecationWarning:kombu")
 async def test_verification_is_pushed_through_apns_and_fcm(
     client, session, member, verifier, approver, submitted_claim, run_worker, push_server
 ):
