@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import zip_longest
 
 from pulih.fields.text import clean_text
 from pulih.imports.columns import Column
@@ -139,6 +140,8 @@ def _read_data_rows(
         if all(cells[index] in ("", heading_row.cells[index]) for index in indexes.values()):
             ignored_row_numbers.append(row_number)
             continue
+        if not rows:
+            _check_sub_headings(heading_row.cells, cells, list(indexes.values()))
         if len(rows) == MAX_IMPORT_ROW_COUNT:
             raise ImportFileError("too_many_rows", maximum=MAX_IMPORT_ROW_COUNT)
         has_excess_cells = (
@@ -149,3 +152,18 @@ def _read_data_rows(
     if not rows:
         raise ImportFileError("no_rows", row_number=heading_row.number)
     return rows, ignored_row_numbers
+
+
+def _check_sub_headings(headings: list[str], cells: list[str], indexes: list[int]) -> None:
+    """Refuse a first row that only splits headings into sub-columns.
+
+    Skipping it as an invalid row would import the first sub-column as the whole value.
+    """
+    unnamed_indexes = {
+        index
+        for index, (heading, cell) in enumerate(zip_longest(headings, cells))
+        if cell and not heading
+    }
+    filled_indexes = [index for index in indexes if cells[index] not in ("", headings[index])]
+    if filled_indexes != indexes and all(index + 1 in unnamed_indexes for index in filled_indexes):
+        raise ImportFileError("split_column", heading=clean_text(headings[filled_indexes[0]]))
