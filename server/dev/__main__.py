@@ -7,6 +7,7 @@ import typer
 from fastapi.staticfiles import StaticFiles
 
 from dev.app import create_dev_app
+from dev.broker import prepare_broker
 from dev.codegen import write_migration, write_openapi_file
 from dev.databases import create_database_if_missing, drop_scratch_database
 from dev.fixture_routes import router as fixture_router
@@ -24,10 +25,11 @@ from pulih.storage import DirectoryDocumentStorage, prepare_document_directory
 def prepare_database(
     seed: Annotated[bool, typer.Option(help="Add the sample data to an empty database.")] = True,
 ) -> None:
-    """Create the database if it is missing, migrate it and seed it."""
+    """Create, migrate and seed the database as needed, and prepare the task queue."""
     settings = load_dev_settings()
     create_database_if_missing(settings.database_url)
     upgrade_database(settings.database_url)
+    prepare_broker(settings.celery_broker_url)
     prepare_document_directory(settings.document_directory)
     if seed:
         storage = DirectoryDocumentStorage(settings.document_directory)

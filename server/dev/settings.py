@@ -5,16 +5,11 @@ from pathlib import Path
 from pydantic import Field, SecretStr
 from pydantic_settings import SettingsConfigDict
 
-from pulih.database import parse_database_url
+from dev.broker import build_broker_url
 from pulih.settings import Settings, load_settings
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 REPOSITORY_DIRECTORY = SERVER_DIRECTORY.parent
-
-
-def build_broker_url(database_url: str) -> str:
-    """Return the URL of Celery's SQLAlchemy transport, which needs no service but PostgreSQL."""
-    return f"sqla+{parse_database_url(database_url).render_as_string(hide_password=False)}"
 
 
 class DevSettings(Settings):

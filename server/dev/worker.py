@@ -3,7 +3,6 @@
 from contextlib import nullcontext
 
 import typer
-from celery import Celery
 
 from dev.settings import load_dev_settings
 from pulih.clock import SystemClock
@@ -32,9 +31,6 @@ def run_dev_worker() -> None:
     settings = load_dev_settings()
     check_database(settings.database_url)
     configure_logging()
-    # The SQLAlchemy transport keeps every consumed message until the queue is purged.
-    with Celery(broker=settings.celery_broker_url, set_as_current=False) as celery:
-        celery.control.purge()
     run_worker(
         settings,
         clock=SystemClock(),

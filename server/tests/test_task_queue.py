@@ -1,6 +1,6 @@
 from threading import Event
 
-from dev.settings import build_broker_url
+from dev.broker import build_broker_url
 from pulih.task_queue import CeleryTaskQueue, TaskName
 from tests.support.polling import wait_until
 

@@ -6,9 +6,9 @@ from datetime import UTC, datetime
 import pytest
 from sqlmodel import update
 
+from dev.broker import build_broker_url, prepare_broker
 from dev.databases import create_scratch_database
 from dev.processes import run_pulih_process
-from dev.settings import build_broker_url
 from pulih.heartbeat.service import is_worker_running
 from pulih.notifications.models import PushDelivery
 from pulih.notifications.push.delivery import deliver_pending_pushes
@@ -24,7 +24,9 @@ pytestmark = pytest.mark.usefixtures("use_system_time")
 @pytest.fixture(scope="module")
 def broker_url():
     with create_scratch_database() as database_url:
-        yield build_broker_url(database_url)
+        broker_url = build_broker_url(database_url)
+        prepare_broker(broker_url)
+        yield broker_url
 
 
 @pytest.fixture
