@@ -25,14 +25,14 @@ def render_csrf_input(session_cookie: str, settings: Settings) -> Markup:
     )
 
 
-async def verify_csrf_token(request: Request, settings: AppSettings) -> None:
-    if request.method in ("GET", "HEAD"):
-        return
+async def has_valid_csrf_token(request: Request, settings: Settings) -> bool:
     session_cookie = request.cookies.get(SESSION_COOKIE)
     token = (await request.form()).get(CSRF_FIELD)
-    if not (
-        session_cookie
-        and isinstance(token, str)
-        and is_valid_signature(token, "csrf", session_cookie, settings)
-    ):
+    if not session_cookie or not isinstance(token, str):
+        return False
+    return is_valid_signature(token, "csrf", session_cookie, settings)
+
+
+async def verify_csrf_token(request: Request, settings: AppSettings) -> None:
+    if request.method not in ("GET", "HEAD") and not await has_valid_csrf_token(request, settings):
         raise HTTPException(HTTPStatus.FORBIDDEN, f"{CSRF_FIELD} does not match the session")

@@ -23,12 +23,15 @@ class Administrator:
     locale: Locale
 
 
-async def get_current_administrator(
+async def find_current_administrator(
     request: Request, session_factory: DatabaseSessionFactory, settings: AppSettings, now: Now
-) -> Administrator:
+) -> Administrator | None:
     """Check the cookie, its sign-in session and both of the user's flags on every request."""
     token = request.cookies.get(SESSION_COOKIE, "")
-    payload = decode_token(token, TokenAudience.BACK_OFFICE, settings.secret_key, now)
+    try:
+        payload = decode_token(token, TokenAudience.BACK_OFFICE, settings.secret_key, now)
+    except DomainError:
+        return None
     statement = (
         select(User)
         .join(SignInSession)
@@ -42,9 +45,16 @@ async def get_current_administrator(
     # A separate session releases its connection before an upload's body is read.
     async with session_factory() as session:
         user = (await session.exec(statement)).one_or_none()
-    if user is None:
-        raise DomainError(ErrorCode.INVALID_TOKEN, "the administrator's sign-in session has ended")
-    return Administrator(user.id, user.email, read_locale(request))
+    return Administrator(user.id, user.email, read_locale(request)) if user else None
+
+
+OptionalAdministrator = Annotated[Administrator | None, Depends(find_current_administrator)]
+
+
+async def get_current_administrator(administrator: OptionalAdministrator) -> Administrator:
+    if administrator is None:
+        raise DomainError(ErrorCode.INVALID_TOKEN, f"{SESSION_COOKIE} names no current session")
+    return administrator
 
 
 CurrentAdministrator = Annotated[Administrator, Depends(get_current_administrator)]

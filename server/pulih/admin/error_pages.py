@@ -1,7 +1,6 @@
 """Shows a page where the rest of the server would answer with a JSON error."""
 
 from http import HTTPStatus
-from urllib.parse import urlencode
 
 from fastapi import Request, Response
 from fastapi.responses import RedirectResponse
@@ -9,7 +8,8 @@ from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from pulih.admin.cookies import read_locale
-from pulih.admin.urls import ADMIN_PATH, SIGN_IN_PATH, get_return_url, is_admin_url
+from pulih.admin.drafts import ExpiredFormError
+from pulih.admin.urls import ADMIN_PATH, build_sign_in_url, get_return_url, is_admin_url
 from pulih.web.responses import render_page
 
 _ERROR_NAME_BY_STATUS: dict[int, str] = {
@@ -50,6 +50,8 @@ class ErrorPageMiddleware:
 
         try:
             await self._app(scope, receive, send_message)
+        except ExpiredFormError as error:
+            await RedirectResponse(error.redirect_url, HTTPStatus.SEE_OTHER)(scope, receive, send)
         except Exception:
             if not is_started:
                 await send_error_page(HTTPStatus.INTERNAL_SERVER_ERROR)
@@ -63,8 +65,8 @@ def _is_json_error(message: Message) -> bool:
 
 def _build_error_page(request: Request, status_code: int) -> Response:
     if status_code == HTTPStatus.UNAUTHORIZED:
-        query = urlencode({"next": get_return_url(request)})
-        return RedirectResponse(f"{SIGN_IN_PATH}?{query}", HTTPStatus.SEE_OTHER)
+        sign_in_url = build_sign_in_url(request, get_return_url(request))
+        return RedirectResponse(sign_in_url, HTTPStatus.SEE_OTHER)
     error_name = _ERROR_NAME_BY_STATUS.get(status_code, "invalid_request")
     return render_page(
         "admin/templates/error.html",

@@ -12,6 +12,7 @@ from fastapi.responses import RedirectResponse
 from pulih.admin import cookies, urls
 from pulih.admin.csrf import render_csrf_input
 from pulih.admin.dependencies import Administrator, CurrentAdministrator
+from pulih.admin.drafts import RestoredForm, create_draft_token
 from pulih.admin.forms import FormState
 from pulih.dependencies import AppSettings
 from pulih.settings import Settings
@@ -24,6 +25,7 @@ class PageRenderer:
     request: Request
     administrator: Administrator
     settings: Settings
+    restored_form: FormState | None
 
     @property
     def actor_user_id(self) -> UUID:
@@ -41,6 +43,7 @@ class PageRenderer:
             administrator=self.administrator,
             csrf_input=render_csrf_input(session_cookie, self.settings),
             flash_message=flash_message,
+            is_form_restored=self.restored_form is not None,
             section_path=urls.get_section_path(self.request),
             return_url=urls.get_return_url(self.request),
             build_url=partial(urls.build_url, self.request),
@@ -52,7 +55,14 @@ class PageRenderer:
 
     def render_form(self, template_path: str, form: FormState, /, **context: object) -> Response:
         status_code = HTTPStatus.UNPROCESSABLE_ENTITY if form.errors else HTTPStatus.OK
-        return self.render_template(template_path, status_code, form=form, **context)
+        draft_token = create_draft_token(self.actor_user_id, self.request.url.path, self.settings)
+        return self.render_template(
+            template_path,
+            status_code,
+            form=self.restored_form or form,
+            draft_token=draft_token,
+            **context,
+        )
 
     def redirect_to_url(
         self, url: str, message_key: str | None = None, /, **parameters: object
@@ -66,9 +76,12 @@ class PageRenderer:
 
 
 async def get_page_renderer(
-    request: Request, administrator: CurrentAdministrator, settings: AppSettings
+    request: Request,
+    administrator: CurrentAdministrator,
+    settings: AppSettings,
+    restored_form: RestoredForm,
 ) -> PageRenderer:
-    return PageRenderer(request, administrator, settings)
+    return PageRenderer(request, administrator, settings, restored_form)
 
 
 AdminPage = Annotated[PageRenderer, Depends(get_page_renderer)]

@@ -9,6 +9,7 @@ from pulih.admin.centres.router import router as centres_router
 from pulih.admin.claims.router import router as claims_router
 from pulih.admin.csrf import verify_csrf_token
 from pulih.admin.dependencies import get_current_administrator
+from pulih.admin.drafts import store_expired_form
 from pulih.admin.imports.router import router as imports_router
 from pulih.admin.overview.router import router as overview_router
 from pulih.admin.payments.router import router as payments_router
@@ -30,5 +31,9 @@ router.include_router(sign_in.router, dependencies=[Depends(verify_csrf_token)])
 for section_router in _SECTION_ROUTERS:
     router.include_router(
         section_router,
-        dependencies=[Depends(get_current_administrator), Depends(verify_csrf_token)],
+        dependencies=[
+            Depends(store_expired_form),
+            Depends(get_current_administrator),
+            Depends(verify_csrf_token),
+        ],
     )

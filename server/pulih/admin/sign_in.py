@@ -110,6 +110,7 @@ def _render_sign_in_form(
         csrf_input=render_csrf_input(session_cookie, settings),
         email=email,
         error_code=error_code,
+        is_unsaved="unsaved" in request.query_params,
     )
     cookies.set_cookie(response, cookies.SESSION_COOKIE, session_cookie, settings)
     return response

@@ -4,6 +4,7 @@ import re
 from urllib.parse import quote, urlencode
 
 from fastapi import Request
+from fastapi.routing import iter_route_contexts
 
 ADMIN_PATH = "/admin"
 SIGN_IN_PATH = "/admin/sign-in"
@@ -37,7 +38,26 @@ def get_section_path(request: Request) -> str:
 
 
 def get_return_url(request: Request) -> str:
-    """Return the URL to load after a sign-in or a language change. A POST is not repeatable."""
-    if request.method != "GET":
-        return get_section_path(request)
+    """Return the URL of the page to load after a sign-in, a language change or a failure."""
+    if request.method != "GET" and (page_path := _find_page_path(request)) != request.url.path:
+        return quote(page_path)
     return build_url(request, page=request.query_params.get("page"), lang=None)
+
+
+def build_sign_in_url(request: Request, next_url: str) -> str:
+    """After a POST, the sign-in page also says that nothing was saved."""
+    url = f"{SIGN_IN_PATH}?{urlencode({'next': next_url})}"
+    return f"{url}&unsaved=true" if request.method == "POST" else url
+
+
+def _find_page_path(request: Request) -> str:
+    """Return the request's path if it has a page, and otherwise the nearest ancestor that has."""
+    page_patterns = [
+        route.path_regex
+        for route in iter_route_contexts(request.app.routes)
+        if "GET" in (route.methods or ())
+    ]
+    path = request.url.path
+    while path and not any(pattern.match(path) for pattern in page_patterns):
+        path = path.rpartition("/")[0]
+    return path

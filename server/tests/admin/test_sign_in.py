@@ -1,3 +1,5 @@
+from uuid import UUID
+
 import pytest
 from sqlmodel import update
 
@@ -11,6 +13,7 @@ from tests.support.pages import get_texts, parse_page
 
 PAGE_URL = "/admin/audit"
 SIGN_IN_URL = "/admin/sign-in?next=%2Fadmin%2Faudit"
+RECORD_ID = UUID(int=1)
 
 
 async def test_anonymous_request_redirects_to_sign_in(client):
@@ -124,3 +127,20 @@ async def test_sign_in_language_is_kept(client, administrator):
     await submit_sign_in_form(client, administrator.user.email, lang="ms")
 
     assert get_texts(await client.get(PAGE_URL), "h1") == ["Log audit"]
+
+
+@pytest.mark.parametrize(
+    ("url", "expected_next_url"),
+    [
+        (f"/admin/staff/{RECORD_ID}/deactivate", f"/admin/staff/{RECORD_ID}"),
+        (f"/admin/payments/{RECORD_ID}/exports/payroll", f"/admin/payments/{RECORD_ID}"),
+        (f"/admin/imports/{RECORD_ID}", f"/admin/imports/{RECORD_ID}"),
+        ("/admin/imports?kind=centres", "/admin/imports?kind=centres"),
+    ],
+)
+async def test_action_after_expiry_returns_to_its_page(admin_client, clock, url, expected_next_url):
+    clock.advance_time(SESSION_LIFETIME)
+
+    response = await admin_client.post(url)
+
+    assert response.url.params["next"] == expected_next_url

@@ -2,7 +2,7 @@
 {% import "web/templates/ui.html" as ui %}
 {% import "web/templates/forms.html" as forms %}
 {% import "web/templates/tables.html" as tables %}
-{% from "admin/templates/macros.html" import bound_field, breadcrumb_links, confirm_button, form_card, no_matches, pagination, post_button with context %}
+{% from "admin/templates/macros.html" import bound_field, breadcrumb_links, confirm_button, draft_input, form_card, no_matches, pagination, post_button with context %}
 
 {% set SECTIONS = [
   ("overview", "/admin", "stats-chart-outline"),
@@ -61,6 +61,7 @@
       <div class="actions">{% block actions %}{% endblock %}</div>
     </div>
     {% if flash_message %}{{ ui.notice("success", flash_message) }}{% endif %}
+    {% if is_form_restored %}{{ ui.notice("warning", t("admin.form_restored"), t("admin.not_saved_yet")) }}{% endif %}
     {% block content required %}{% endblock %}
   </main>
 </div>

@@ -1,4 +1,4 @@
-{# Macros that read the page's context: csrf_input, build_url and form. #}
+{# Macros that read the page's context: csrf_input, draft_token, build_url and form. #}
 {% import "web/templates/ui.html" as ui %}
 {% import "web/templates/forms.html" as forms %}
 {% import "web/templates/tables.html" as tables %}
@@ -25,10 +25,16 @@
 </dialog>
 {% endmacro %}
 
+{# Keeps a form's text if the sign-in session ends. The form must post to the page's own path. #}
+{% macro draft_input() -%}
+<input type="hidden" name="draft_token" value="{{ draft_token }}">
+{%- endmacro %}
+
 {# A call block supplies the fields. The server validates, so that errors are translated. #}
 {% macro form_card(submit_label, cancel_url) %}
 <form class="form stack" method="post" novalidate>
   {{ csrf_input }}
+  {{ draft_input() }}
   {% for name in form.list_hidden_names() %}<input type="hidden" name="{{ name }}" value="{{ form.get_value(name) }}">{% endfor %}
   {% if form.errors %}{{ ui.notice("error", t("admin.form_errors", count=form.errors | length), t("admin.not_saved")) }}{% endif %}
   <div class="card stack">{{ caller() }}</div>

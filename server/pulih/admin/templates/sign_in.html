@@ -4,7 +4,11 @@
 
 {% block content %}
 <h1>{{ self.title() }}</h1>
-{% if error_code %}{{ ui.notice("error", t("admin.sign_in.errors." ~ error_code)) }}{% endif %}
+{% if error_code %}
+{{ ui.notice("error", t("admin.sign_in.errors." ~ error_code)) }}
+{% elif is_unsaved %}
+{{ ui.notice("warning", t("admin.sign_in.session_ended"), t("admin.not_saved_yet")) }}
+{% endif %}
 <form class="stack" method="post" novalidate>
   {{ csrf_input }}
   {{ forms.text_field("email", t("admin.sign_in.email"), email, type="email", autocomplete="username") }}

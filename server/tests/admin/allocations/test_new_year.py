@@ -1,3 +1,5 @@
+from unittest.mock import ANY
+
 import pytest
 
 from tests.support.pages import get_field_errors, get_form_values, get_table_rows
@@ -41,7 +43,7 @@ async def test_category_added_after_form_was_loaded_requires_limit(admin_client,
 
     response = await admin_client.post(NEXT_YEAR_URL, values)
 
-    assert list(get_form_values(response).values()) == ["", "1,000.00"]
+    assert list(get_form_values(response).values()) == [ANY, "", "1,000.00"]
     assert list(get_field_errors(response).values()) == ["This cannot be empty."]
 
 

@@ -1,4 +1,5 @@
 import asyncio
+from unittest.mock import ANY
 
 import pytest
 from sqlmodel import select
@@ -40,7 +41,7 @@ async def test_invalid_form_keeps_values_and_marks_each_field(admin_client):
 
     response = await admin_client.post(NEW_URL, values)
 
-    assert get_form_values(response) == values
+    assert get_form_values(response) == values | {"draft_token": ANY}
     assert list(get_field_errors(response)) == ["email", "member_no", "card_valid_year"]
 
 

@@ -35,6 +35,7 @@
 
   <form class="card stack" method="post" action="{{ section_path }}" novalidate>
     {{ csrf_input }}
+    {{ draft_input() }}
     <h2>{{ t("payments.create.title") }}</h2>
     {{ bound_field("cutoff_date", t("audit.fields.cutoff_date"), placeholder=t("payments.date_format"), hint=t("payments.create.hint")) }}
     {{ forms.submit_button(t("payments.create.submit"), icon_name="add") }}
