@@ -18,6 +18,7 @@ from pulih.imports.report import ImportReport
 from pulih.imports.service import ImportOutcome, ImportRequest, apply_import, preview_import
 from pulih.limits import MAX_IMPORT_BYTES
 from pulih.settings import load_settings
+from pulih.web.formatting import format_date
 from pulih.web.translation import translate_message
 
 
@@ -93,6 +94,9 @@ def _print_report(report: ImportReport) -> None:
         typer.echo(f"Ignored columns: {', '.join(report.ignored_headings)}", err=True)
     if report.ignored_row_numbers:
         typer.echo(f"Ignored rows: {', '.join(map(str, report.ignored_row_numbers))}", err=True)
+    for example in report.date_examples:
+        parsed_date = format_date(example.parsed_date, Locale.EN)
+        typer.echo(f"The date on row {example.row_number} is read as {parsed_date}.", err=True)
     counts = report.counts
     typer.echo(
         f"Rows: {counts.new_count} new, {counts.changed_count} changed, "

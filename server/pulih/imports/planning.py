@@ -101,10 +101,11 @@ def _validate_rows(
     for batch in track_batches(table.rows, ImportStage.VALIDATING, on_progress):
         for row in batch:
             parsed_row, cell_errors = parse_row(row, importer.columns)
-            if errors := cell_errors or date_order_checker.find_errors(row):
+            if errors := cell_errors + date_order_checker.find_errors(row):
                 plan.add_invalid_row(row, errors)
             else:
                 valid_rows.append(parsed_row)
+    plan.report.date_examples = date_order_checker.list_examples(valid_rows)
     return valid_rows
 
 

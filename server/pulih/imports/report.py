@@ -1,5 +1,7 @@
 """What an import would do, or did."""
 
+from datetime import date
+
 from pydantic import BaseModel, JsonValue
 
 # The counts always cover the whole file; only the lists are truncated.
@@ -23,6 +25,15 @@ class RowChange(BaseModel):
     subject: str
     before: dict[str, JsonValue]
     after: dict[str, JsonValue]
+
+
+class DateExample(BaseModel):
+    """How a date was read whose day and month are both 12 or less."""
+
+    row_number: int
+    # None for a workbook's date cell.
+    text: str | None
+    parsed_date: date
 
 
 class RowCounts(BaseModel):
@@ -49,6 +60,7 @@ class ImportReport(BaseModel):
     heading_row_number: int
     ignored_headings: list[str]
     ignored_row_numbers: list[int]
+    date_examples: list[DateExample] = []
     counts: RowCounts = RowCounts()
     # A row can have several problems.
     problem_count: int = 0

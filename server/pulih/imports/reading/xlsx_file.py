@@ -4,12 +4,14 @@ import io
 import re
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import date
 from typing import IO
 from zipfile import ZipFile
 
 from openpyxl.reader.excel import ExcelReader
 
 from pulih.imports.errors import ImportFileError
+from pulih.imports.reading.date_cells import format_date_cell, mark_unconverted_date
 from pulih.imports.reading.merged_cells import fill_merged_cells, find_merged_ranges
 from pulih.imports.reading.sheets import (
     Sheet,
@@ -72,19 +74,23 @@ def _read_rows(reader: ExcelReader, sheet_name: str) -> Iterator[list[str]]:
     worksheet.reset_dimensions()
     with _translate_parser_errors():
         rows = (
-            [_format_cell(cell.value, cell.number_format) for cell in cells]
+            [_format_cell(cell.value, cell.number_format or "") for cell in cells]
             for cells in worksheet.iter_rows()
         )
         yield from fill_merged_cells(rows, find_merged_ranges(reader, sheet_name))
 
 
-def _format_cell(value: object, number_format: str | None) -> str:
+def _format_cell(value: object, number_format: str) -> str:
     if value is None:
         return ""
+    if isinstance(value, str):
+        return mark_unconverted_date(value, number_format)
+    if isinstance(value, date):
+        return format_date_cell(value, number_format)
     if isinstance(value, bool) or not isinstance(value, int | float):
         return str(value)
     # Excel shows 15 significant digits, which hides binary rounding as in 1500.1000000000001.
     number = f"{value:.15g}"
-    if number.isdigit() and (match := _ZERO_PADDED_FORMAT.fullmatch(number_format or "")):
+    if number.isdigit() and (match := _ZERO_PADDED_FORMAT.fullmatch(number_format)):
         return re.sub(r'["\\]', "", match["prefix"]) + number.zfill(len(match["zeros"]))
     return number

@@ -67,6 +67,25 @@ async def test_preview_counts_rows_by_outcome(upload_staff):
     assert get_texts(response, ".stat") == ["New 1", "Changed 0", "Unchanged 0", "Need fixing 1"]
 
 
+@pytest.fixture
+async def dependant_preview(upload_file, accounts):
+    await accounts.create_member(member_no="S1")
+    content = build_csv("member_no,name,relation,birth_date", "S1,Adam,child,03/04/2015")
+    return await upload_file(content, "dependants")
+
+
+async def test_preview_shows_how_dates_are_read(dependant_preview):
+    assert get_texts(dependant_preview, ".notice") == [
+        "Check the day and month. “03/04/2015” on row 2 is read as 3 Apr 2015."
+    ]
+
+
+async def test_preview_with_a_date_example_is_applied(admin_client, dependant_preview):
+    response = await admin_client.post(dependant_preview.url)
+
+    assert get_texts(response, ".notice strong") == ["1 record was saved."]
+
+
 async def test_preview_lists_problems_first(upload_staff):
     response = await upload_staff(VALID_LINE, INVALID_LINE)
 

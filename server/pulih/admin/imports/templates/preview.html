@@ -28,6 +28,14 @@
 {% elif not counts.write_count %}
 {{ ui.notice("success", t("imports.preview.no_changes.text"), t("imports.preview.no_changes.title")) }}
 {% endif %}
+{% if report.date_examples %}
+{% set date_text %}
+{% for example in report.date_examples %}
+{{ t("imports.preview.dates." ~ ("text" if example.text else "cell"), text=example.text, row_number=example.row_number, date=example.parsed_date | date) }}
+{% endfor %}
+{% endset %}
+{{ ui.notice("info", date_text, t("imports.preview.dates.title")) }}
+{% endif %}
 {% if report.ignored_headings %}
 {{ ui.notice("neutral", report.ignored_headings | join(", ") | truncate(500), t("imports.preview.ignored_columns")) }}
 {% endif %}
