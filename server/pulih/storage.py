@@ -12,7 +12,7 @@ from typing import Protocol
 from uuid import uuid4
 
 import aiofiles
-import aiofiles.os
+from aiofiles.threadpool.binary import AsyncBufferedReader
 
 from pulih.errors import ConfigurationError
 
@@ -36,7 +36,10 @@ class DocumentStorage(Protocol):
         """Return the content, or raise FileNotFoundError."""
 
     async def open_stream(self, key: str) -> AsyncIterator[bytes]:
-        """Return the content in chunks, or raise FileNotFoundError before the first chunk."""
+        """Return the content in chunks, or raise FileNotFoundError.
+
+        Deleting the file afterwards does not truncate the stream.
+        """
 
     async def delete_file(self, key: str) -> None:
         """Delete the file if it exists."""
@@ -57,9 +60,7 @@ class DirectoryDocumentStorage:
             return await file.read()
 
     async def open_stream(self, key: str) -> AsyncIterator[bytes]:
-        path = self._resolve_path(key)
-        await aiofiles.os.stat(path)
-        return _read_chunks(path)
+        return _read_chunks(await aiofiles.open(self._resolve_path(key), "rb"))
 
     async def delete_file(self, key: str) -> None:
         await asyncio.to_thread(self._resolve_path(key).unlink, missing_ok=True)
@@ -86,10 +87,12 @@ def prepare_document_directory(directory: Path) -> None:
         raise ConfigurationError(message)
 
 
-async def _read_chunks(path: Path) -> AsyncIterator[bytes]:
-    async with aiofiles.open(path, "rb") as file:
+async def _read_chunks(file: AsyncBufferedReader) -> AsyncIterator[bytes]:
+    try:
         while chunk := await file.read(STREAM_CHUNK_BYTES):
             yield chunk
+    finally:
+        await file.close()
 
 
 def _write_atomically(path: Path, content: bytes) -> None:

@@ -35,6 +35,15 @@ async def test_stream_yields_whole_content(storage):
     assert b"".join(chunks) == content
 
 
+async def test_open_stream_survives_deletion_of_its_file(storage):
+    await storage.write_file("ab/receipt", b"content")
+    stream = await storage.open_stream("ab/receipt")
+
+    await storage.delete_file("ab/receipt")
+
+    assert [chunk async for chunk in stream] == [b"content"]
+
+
 @pytest.mark.parametrize("method_name", ["read_file", "open_stream"])
 async def test_missing_file_raises(storage, method_name):
     with pytest.raises(FileNotFoundError):

@@ -111,5 +111,13 @@ async def _open_rendition(
     async with _conversion_semaphore:
         content = await storage.read_file(document.storage_key)
         rendition = await asyncio.wrap_future(_executor.submit(render_image, content))
-        await storage.write_file(rendition_key, rendition)
-    return await storage.open_stream(rendition_key)
+        try:
+            await storage.write_file(rendition_key, rendition)
+        except OSError as error:
+            # A full disk must not keep a reviewer from reading a stored document.
+            logger.warning("Cannot cache rendition_key=%s: %s", rendition_key, error)
+    return _stream_content(rendition)
+
+
+async def _stream_content(content: bytes) -> AsyncIterator[bytes]:
+    yield content

@@ -1,3 +1,5 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from http import HTTPStatus
 from mimetypes import guess_extension
 from typing import Annotated
@@ -5,12 +7,15 @@ from uuid import UUID
 
 from fastapi import APIRouter, Form, Path, UploadFile
 from fastapi.responses import StreamingResponse
+from sqlmodel.ext.asyncio.session import AsyncSession
 
+from pulih.auth.authentication import AuthenticatedUser
 from pulih.auth.dependencies import CurrentUser
 from pulih.claims.documents import files, service
 from pulih.claims.documents.processing import JPEG_MIME, PDF_MIME
 from pulih.claims.documents.schemas import ClaimDocumentResponse
 from pulih.claims.enums import DocumentKind
+from pulih.claims.models import ClaimDocument
 from pulih.claims.parameters import ClaimId, DocumentId
 from pulih.dependencies import DatabaseSession, Now, Storage
 from pulih.error_responses import describe_errors
@@ -67,10 +72,11 @@ async def get_document(
     document_id: DocumentId, session: DatabaseSession, user: CurrentUser, storage: Storage
 ) -> StreamingResponse:
     """The stored file."""
-    document = await service.get_document(session, user, document_id)
+    async with _load_document(session, user, document_id) as document:
+        content = await storage.open_stream(document.storage_key)
     file_name = f"{document.id}{guess_extension(document.mime)}"
     return StreamingResponse(
-        await storage.open_stream(document.storage_key),
+        content,
         media_type=document.mime,
         headers={
             "Content-Length": str(document.bytes),
@@ -102,9 +108,9 @@ async def get_document_thumbnail(
     document_id: DocumentId, session: DatabaseSession, user: CurrentUser, storage: Storage
 ) -> StreamingResponse:
     """A small JPEG of the image or of the PDF's first page."""
-    document = await service.get_document(session, user, document_id)
-    await session.close()
-    return StreamingResponse(await files.open_thumbnail(storage, document), media_type=JPEG_MIME)
+    async with _load_document(session, user, document_id) as document:
+        content = await files.open_thumbnail(storage, document)
+    return StreamingResponse(content, media_type=JPEG_MIME)
 
 
 @router.get(
@@ -121,7 +127,22 @@ async def get_document_page(
     storage: Storage,
 ) -> StreamingResponse:
     """One page as a JPEG. An image has one page."""
-    document = await service.get_document(session, user, document_id)
-    await session.close()
-    content = await files.open_page(storage, document, page_number)
+    async with _load_document(session, user, document_id) as document:
+        content = await files.open_page(storage, document, page_number)
     return StreamingResponse(content, media_type=JPEG_MIME)
+
+
+@asynccontextmanager
+async def _load_document(
+    session: AsyncSession, user: AuthenticatedUser, document_id: UUID
+) -> AsyncIterator[ClaimDocument]:
+    """Yield the document to a block that opens its files. A concurrent deletion gives 404."""
+    document = await service.get_document(session, user, document_id)
+    # Rendering can take seconds, so the connection returns to the pool first.
+    await session.commit()
+    try:
+        yield document
+    except FileNotFoundError:
+        # A row is deleted before its files. If it still exists, the storage has lost a file.
+        await service.get_document(session, user, document_id)
+        raise

@@ -1,3 +1,6 @@
+import errno
+from unittest.mock import AsyncMock
+
 import pytest
 from PIL import Image
 
@@ -68,3 +71,49 @@ async def test_rendition_is_cached(api, storage, member, attach_file):
     response = await api.get_document(member, document.id, "/thumbnail")
 
     assert response.content == first_response.content
+
+
+async def test_rendition_is_served_when_caching_it_fails(
+    api, storage, member, attach_file, monkeypatch
+):
+    document = await attach_file(TALL_RECEIPT)
+    disk_full_error = OSError(errno.ENOSPC, "No space left on device")
+    monkeypatch.setattr(storage, "write_file", AsyncMock(side_effect=disk_full_error))
+
+    response = await api.get_document(member, document.id, "/thumbnail")
+
+    assert decode_image(response.content).size == (200, 800)
+
+
+@pytest.mark.parametrize(
+    ("content", "suffix"),
+    [
+        pytest.param(TALL_RECEIPT, "", id="file"),
+        pytest.param(TALL_RECEIPT, "/thumbnail", id="thumbnail"),
+        pytest.param(TALL_RECEIPT, "/pages/1", id="image-page"),
+        pytest.param(TALL_PDF, "/pages/1", id="pdf-page"),
+    ],
+)
+async def test_document_deleted_after_the_access_check_is_not_found(
+    api, storage, member, attach_file, monkeypatch, content, suffix
+):
+    document = await attach_file(content)
+    open_stream = storage.open_stream
+
+    async def open_stream_after_deletion(key):
+        (await api.delete_document(member, document.id)).raise_for_status()
+        return await open_stream(key)
+
+    monkeypatch.setattr(storage, "open_stream", open_stream_after_deletion)
+
+    response = await api.get_document(member, document.id, suffix)
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_lost_file_is_not_reported_as_a_deleted_document(api, storage, member, attach_file):
+    document = await attach_file(TALL_RECEIPT)
+    await storage.delete_file(document.storage_key)
+
+    with pytest.raises(FileNotFoundError):
+        await api.get_document(member, document.id)
