@@ -15,7 +15,7 @@ from pulih.enums import ClaimStatus
 from pulih.fields.errors import FieldError
 from pulih.fields.inputs import InvalidInputError
 from pulih.members.models import Member, User
-from pulih.payments.models import PaymentBatch, PaymentItem
+from pulih.payments.models import BatchStatus, PaymentBatch, PaymentItem
 from pulih.payments.service import record_batch_change
 
 # Bounds the duration of a request and the size of an export. The oldest approvals go first.
@@ -58,7 +58,9 @@ def _build_items_insert(batch: PaymentBatch) -> Insert:
     previous_exports = (
         select(PaymentItem.claim_id, func.max(PaymentBatch.batch_no).label("batch_no"))
         .join_from(PaymentItem, PaymentBatch)
-        .where(~col(PaymentItem.is_live), col(PaymentBatch.exported_at).is_not(None))
+        .where(
+            PaymentBatch.status == BatchStatus.DISCARDED, col(PaymentBatch.exported_at).is_not(None)
+        )
         .group_by(col(PaymentItem.claim_id))
         .subquery()
     )

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlmodel import col, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.allocations.limits import check_limit_change
@@ -16,8 +16,8 @@ from pulih.imports.importers.base import (
     Change,
     DuplicateDetector,
     Importer,
-    copy_record,
     partition_records,
+    select_record_fields,
 )
 from pulih.imports.importers.staff_lookup import StaffLookup
 from pulih.imports.progress import split_batches
@@ -49,18 +49,22 @@ class AllocationImporter(Importer[AllocationRecord]):
     async def load_records(
         self, session: AsyncSession, rows: Sequence[ParsedRow], *, for_update: bool
     ) -> None:
+        select_allocations = select_record_fields(AllocationRecord, Allocation).add_columns(
+            col(Allocation.spent_sen) + Allocation.pending_sen
+        )
+        connection = await session.connection()
         for batch in split_batches(rows):
             member_ids = await self._staff_lookup.load_staff(session, batch)
-            statement = select(Allocation).where(
+            statement = select_allocations.where(
                 match_any_id(col(Allocation.member_id), member_ids),
                 col(Allocation.year).in_({row.values["year"] for row in batch}),
             )
             if for_update:
                 statement = statement.with_for_update(key_share=True)
-            for allocation in await session.exec(statement):
-                record = copy_record(AllocationRecord, allocation)
+            for *values, committed_sen in await connection.execute(statement):
+                record = AllocationRecord(*values)
                 self._records_by_key[record.member_id, record.year] = record
-                self._committed_sen_by_id[record.id] = allocation.spent_sen + allocation.pending_sen
+                self._committed_sen_by_id[record.id] = committed_sen
 
     def plan_row(self, row: ParsedRow) -> Change[AllocationRecord]:
         staff = self._staff_lookup.get_staff(row)

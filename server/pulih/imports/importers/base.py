@@ -3,11 +3,12 @@
 from abc import ABC, abstractmethod
 from collections.abc import Hashable, Sequence
 from dataclasses import dataclass
-from typing import ClassVar, Generic, TypeVar
+from typing import Any, ClassVar, Generic, TypeVar
 from uuid import UUID
 
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from pulih.audit.models import AuditAction
 from pulih.fields.errors import FieldError
@@ -80,9 +81,12 @@ class DuplicateDetector:
             raise RowError(self._column_name, cause)
 
 
-def copy_record(record_class: type[RecordT], model: SQLModel) -> RecordT:
-    """Build a record from the model's attributes of the same names."""
-    return record_class(**{name: getattr(model, name) for name in record_class.__annotations__})
+def select_record_fields(record_class: type, model: type[SQLModel]) -> Select[*tuple[Any, ...]]:
+    """Select the model's columns in the order of the record's fields.
+
+    Rows load several times faster than model instances.
+    """
+    return Select(*(getattr(model, name) for name in record_class.__annotations__))
 
 
 def partition_records(changes: Sequence[Change[RecordT]]) -> tuple[list[RecordT], list[RecordT]]:

@@ -3,7 +3,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from uuid import UUID, uuid4
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.audit.models import AuditAction
@@ -18,8 +17,8 @@ from pulih.imports.importers.base import (
     Change,
     DuplicateDetector,
     Importer,
-    copy_record,
     partition_records,
+    select_record_fields,
 )
 from pulih.imports.progress import BATCH_SIZE
 from pulih.imports.rows import ParsedRow, RowValues
@@ -57,11 +56,11 @@ class CentreImporter(Importer[CentreRecord]):
     async def load_records(
         self, session: AsyncSession, rows: Sequence[ParsedRow], *, for_update: bool
     ) -> None:
-        statement = select(TreatmentCentre).execution_options(yield_per=BATCH_SIZE)
+        statement = select_record_fields(CentreRecord, TreatmentCentre)
         if for_update:
             statement = statement.with_for_update()
-        async for centre in await session.stream_scalars(statement):
-            record = copy_record(CentreRecord, centre)
+        async for values in await session.stream(statement.execution_options(yield_per=BATCH_SIZE)):
+            record = CentreRecord(**values._asdict())
             self._records_by_name[record.name.casefold()].append(record)
             if record.centre_code is not None:
                 self._records_by_code[record.centre_code] = record

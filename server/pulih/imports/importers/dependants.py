@@ -3,7 +3,7 @@ from dataclasses import dataclass, replace
 from datetime import date
 from uuid import UUID, uuid4
 
-from sqlmodel import col, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pulih.audit.models import AuditAction
@@ -17,8 +17,8 @@ from pulih.imports.importers.base import (
     Change,
     DuplicateDetector,
     Importer,
-    copy_record,
     partition_records,
+    select_record_fields,
 )
 from pulih.imports.importers.staff_lookup import StaffLookup
 from pulih.imports.progress import split_batches
@@ -53,11 +53,13 @@ class DependantImporter(Importer[DependantRecord]):
     ) -> None:
         for batch in split_batches(rows):
             member_ids = await self._staff_lookup.load_staff(session, batch)
-            statement = select(Dependant).where(match_any_id(col(Dependant.member_id), member_ids))
+            statement = select_record_fields(DependantRecord, Dependant).where(
+                match_any_id(col(Dependant.member_id), member_ids)
+            )
             if for_update:
                 statement = statement.with_for_update(key_share=True)
-            for dependant in await session.exec(statement):
-                record = copy_record(DependantRecord, dependant)
+            for values in await session.exec(statement):
+                record = DependantRecord(*values)
                 self._records_by_key[record.member_id, record.name.lower()] = record
 
     def plan_row(self, row: ParsedRow) -> Change[DependantRecord]:

@@ -1,7 +1,9 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from typing import Any
 from uuid import UUID, uuid4
 
+from sqlalchemy import Row, Select
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -17,6 +19,22 @@ from pulih.imports.progress import split_batches
 from pulih.imports.rows import ParsedRow
 from pulih.members.models import Member, User
 from pulih.staff.rules import check_active_change, check_category_change, check_roles_change
+
+# The member columns are NULL for an account without a staff record.
+_SELECT_ACCOUNTS: Select[*tuple[Any, ...]] = Select(
+    col(User.id).label("user_id"),
+    col(User.name),
+    col(User.email),
+    col(User.roles),
+    col(User.locale),
+    col(User.is_active),
+    col(User.password_hash).is_not(None).label("is_activated"),
+    col(Member.id).label("member_id"),
+    col(Member.member_no),
+    col(Member.staff_category),
+    col(Member.card_valid_year),
+)
+_AccountRow = Row[*tuple[Any, ...]]
 
 
 @dataclass(frozen=True, slots=True)
@@ -36,7 +54,7 @@ class StaffImporter(Importer[StaffRecord]):
         self._records_by_member_no: dict[str, StaffRecord] = {}
         self._owners_by_email: dict[str, EmailOwner] = {}
         # Accounts without a staff record, such as an administrator's. A row can give them one.
-        self._non_members_by_email: dict[str, User] = {}
+        self._non_members_by_email: dict[str, _AccountRow] = {}
         self._activated_user_ids: set[UUID] = set()
         self._categories_by_key: dict[str, str] = {}
         self._member_numbers = DuplicateDetector("member_no", "imports.problems.repeated_member_no")
@@ -47,18 +65,23 @@ class StaffImporter(Importer[StaffRecord]):
     ) -> None:
         categories = select(Member.staff_category).distinct().order_by(Member.staff_category)
         self._categories_by_key = {name.lower(): name for name in await session.exec(categories)}
-        select_staff = select(User, Member).join(Member)
-        select_accounts = select(User, Member).outerjoin(Member)
+        select_staff = _SELECT_ACCOUNTS.join_from(User, Member)
+        select_accounts = _SELECT_ACCOUNTS.outerjoin_from(User, Member)
         if for_update:
             select_staff = select_staff.with_for_update(key_share=True)
             select_accounts = select_accounts.with_for_update(key_share=True, of=User)
+        connection = await session.connection()
         for batch in split_batches(rows):
-            for user, member in await session.exec(select_staff.where(match_member_numbers(batch))):
-                self._add_account(user, member)
+            for account in await connection.execute(
+                select_staff.where(match_member_numbers(batch))
+            ):
+                self._add_account(account)
             emails = {row.values["email"] for row in batch}.difference(self._owners_by_email)
+            if not emails:
+                continue
             statement = select_accounts.where(col(User.email).in_(emails))
-            for user, member in await session.exec(statement):
-                self._add_account(user, member)
+            for account in await connection.execute(statement):
+                self._add_account(account)
 
     def plan_row(self, row: ParsedRow) -> Change[StaffRecord]:
         member_no_key = row.values["member_no"].lower()
@@ -88,28 +111,28 @@ class StaffImporter(Importer[StaffRecord]):
     ) -> None:
         await write_staff_changes(session, changes, self._non_members_by_email)
 
-    def _add_account(self, user: User, member: Member | None) -> None:
-        if user.password_hash is not None:
-            self._activated_user_ids.add(user.id)
-        if member is None:
-            self._non_members_by_email[user.email] = user
-            self._owners_by_email[user.email] = EmailOwner(user.id, user.name)
+    def _add_account(self, account: _AccountRow) -> None:
+        if account.is_activated:
+            self._activated_user_ids.add(account.user_id)
+        if account.member_id is None:
+            self._non_members_by_email[account.email] = account
+            self._owners_by_email[account.email] = EmailOwner(account.user_id, account.name)
             return
         record = StaffRecord(
-            user_id=user.id,
-            member_id=member.id,
-            member_no=member.member_no,
-            name=user.name,
-            email=user.email,
-            staff_category=member.staff_category,
-            roles=normalize_roles(user.roles),
-            card_valid_year=member.card_valid_year,
-            locale=user.locale,
-            is_active=user.is_active,
+            user_id=account.user_id,
+            member_id=account.member_id,
+            member_no=account.member_no,
+            name=account.name,
+            email=account.email,
+            staff_category=account.staff_category,
+            roles=normalize_roles(account.roles),
+            card_valid_year=account.card_valid_year,
+            locale=account.locale,
+            is_active=account.is_active,
         )
         self._records_by_member_no[record.member_no.lower()] = record
-        label = format_staff_subject(user.name, member.member_no)
-        self._owners_by_email[user.email] = EmailOwner(user.id, label)
+        label = format_staff_subject(account.name, account.member_no)
+        self._owners_by_email[account.email] = EmailOwner(account.user_id, label)
 
     def _normalize_category(self, category: str) -> str:
         """Return `category` in its stored letter case, or else in that of its first row."""
@@ -117,9 +140,9 @@ class StaffImporter(Importer[StaffRecord]):
 
     def _build_baseline(self, row: ParsedRow) -> StaffRecord:
         """Return a new staff record with the values that absent optional columns leave."""
-        user = self._non_members_by_email.get(row.values["email"])
+        account = self._non_members_by_email.get(row.values["email"])
         record = StaffRecord(
-            user_id=user.id if user else uuid4(),
+            user_id=account.user_id if account else uuid4(),
             member_id=uuid4(),
             member_no=row.values["member_no"],
             name=row.values["name"],
@@ -127,7 +150,9 @@ class StaffImporter(Importer[StaffRecord]):
             staff_category=row.values["staff_category"],
             card_valid_year=self._current_year,
         )
-        return replace(record, locale=user.locale, is_active=user.is_active) if user else record
+        if account is None:
+            return record
+        return replace(record, locale=account.locale, is_active=account.is_active)
 
     def _check_email(self, baseline: StaffRecord, after: StaffRecord) -> None:
         # Whoever controls an account's email address controls its medical history.

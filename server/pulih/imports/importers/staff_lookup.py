@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, literal
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -25,7 +25,8 @@ class StaffReference:
 
 def match_member_numbers(rows: Sequence[ParsedRow]) -> ColumnElement[bool]:
     """Match the members that `rows` name, in any letter case."""
-    return func.lower(Member.member_no).in_([row.values["member_no"].lower() for row in rows])
+    member_numbers = [row.values["member_no"].lower() for row in rows]
+    return func.lower(Member.member_no) == any_(literal(member_numbers, ARRAY(Text)))
 
 
 class StaffLookup:
