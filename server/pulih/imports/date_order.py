@@ -8,13 +8,14 @@ from pulih.fields.errors import FieldError
 from pulih.fields.text import clean_text
 from pulih.imports.errors import RowError
 from pulih.imports.reading.date_cells import DateCell, MonthFirstDateCell, UnconvertedDateCell
-from pulih.imports.reading.tables import TableRow
+from pulih.imports.reading.tables import Table, TableRow
 from pulih.imports.report import DateExample
 from pulih.imports.rows import ParsedRow
 
 _MONTH_COUNT = 12
 _MAX_DAY = 31
 _NUMERIC_DATE = re.compile(r"\W*(?P<day>\d{1,2})[-/., ]+(?P<month>\d{1,2})[-/., ]+\d")
+_MONTH_FIRST_HEADING = re.compile(r"(?<![/.-])\b(mm?\Wdd?|bb\Whh|month\Wday)\b", re.IGNORECASE)
 _ISO_DATE = re.compile(r"\d+-(?P<month>\d\d)-(?P<day>\d\d)")
 
 
@@ -41,10 +42,11 @@ class _DateParts(NamedTuple):
 
 
 class DateOrderChecker:
-    def __init__(self, rows: Sequence[TableRow], column_names: Sequence[str]) -> None:
+    def __init__(self, table: Table, column_names: Sequence[str]) -> None:
         self._column_names = column_names
-        dates = [date for row in rows for date in self._list_dates(row)]
-        self._text_error = _detect_month_first_text(dates)
+        dates = [date for row in table.rows for date in self._list_dates(row)]
+        headings = [table.headings.get(name, "") for name in column_names]
+        self._text_error = _detect_month_first_heading(headings) or _detect_month_first_text(dates)
         self._date_cell_error = _detect_unconverted_text(dates) or _detect_month_first_format(dates)
 
     def find_errors(self, row: TableRow) -> list[RowError]:
@@ -78,6 +80,12 @@ class DateOrderChecker:
                 day, month = int(match["day"]), int(match["month"])
                 dates.append(_DateParts(row.number, name, cell, day, month))
         return dates
+
+
+def _detect_month_first_heading(headings: list[str]) -> FieldError | None:
+    if any(map(_MONTH_FIRST_HEADING.search, headings)):
+        return FieldError("imports.problems.month_first_heading")
+    return None
 
 
 def _detect_month_first_text(dates: list[_DateParts]) -> FieldError | None:

@@ -96,7 +96,7 @@ def _validate_rows(
 ) -> list[ParsedRow]:
     """Return the rows whose cells are valid, and add the others to `plan`."""
     date_column_names = [column.name for column in importer.columns if column.is_date]
-    date_order_checker = DateOrderChecker(table.rows, date_column_names)
+    date_order_checker = DateOrderChecker(table, date_column_names)
     valid_rows = []
     for batch in track_batches(table.rows, ImportStage.VALIDATING, on_progress):
         for row in batch:

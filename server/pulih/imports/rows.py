@@ -8,6 +8,7 @@ from typing import Any
 from pulih.fields.errors import FieldError
 from pulih.imports.columns import EXAMPLE_KEYS, KEEP_STORED_VALUE, Column
 from pulih.imports.errors import RowError
+from pulih.imports.reading.date_cells import DateCell
 from pulih.imports.reading.tables import TableRow
 
 # By column name. Each value has the return type of its column's parser.
@@ -46,6 +47,9 @@ def parse_row(row: TableRow, columns: Sequence[Column]) -> tuple[ParsedRow, list
 
 
 def _parse_cell(cell: str, column: Column) -> object:
+    # A spreadsheet converts text such as the opening hours "9-5" to a date.
+    if isinstance(cell, DateCell) and not column.is_date:
+        raise FieldError("imports.problems.unexpected_date")
     text = cell.strip()
     if match := _TEXT_FORMULA.fullmatch(text):
         text = match[1]

@@ -55,6 +55,20 @@ async def test_month_first_text_makes_other_text_dates_ambiguous(import_csv_date
     assert list_causes(report)[:2] == [(2, "ambiguous_date"), (3, "invalid_date")]
 
 
+@pytest.mark.parametrize(
+    ("pattern", "expected_causes"),
+    [("MM/DD/YYYY", [(2, "month_first_heading")]), ("dd/mm/yyyy", []), ("yyyy-mm-dd", [])],
+)
+async def test_heading_that_puts_the_month_first_makes_text_dates_ambiguous(
+    import_lines, pattern, expected_causes
+):
+    headings = f"member_no,name,relation,DOB ({pattern})"
+
+    report = await import_lines("dependants", headings, "S1,Adam,child,4/3/2015")
+
+    assert list_causes(report) == expected_causes
+
+
 async def test_one_mistyped_date_does_not_affect_a_day_first_file(import_csv_dates):
     report = await import_csv_dates(["4/3/2015", "23/4/2017", "4/23/1985"])
 

@@ -9,6 +9,8 @@ ALLOCATION_COLUMNS = (
         "year",
         parse_year,
         headings="allocation year, tahun, tahun peruntukan, tahun kelayakan",
+        # "Tahun (Lantikan)" is the year of appointment.
+        heading_qualifiers="yyyy, tttt, calendar, current, kalendar, semasa",
         is_required=True,
     ),
     Column(
@@ -23,8 +25,7 @@ ALLOCATION_COLUMNS = (
         generic_headings="amount, amaun, jumlah, rm",
         # "Limit (sen)", "Had (Bulanan)" and "Jumlah (Dituntut)" are not yearly limits in ringgit.
         heading_qualifiers="""
-            myr, ringgit, malaysia, in, dalam, per, year, annum, tahun, setahun, medical, perubatan,
-            required, wajib
+            myr, ringgit, malaysia, in, dalam, per, year, annum, tahun, setahun, medical, perubatan
         """,
         is_required=True,
     ),

@@ -14,14 +14,19 @@ _RELATIONS = Vocabulary(
     {
         Relation.SPOUSE: "spouse, husband, wife, pasangan, suami, isteri, suami/isteri",
         Relation.CHILD: """
-            child, son, daughter, stepchild, adopted child, anak, anak lelaki, anak perempuan,
-            anak kandung, anak tiri, anak angkat
+            child, son, daughter, stepchild, stepson, stepdaughter, adopted child, anak,
+            anak lelaki, anak perempuan, anak (l), anak (p), anak kandung, anak tiri, anak angkat,
+            anak oku
         """,
     },
     "imports.problems.invalid_relation",
 )
 # As in "Anak 2", "Anak ke-2" and "Isteri Kedua".
 _ORDINAL = re.compile(r"(ke-?)?\d+|\b(pertama|kedua|ketiga|keempat|kelima)\b", re.IGNORECASE)
+# "Tarikh Lahir (Staf)" and "End Date (Contract)" are the staff member's dates.
+_DATE_QUALIFIERS = (
+    "d, dd, m, mm, mmm, yy, yyyy, day, month, year, hh, bb, tt, tttt, hari, bulan, tahun"
+)
 
 
 def parse_relation(text: str) -> Relation:
@@ -55,8 +60,14 @@ def build_dependant_columns(today: date) -> tuple[Column, ...]:
             "birth_date",
             partial(parse_birth_date, today=today),
             headings="""
-                date of birth, dob, birthday, tarikh lahir, tkh lahir, t lahir, tarikh kelahiran
+                dependant date of birth, dependent date of birth, dependant dob, dependent dob,
+                dependant birth date, dependent birth date, tarikh lahir tanggungan
             """,
+            generic_headings="""
+                birth date, date of birth, dob, birthday, tarikh lahir, tkh lahir, t lahir,
+                tarikh kelahiran
+            """,
+            heading_qualifiers=_DATE_QUALIFIERS,
             is_date=True,
             is_required=True,
         ),
@@ -68,6 +79,7 @@ def build_dependant_columns(today: date) -> tuple[Column, ...]:
                 tarikh tamat perlindungan, tarikh akhir perlindungan
             """,
             generic_headings="end date, expiry date, tarikh tamat",
+            heading_qualifiers=_DATE_QUALIFIERS,
             is_date=True,
         ),
     )

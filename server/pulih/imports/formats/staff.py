@@ -68,9 +68,12 @@ STAFF_COLUMNS = (
         "email",
         parse_email,
         headings="""
-            email address, work email, staff email, emel, alamat emel, alamat email, emel rasmi,
-            emel staf, mel elektronik
+            email address, work email, staff email, employee email, company email, office email,
+            official email, emel, alamat emel, alamat email, emel rasmi, emel staf, emel pejabat,
+            mel elektronik
         """,
+        # "Email (Supervisor)" would send the invitation to someone else.
+        heading_qualifiers="e-mail, e-mel, personal, primary, login, kerja, peribadi, utama, aktif",
         is_required=True,
     ),
     Column(
@@ -103,7 +106,10 @@ STAFF_COLUMNS = (
         "is_active",
         _ACTIVE_FLAGS.parse_keyword,
         headings="active, aktif, status aktif",
-        generic_headings="status, staff status, status staf",
+        generic_headings="""
+            status, staff status, employee status, employment status, status staf, status pekerja,
+            status perkhidmatan
+        """,
         blank_value=KEEP_STORED_VALUE,
     ),
 )

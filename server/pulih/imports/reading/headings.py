@@ -11,6 +11,7 @@ _BRACKETED_REMARK = re.compile(r"[(\[][^()\[\]]*[)\]]")
 _WORD = re.compile(r"[^\W_]+")
 _BILINGUAL_SEPARATOR = re.compile(r"[/\n]")
 _MAX_HEADING_LENGTH = 120
+_COMMON_QUALIFIERS = "required, optional, if any, format, wajib, pilihan, jika ada"
 
 
 class HeadingMatcher:
@@ -26,7 +27,13 @@ class HeadingMatcher:
             for heading in column.generic_headings.split(",")
         }
         self._allowed_words_by_column = {
-            column.name: _split_words(column.headings, column.generic_headings, qualifiers)
+            column.name: _split_words(
+                column.name,
+                column.headings,
+                column.generic_headings,
+                qualifiers,
+                _COMMON_QUALIFIERS,
+            )
             for column in columns
             if (qualifiers := column.heading_qualifiers)
         }

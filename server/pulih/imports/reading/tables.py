@@ -15,6 +15,8 @@ from pulih.limits import MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT
 
 MAX_IMPORT_MEGABYTES = MAX_IMPORT_BYTES // (1024 * 1024)
 
+# Every kind of file has at least this many required columns.
+_MIN_HEADING_COUNT = 3
 _ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of both .xls files and password-protected .xlsx files.
 _COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
@@ -66,7 +68,7 @@ def read_table(content: bytes, columns: Sequence[Column]) -> Table:
             )
         indexes[column_name] = index
 
-    rows, ignored_row_numbers = _read_data_rows(heading_row, indexes)
+    rows, ignored_row_numbers = _read_data_rows(heading_row, indexes, matcher)
     return Table(
         sheet_name=heading_row.sheet.name,
         heading_row_number=heading_row.number,
@@ -126,12 +128,13 @@ def _count_missing_columns(heading_row: _HeadingRow) -> int:
 
 
 def _read_data_rows(
-    heading_row: _HeadingRow, indexes: dict[str, int]
+    heading_row: _HeadingRow, indexes: dict[str, int], matcher: HeadingMatcher
 ) -> tuple[list[TableRow], list[int]]:
     """Return the rows that have data in the known columns, and the numbers of the others."""
     is_csv = heading_row.sheet.name is None
     heading_count = len(heading_row.cells)
     used_cell_count = max(indexes.values()) + 1
+    used_headings = {heading_row.cells[index] for index in indexes.values()}
     rows: list[TableRow] = []
     ignored_row_numbers = []
     for row_number, cells in heading_row.sheet.rows:
@@ -140,6 +143,8 @@ def _read_data_rows(
         if all(cells[index] in ("", heading_row.cells[index]) for index in indexes.values()):
             ignored_row_numbers.append(row_number)
             continue
+        if not used_headings.isdisjoint(cells):
+            _check_repeated_headings(heading_row, row_number, matcher.match_row(cells))
         if not rows:
             _check_sub_headings(heading_row.cells, cells, list(indexes.values()))
         if len(rows) == MAX_IMPORT_ROW_COUNT:
@@ -152,6 +157,15 @@ def _read_data_rows(
     if not rows:
         raise ImportFileError("no_rows", row_number=heading_row.number)
     return rows, ignored_row_numbers
+
+
+def _check_repeated_headings(
+    heading_row: _HeadingRow, row_number: int, indexes_by_column: dict[str, list[int]]
+) -> None:
+    """Refuse a second table whose columns are arranged differently from the first one's."""
+    is_heading_row = len(indexes_by_column) >= _MIN_HEADING_COUNT
+    if is_heading_row and indexes_by_column != heading_row.indexes_by_column:
+        raise ImportFileError("several_tables", row_number=row_number)
 
 
 def _check_sub_headings(headings: list[str], cells: list[str], indexes: list[int]) -> None:

@@ -35,6 +35,14 @@ async def test_date_cell_of_a_workbook_is_read(import_content, select_rows):
     assert await select_rows(Dependant.birth_date) == [date(2015, 4, 3)]
 
 
+async def test_date_cell_outside_a_date_column_is_refused(import_content):
+    rows = [HEADINGS.split(","), [date(2019, 12, 1), "Adam", "child", date(2015, 4, 3)]]
+
+    report = await import_content("dependants", serialize_workbook(build_workbook({"Data": rows})))
+
+    assert list_problems(report) == [(2, "member_no", "unexpected_date")]
+
+
 @pytest.mark.parametrize(
     ("extra_heading", "expected_end_date"), [("", date(2030, 1, 1)), (",coverage_end_date", None)]
 )

@@ -1,14 +1,18 @@
+from datetime import date
+
 import pytest
 
 from pulih.imports.errors import ImportFileError
 from pulih.imports.formats.allocations import ALLOCATION_COLUMNS
 from pulih.imports.formats.centres import CENTRE_COLUMNS
+from pulih.imports.formats.dependants import build_dependant_columns
 from pulih.imports.formats.staff import STAFF_COLUMNS
 from pulih.imports.reading.tables import read_table
 from pulih.limits import MAX_IMPORT_BYTES
 from tests.support.import_files import build_csv
 
 HEADINGS = "member_no,year,limit_rm"
+DEPENDANT_COLUMNS = build_dependant_columns(date(2027, 1, 1))
 
 CSV_VARIATIONS = {
     "plain": f"{HEADINGS}\n00123,2027,1500\n",
@@ -36,6 +40,9 @@ REFUSED_FILES = {
     "missing_columns": build_csv("member_no,year,Limit (sen)", "00123,2027,150000"),
     "duplicate_column": build_csv(f"{HEADINGS},Peruntukan", "00123,2027,1500,1800"),
     "split_column": build_csv(f"{HEADINGS},", ",,Pergigian,Optik", "00123,2027,300,500"),
+    "several_tables": build_csv(
+        f"{HEADINGS},Baki", "S1,2027,1500,200", "member_no,year,Baki,limit_rm", "S2,2027,100,900"
+    ),
     "malformed_csv": build_csv(HEADINGS, '"00123,2027,1500', "00124,2027,1500"),
     "unknown_format": bytes(range(255, 0, -1)),
     "legacy_or_encrypted_workbook": b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1",
@@ -85,6 +92,35 @@ def test_rows_without_data_in_known_columns_are_reported_as_ignored():
 def test_other_amount_is_not_read_as_the_yearly_limit(heading):
     with pytest.raises(ImportFileError, match="missing_columns"):
         read_table(build_csv(f"member_no,year,{heading}", "S1,2027,100"), ALLOCATION_COLUMNS)
+
+
+@pytest.mark.parametrize(
+    ("columns", "headings"),
+    [
+        (STAFF_COLUMNS, "member_no,name,staff_category,Email (Supervisor)"),
+        (DEPENDANT_COLUMNS, "member_no,name,relation,Tarikh Lahir (Staf)"),
+        (ALLOCATION_COLUMNS, "member_no,limit_rm,Tahun (Lantikan)"),
+    ],
+)
+def test_remark_that_changes_a_headings_meaning_is_not_ignored(columns, headings):
+    with pytest.raises(ImportFileError, match="missing_columns"):
+        read_table(build_csv(headings, "a,b,c,d"), columns)
+
+
+@pytest.mark.parametrize(
+    "date_headings",
+    [
+        "Umur,Tarikh Lahir (hh/bb/tttt)",
+        "Umur,Tarikh Lahir / Date of Birth (required)",
+        "Tarikh Lahir,Tarikh Lahir Tanggungan",
+        "Birth Date,Dependant Birth Date",
+        "DOB (Staff),DOB (Dependant)",
+    ],
+)
+def test_dependants_birth_date_column_is_selected(date_headings):
+    content = build_csv(f"member_no,name,relation,{date_headings}", "S1,Adam,child,41,13/1/2015")
+
+    assert read_table(content, DEPENDANT_COLUMNS).rows[0].cells["birth_date"] == "13/1/2015"
 
 
 def test_specific_heading_has_priority_over_a_generic_one():
