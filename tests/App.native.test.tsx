@@ -109,10 +109,9 @@ describe('lock', () => {
     await pressControl('Nearby');
     fireEvent.changeText(await screen.findByLabelText('Town or postcode'), 'Kajang');
     await act(async () => appLifecycle.setState('background'));
-    const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + LOCK_TIMEOUT_MS);
+    jest.setSystemTime(Date.now() + LOCK_TIMEOUT_MS);
 
     await act(async () => appLifecycle.setState('active'));
-    nowSpy.mockRestore();
 
     await waitUntilUnlocked();
     expect(biometrics.authenticate).toHaveBeenCalledTimes(3);

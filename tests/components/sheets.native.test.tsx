@@ -32,10 +32,6 @@ function renderOpenSheet() {
   return sheet;
 }
 
-// The toast library animates on timers.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('asks to close on the system back action', () => {
   const { onClose } = renderOpenSheet();
 

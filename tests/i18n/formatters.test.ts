@@ -6,8 +6,7 @@ const formatters = {
   ms: createFormatters(i18n.getFixedT('ms')),
 };
 
-beforeAll(() => jest.useFakeTimers({ now: new Date('2027-03-08T00:30:00+08:00') }));
-afterAll(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-03-08T00:30:00+08:00')));
 
 test.each([
   ['formatDate', '2027-03-05', '5 Mar 2027', '5 Mac 2027'],

@@ -9,7 +9,6 @@ const RECORD_KEY = `draft:user-1:${CLAIM_ID}`;
 let harness: OutboxHarness;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   harness = new OutboxHarness();
 });
 

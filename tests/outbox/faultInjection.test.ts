@@ -144,8 +144,6 @@ function expectSubmittedOnceOrEditable(
 }
 
 test('every queued claim ends submitted exactly once or editable with its reason', async () => {
-  jest.useFakeTimers();
-
   await fc.assert(
     fc.asyncProperty(
       fc.array(claimPlan, { minLength: 1, maxLength: 4 }),

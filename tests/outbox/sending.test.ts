@@ -12,7 +12,6 @@ let harness: OutboxHarness;
 let server: FakeClaimGateway;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   harness = new OutboxHarness();
   server = harness.server;
 });

@@ -4,11 +4,9 @@ import { connectLiveUpdates } from '~/store/connectLiveUpdates';
 
 import { startSignedInRuntime } from './startRuntime';
 import { buildErrorResponse, mockApi } from '../support/cannedApi';
-import { enableTimerControl } from '../support/clock';
 import { FakeWebSocket } from '../support/FakeWebSocket';
 
 async function connectSocket() {
-  enableTimerControl();
   const { services, sessionManager, store } = await startSignedInRuntime();
   const client = sessionManager.getOpenClient();
   if (!client) throw new Error('connectSocket requires a session');

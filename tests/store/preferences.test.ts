@@ -4,6 +4,7 @@ import {
   CREDENTIALS,
   OTHER_PROFILE,
   startRuntime,
+  startRuntimeWithReadRetry,
   startSignedInRuntime,
   type TestRuntime,
 } from './startRuntime';
@@ -50,7 +51,7 @@ describe('sign-in', () => {
     const { services, store } = await startSignedInRuntime();
     store.dispatch(pushEnabledChanged(false));
     jest.spyOn(services.secureStorage, 'getItem').mockRejectedValue(new Error('Keystore error'));
-    const app = await startRuntime(services);
+    const app = await startRuntimeWithReadRetry(services);
     cannedData.profile = OTHER_PROFILE;
 
     expect(await signInAndGetUnsyncedChanges(app)).toEqual({});

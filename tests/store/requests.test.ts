@@ -15,7 +15,6 @@ import {
   mockApi,
   type RecordedRequest,
 } from '../support/cannedApi';
-import { enableTimerControl } from '../support/clock';
 import { createDeferred } from '../support/createDeferred';
 import { API_URL } from '../support/createFakeServices';
 import { readStoredText } from '../support/readStoredText';
@@ -27,7 +26,6 @@ function requireRenewedToken({ authorization }: RecordedRequest) {
 }
 
 test('a JSON request times out after 15 seconds', async () => {
-  enableTimerControl();
   const requests = mockApi('get', '/me', () => createDeferred().promise);
   const result = (await startSignedInRuntime()).fetchProfile();
   await waitFor(() => expect(requests).toHaveLength(1));
@@ -50,7 +48,6 @@ test('the next page sends its cursor and filters, and omits null parameters', as
 
 describe('an upload', () => {
   function startUpload() {
-    jest.useFakeTimers();
     const uploadFile = jest.fn(
       ({ signal }: UploadRequest) =>
         new Promise<never>((_resolve, reject) => signal.addEventListener('abort', reject)),

@@ -7,10 +7,10 @@ import {
   EXPIRED_TOKENS,
   OTHER_PROFILE,
   startRuntime,
+  startRuntimeWithReadRetry,
   startSignedInRuntime,
 } from './startRuntime';
 import { buildErrorResponse, buildProfile, cannedData, mockApi } from '../support/cannedApi';
-import { enableTimerControl } from '../support/clock';
 import { queueClaim } from '../support/drafts';
 
 describe('sign-in', () => {
@@ -53,7 +53,7 @@ describe('a Keychain read that fails at launch', () => {
     const { services } = await startSignedInRuntime();
     jest.spyOn(services.secureStorage, 'getItem').mockRejectedValueOnce(KEYCHAIN_ERROR);
 
-    const { store } = await startRuntime(services);
+    const { store } = await startRuntimeWithReadRetry(services);
 
     expect(store.getState().session.status).toBe('signedIn');
   });
@@ -62,7 +62,7 @@ describe('a Keychain read that fails at launch', () => {
     const { fetchProfile, services } = await startSignedInRuntime();
     await fetchProfile();
     const getItem = jest.spyOn(services.secureStorage, 'getItem').mockRejectedValue(KEYCHAIN_ERROR);
-    await startRuntime(services);
+    await startRuntimeWithReadRetry(services);
     getItem.mockRestore();
 
     const { store } = await startRuntime(services);
@@ -131,7 +131,6 @@ describe('the biometric lock', () => {
   ])(
     'with isEnabled=$isEnabled leaves $expectedStatus after $elapsedMs ms in the background',
     async ({ isEnabled, elapsedMs, expectedStatus }) => {
-      enableTimerControl();
       const { services, sessionManager, store } = await startSignedInRuntime();
       await sessionManager.setBiometricUnlockEnabled(isEnabled);
       services.appLifecycle.setState('background');

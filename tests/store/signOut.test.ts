@@ -18,7 +18,6 @@ import {
   mockApi,
   network,
 } from '../support/cannedApi';
-import { enableTimerControl, freezeTimers } from '../support/clock';
 import { createDeferred } from '../support/createDeferred';
 import { buildDraftValues, queueClaim } from '../support/drafts';
 import { readStoredText } from '../support/readStoredText';
@@ -63,7 +62,6 @@ describe('sign-out', () => {
   });
 
   test('deletes the server’s copy of a refused claim on request', async () => {
-    freezeTimers();
     mockApi('post', '/claims/:claimId/actions', buildErrorResponse(422, 'over_balance'));
     const { getOutbox, services, sessionManager } = await startSignedInRuntime();
     await queueClaim(getOutbox(), services, 'claim-a');
@@ -75,7 +73,6 @@ describe('sign-out', () => {
   });
 
   test('completes when the server does not answer the deletion of drafts', async () => {
-    enableTimerControl();
     const requests = mockApi('get', '/claims/:claimId', () => createDeferred().promise);
     const { getOutbox, sessionManager, store } = await startSignedInRuntime();
     await getOutbox().startDraftFromClaim(buildClaim({ status: 'draft' }));

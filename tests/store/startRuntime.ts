@@ -23,7 +23,6 @@ let runningRuntime: AppRuntime | undefined;
 afterEach(() => {
   runningRuntime?.stop();
   runningRuntime = undefined;
-  jest.useRealTimers();
 });
 
 /** Launches the store without React. A second call in one test is a restart. */
@@ -46,6 +45,12 @@ export async function startRuntime(services: FakeServices = createFakeServices()
       store.dispatch(api.endpoints.getProfile.initiate(undefined, { forceRefetch: true })),
     fetchClaim: (claimId: string) => store.dispatch(api.endpoints.getClaim.initiate({ claimId })),
   };
+}
+
+/** Advances the clock during the launch, which repeats a failed Keychain read after a delay. */
+export async function startRuntimeWithReadRetry(services: FakeServices) {
+  const [app] = await Promise.all([startRuntime(services), jest.advanceTimersByTimeAsync(1_000)]);
+  return app;
 }
 
 export async function startSignedInRuntime(overrides: Partial<StoredSession> = {}) {

@@ -10,7 +10,6 @@ import {
   network,
   type RecordedRequest,
 } from '../support/cannedApi';
-import { enableTimerControl, freezeTimers } from '../support/clock';
 import { createDeferred } from '../support/createDeferred';
 
 test.each<[string, (app: TestRuntime) => unknown]>([
@@ -25,7 +24,6 @@ test.each<[string, (app: TestRuntime) => unknown]>([
     },
   ],
 ])('the queue is sent on %s', async (_name, triggerSend) => {
-  freezeTimers();
   const submit = createDeferred<RecordedRequest>();
   mockApi('post', '/claims/:claimId/actions', submit.resolve);
   const app = await startSignedInRuntime();
@@ -40,7 +38,6 @@ test.each<[string, (app: TestRuntime) => unknown]>([
 });
 
 test('the app leaves the offline state when the server answers the probe', async () => {
-  enableTimerControl();
   const { fetchProfile, store } = await startSignedInRuntime();
   network.isReachable = false;
   await fetchProfile();
@@ -54,7 +51,6 @@ test('the app leaves the offline state when the server answers the probe', async
 });
 
 test('a failed request is repeated although a later request succeeds', async () => {
-  enableTimerControl();
   cannedData.claims = [buildClaim({ id: 'claim-a' })];
   const { fetchClaim, fetchProfile, store } = await startSignedInRuntime();
   network.isReachable = false;

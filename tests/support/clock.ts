@@ -1,25 +1,15 @@
-const UNFAKED_APIS = ['nextTick', 'queueMicrotask', 'setImmediate'] as const;
+const DEFAULT_DATE = '2027-01-08';
 
-let nowSpy: jest.SpyInstance | undefined;
-
-afterEach(() => {
-  nowSpy?.mockRestore();
-  nowSpy = undefined;
-});
-
-/** Timers advance with real time, which msw needs, and a test can also advance them further. */
-export function enableTimerControl() {
-  jest.useFakeTimers({ advanceTimers: 1, doNotFake: [...UNFAKED_APIS] });
-}
-
-/** Requests still complete, and no timer fires unless the test advances it. */
-export function freezeTimers() {
-  jest.useFakeTimers({ doNotFake: [...UNFAKED_APIS] });
-}
-
-/** Shifts the clock to noon on `date` instead of freezing it, because timeouts read it too. */
+/** Sets the clock to noon on `date` in Malaysia. */
 export function setToday(date: string) {
-  const getRealTime = Date.now;
-  const offsetMs = Date.parse(`${date}T12:00:00+08:00`) - getRealTime();
-  nowSpy = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + offsetMs);
+  jest.setSystemTime(Date.parse(`${date}T12:00:00+08:00`));
+}
+
+/**
+ * Installs a new fake clock, so that no result depends on the date or the machine's speed. Requests
+ * still complete. A timer fires only when `waitFor`, a `findBy` query or the test advances it.
+ */
+export function resetClock() {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  setToday(DEFAULT_DATE);
 }

@@ -4,6 +4,8 @@ import { format } from 'node:util';
 
 import { configure } from '@testing-library/react-native';
 
+import { resetClock } from './clock';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('./mockReanimated').mockReanimated);
 jest.mock('react-native-keyboard-controller', () =>
@@ -25,6 +27,10 @@ jest.mock('expo-font', () => ({
 // 250 files that msw and the QR code library import for features that the app does not use.
 jest.mock('graphql', () => ({}));
 jest.mock('react-native-svg/css', () => ({}));
+
+// The first call applies to the fixtures that a test file builds on import.
+resetClock();
+beforeEach(resetClock);
 
 configure({ asyncUtilTimeout: 10_000 });
 

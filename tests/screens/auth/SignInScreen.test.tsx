@@ -7,7 +7,6 @@ import {
   mockApi,
   mockExpiredSession,
 } from '../../support/cannedApi';
-import { freezeTimers } from '../../support/clock';
 import { pressControl } from '../../support/controls';
 import { createFakeServices } from '../../support/createFakeServices';
 import { renderApp } from '../../support/renderApp';
@@ -64,9 +63,6 @@ describe('Sign-in', () => {
   });
 
   describe('when the server does not answer', () => {
-    beforeEach(freezeTimers);
-    afterEach(() => jest.useRealTimers());
-
     test('offers a retry after 15 seconds and keeps the form', async () => {
       const requests = mockApi('post', '/auth/session', () => new Promise(() => {}));
       await renderApp({ isSignedIn: false });

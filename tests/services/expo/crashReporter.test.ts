@@ -2,11 +2,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-// The SDK starts an interval on import, which would outlive this file as a real timer.
-jest.useFakeTimers();
-const Sentry = jest.requireActual('@sentry/react-native');
-const { createCrashReporter } = jest.requireActual('~/services/expo/crashReporter');
-jest.useRealTimers();
+import * as Sentry from '@sentry/react-native';
+
+import { createCrashReporter } from '~/services/expo/crashReporter';
 
 const NAME = 'Nur Aisyah binti Rahman';
 const TOKEN = 'eyJhbGciOiJIUzI1NiJ9.payload';
@@ -22,6 +20,8 @@ describe('a report sent by the real SDK', () => {
   let envelopes = '';
 
   beforeAll(async () => {
+    // `Sentry.flush` polls on a timer.
+    jest.useRealTimers();
     // A development build would also ask Metro to symbolicate the stack.
     jest.replaceProperty(globalThis, '__DEV__', false);
     const sentryServer = createServer(async (request, response) => {
@@ -42,6 +42,7 @@ describe('a report sent by the real SDK', () => {
 
     await Sentry.flush();
     await Sentry.close();
+    Sentry.getCurrentScope().setClient(undefined);
     sentryServer.closeAllConnections();
     sentryServer.close();
   });

@@ -12,13 +12,13 @@ jest.mock('expo-location', () => ({
 
 const native = jest.mocked(Location);
 
-afterEach(() => jest.useRealTimers());
-
-test('coordinates are rounded to three decimals', async () => {
+beforeEach(() => {
   native.getCurrentPositionAsync.mockResolvedValue({
     coords: { latitude: 3.15791, longitude: 101.71163 },
   });
+});
 
+test('coordinates are rounded to three decimals', async () => {
   expect(await locationProvider.getPosition()).toEqual({
     status: 'found',
     coordinates: { lat: 3.158, lng: 101.712 },
@@ -40,7 +40,6 @@ test('disabled location services are reported', async () => {
 });
 
 test('a position that never arrives times out', async () => {
-  jest.useFakeTimers();
   native.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 
   const result = locationProvider.getPosition();

@@ -1,6 +1,6 @@
 import type { FileStorage } from '~/services/FileStorage';
 
-/** Holds filePath file's content as a string. */
+/** Holds each file's content as a string. */
 export class FakeFileStorage implements FileStorage {
   documentDirectoryUri = 'file:///documents';
   readonly files = new Map<string, string>();
