@@ -15,6 +15,7 @@ const secureStorage: SecureStorage = {
 export async function createBrowserStandIns(): Promise<Partial<AppServices>> {
   const fileStorage = await createBrowserFileStorage();
   return {
+    appSwitcherProtection: { enable: async () => undefined, disable: async () => undefined },
     biometrics: {
       getEnrolledKind: async () => 'fingerprint',
       authenticate: async ({ message }) => confirm(message),

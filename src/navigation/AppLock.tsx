@@ -4,8 +4,11 @@ import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { IsMutedContext } from '~/hooks/useAnnouncement';
+import { usePreferences } from '~/hooks/usePreferences';
 import { UnlockScreen } from '~/screens/auth/UnlockScreen';
 import { colors } from '~/theme';
+
+import { AppSwitcherCover } from './AppSwitcherCover';
 
 interface AppLockProps {
   isLocked: boolean;
@@ -40,12 +43,14 @@ function LockOverlay(): ReactNode {
 
 /** Covers the screens and any open sheet without unmounting them, so that forms survive. */
 export function AppLock({ isLocked, children }: AppLockProps): ReactNode {
+  const { isBiometricUnlockEnabled } = usePreferences();
   return (
     <>
       <View aria-hidden={isLocked} collapsable={false} style={StyleSheet.absoluteFill}>
         <IsMutedContext value={isLocked}>{children}</IsMutedContext>
       </View>
       {isLocked && <LockOverlay />}
+      {isBiometricUnlockEnabled && <AppSwitcherCover />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { AppLifecycle } from './AppLifecycle';
+import type { AppSwitcherProtection } from './AppSwitcherProtection';
 import type { Biometrics } from './Biometrics';
 import type { Camera } from './Camera';
 import type { Connectivity } from './Connectivity';
@@ -24,6 +25,7 @@ export interface AppServices {
   deviceLanguageCode: string | null;
   createUuid: () => string;
   appLifecycle: AppLifecycle;
+  appSwitcherProtection: AppSwitcherProtection;
   biometrics: Biometrics;
   camera: Camera;
   connectivity: Connectivity;

@@ -36,6 +36,7 @@ export function createFakeServices() {
     deviceLanguageCode: 'en',
     createUuid: randomUUID,
     appLifecycle: new FakeDeviceState<LifecycleState>('active'),
+    appSwitcherProtection: { enable: jest.fn(async () => {}), disable: jest.fn(async () => {}) },
     biometrics: {
       getEnrolledKind: jest.fn().mockResolvedValue('fingerprint'),
       authenticate: jest.fn().mockResolvedValue(true),

@@ -7,6 +7,7 @@ import type { AppServices } from '~/services/AppServices';
 import type { PushGateway } from '~/services/PushGateway';
 
 import { appLifecycle } from './appLifecycle';
+import { appSwitcherProtection } from './appSwitcherProtection';
 import { biometrics } from './biometrics';
 import { camera } from './camera';
 import { createConnectivity } from './connectivity';
@@ -37,6 +38,7 @@ export function createExpoServices(options: ExpoServicesOptions): AppServices {
     deviceLanguageCode: getLocales()[0].languageCode,
     createUuid: randomUUID,
     appLifecycle,
+    appSwitcherProtection,
     biometrics,
     camera,
     connectivity: createConnectivity(),
