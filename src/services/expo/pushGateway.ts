@@ -6,6 +6,7 @@ import type { PushGateway, PushMessage } from '~/services/PushGateway';
 import type { Unsubscribe } from '~/services/types';
 
 import { createPermissionRequester } from './createPermissionRequester';
+import { recordPushTap } from './recordPushTap';
 
 /** The server names the same channel in every FCM message. */
 const ANDROID_CHANNEL_ID = 'claims';
@@ -18,9 +19,10 @@ function subscribeToMessages(handler: (message: PushMessage) => void): Unsubscri
     if (data) handler({ ...data, isOpened });
   }
 
-  function deliverTap(response: Notifications.NotificationResponse): void {
+  async function deliverTap({ notification }: Notifications.NotificationResponse): Promise<void> {
     Notifications.clearLastNotificationResponse();
-    deliverMessage(response.notification, true);
+    const { isReplay } = await recordPushTap(notification.request.identifier);
+    if (!isReplay) deliverMessage(notification, true);
   }
 
   const subscriptions = [
@@ -28,7 +30,7 @@ function subscribeToMessages(handler: (message: PushMessage) => void): Unsubscri
     Notifications.addNotificationResponseReceivedListener(deliverTap),
   ];
   const unhandledTap = Notifications.getLastNotificationResponse();
-  if (unhandledTap) deliverTap(unhandledTap);
+  if (unhandledTap) void deliverTap(unhandledTap);
 
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
@@ -69,7 +71,9 @@ export function createPushGateway(): PushGateway {
     onMessage: subscribeToMessages,
 
     async dismissAll() {
+      const unhandledTap = Notifications.getLastNotificationResponse();
       Notifications.clearLastNotificationResponse();
+      if (unhandledTap) await recordPushTap(unhandledTap.notification.request.identifier);
       await Notifications.dismissAllNotificationsAsync();
     },
   };
