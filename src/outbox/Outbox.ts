@@ -73,6 +73,15 @@ export class Outbox {
     this.queue.stop();
   }
 
+  /** Keeps a queued claim unsent until `resumeSending`, `submitDraft` or the next launch. */
+  suspendSending(claimId: string): void {
+    this.queue.suspendClaim(claimId);
+  }
+
+  resumeSending(claimId: string): void {
+    if (this.queue.resumeClaim(claimId)) void this.flush();
+  }
+
   saveDraft(claimId: string, values: DraftValues): Promise<void> {
     return this.storage.updateRecord(claimId, (record) => {
       if (this.closedClaimIds.has(claimId)) return record;
@@ -132,6 +141,7 @@ export class Outbox {
         mayExistOnServer: true,
       };
     });
+    this.queue.resumeClaim(claimId);
     void this.flush();
   }
 

@@ -30,6 +30,7 @@ export class SendQueue {
   private readonly runExclusively = createMutex();
   private readonly failureCounts = new Map<string, number>();
   private readonly retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  private readonly suspendedClaimIds = new Set<string>();
   private activeAttempt: { claimId: string; controller: AbortController } | null = null;
   private nextFlush: Promise<void> | null = null;
   private state: 'running' | 'paused' | 'stopped' = 'running';
@@ -53,6 +54,16 @@ export class SendQueue {
     this.options.onProgressChange(claimId, IDLE_PROGRESS);
   }
 
+  suspendClaim(claimId: string): void {
+    this.suspendedClaimIds.add(claimId);
+    this.abortAttempt(claimId);
+  }
+
+  /** Returns whether the claim was suspended. It is attempted in the next pass. */
+  resumeClaim(claimId: string): boolean {
+    return this.suspendedClaimIds.delete(claimId);
+  }
+
   stop(): void {
     this.state = 'stopped';
     this.resetBackoff();
@@ -74,6 +85,7 @@ export class SendQueue {
     const records = storage.getRecords();
     records.sort((left, right) => left.sequenceNumber - right.sequenceNumber);
     for (const { id } of records) {
+      if (this.suspendedClaimIds.has(id)) continue;
       // The member may have changed the record during the previous attempt.
       const record = storage.getRecords().find((stored) => stored.id === id);
       const isDue = record && record.state !== 'editing' && !this.retryTimers.has(id);

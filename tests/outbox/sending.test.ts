@@ -92,6 +92,34 @@ describe('a queued claim', () => {
   });
 });
 
+describe('a claim that is suspended during an upload', () => {
+  beforeEach(async () => {
+    const upload = createDeferred();
+    jest.spyOn(server, 'uploadDocument').mockReturnValueOnce(upload.promise);
+    await harness.queueClaim(CLAIM_ID);
+    harness.outbox.suspendSending(CLAIM_ID);
+    upload.resolve();
+  });
+
+  test('stays queued while other claims are sent', async () => {
+    await harness.queueClaim('claim-b');
+
+    expect(server.submissions).toMatchObject([{ claimId: 'claim-b' }]);
+    expect(harness.drafts).toMatchObject([{ id: CLAIM_ID, state: 'queued' }]);
+  });
+
+  test.each([
+    ['resumeSending', async () => harness.outbox.resumeSending(CLAIM_ID)],
+    ['submitDraft', () => harness.submitAmount(CLAIM_ID, 15_000)],
+    ['a restart', () => harness.restartOutbox().then(() => harness.outbox.flush())],
+  ])('is submitted after %s', async (_name, endSuspension) => {
+    await endSuspension();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(server.submissions).toMatchObject([{ claimId: CLAIM_ID }]);
+  });
+});
+
 describe('after the response to a submit is lost', () => {
   beforeEach(async () => {
     harness.dropNextResponse('submitClaim');

@@ -45,8 +45,8 @@ export function ClaimForm({ initialDraft, serverClaim, isNew }: ClaimFormProps):
   const { form, context } = useClaimForm(draft);
   const { isDirty, isSubmitting } = form.formState;
   const { saveDraft, saveStatus } = useDraftAutosave(form, draft.id, serverClaim);
-  const picker = useDocumentPicker(draft, saveDraft);
-  const { sendStatus, queueClaim, openConfirmation } = useClaimSubmission(draft);
+  const { sendStatus, queueClaim, resumeEditing, openConfirmation } = useClaimSubmission(draft);
+  const picker = useDocumentPicker(draft, saveDraft, resumeEditing);
   const duplicateWarning = useDuplicateWarning(draft.id, submitClaim);
 
   const isAttaching = picker.pendingFileCount > 0;

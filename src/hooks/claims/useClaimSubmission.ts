@@ -15,10 +15,15 @@ export type SendStatus = 'editing' | 'sending' | 'uploadFailed' | 'waiting' | 's
 interface ClaimSubmission {
   sendStatus: SendStatus;
   queueClaim: (values: DraftValues, fields: ClaimFields) => Promise<void>;
+  /** Returns to `editing` from a send that has not finished. */
+  resumeEditing: () => void;
   openConfirmation: () => void;
 }
 
-/** Follows a queued claim, and opens the confirmation once it is sent or has to wait. */
+/**
+ * Follows a queued claim, and opens the confirmation once it is sent or has to wait. A claim that
+ * was queued earlier is not sent while it is being edited, because that would discard the edit.
+ */
 export function useClaimSubmission({ id: claimId, state }: Draft): ClaimSubmission {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,9 +35,8 @@ export function useClaimSubmission({ id: claimId, state }: Draft): ClaimSubmissi
   const [hasQueuedClaim, setHasQueuedClaim] = useState(false);
 
   function getSendStatus(): SendStatus {
-    // A claim queued on an earlier visit stays editable, but may be sent while the form is open.
     if (!isInOutbox) return hasQueuedClaim || state !== 'editing' ? 'sent' : 'editing';
-    if (!hasQueuedClaim || state === 'editing') return 'editing';
+    if (state === 'editing' || (state === 'queued' && !hasQueuedClaim)) return 'editing';
     if (!isOnline) return 'waiting';
     if (Object.values(uploads).some(({ status }) => status === 'failed')) return 'uploadFailed';
     return sendError ? 'waiting' : 'sending';
@@ -53,10 +57,18 @@ export function useClaimSubmission({ id: claimId, state }: Draft): ClaimSubmissi
   );
 
   const sendStatus = getSendStatus();
+  const isEditing = sendStatus === 'editing';
+  useEffect(() => {
+    if (!isEditing) return undefined;
+    outbox.suspendSending(claimId);
+    return () => outbox.resumeSending(claimId);
+  }, [isEditing, outbox, claimId]);
+
   const isSettled = sendStatus === 'sent' || sendStatus === 'waiting';
   useEffect(() => {
     if (isSettled && isFocused) openConfirmation();
   }, [isSettled, isFocused, openConfirmation]);
 
-  return { sendStatus, queueClaim, openConfirmation };
+  const resumeEditing = () => setHasQueuedClaim(false);
+  return { sendStatus, queueClaim, resumeEditing, openConfirmation };
 }

@@ -18,7 +18,11 @@ export interface DocumentPicker {
   addDocuments: (source: DocumentSource, kind: DocumentKind) => Promise<void>;
 }
 
-export function useDocumentPicker(draft: Draft, saveDraft: () => Promise<boolean>): DocumentPicker {
+export function useDocumentPicker(
+  draft: Draft,
+  saveDraft: () => Promise<boolean>,
+  resumeEditing: () => void,
+): DocumentPicker {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { filePicker } = useServices();
@@ -54,6 +58,9 @@ export function useDocumentPicker(draft: Draft, saveDraft: () => Promise<boolean
   }
 
   async function addDocuments(source: DocumentSource, kind: DocumentKind) {
+    // After a failed upload, an automatic retry can submit the claim while the form is in use.
+    if (draft.state === 'submitting') return showToast('error', t('errors.draft_locked'));
+    resumeEditing();
     // Android may end the app's process while a picker is open.
     if (!(await saveDraft())) return;
     await openSource(source, kind).catch(() =>
