@@ -221,12 +221,12 @@ describe('offline', () => {
 });
 
 describe('editing a waiting claim', () => {
-  const flush = jest.spyOn(Outbox.prototype, 'flush');
-
   async function reconnectAndFlush(services: FakeServices) {
     await setOnline(services, false);
+    const flush = jest.spyOn(Outbox.prototype, 'flush');
     await setOnline(services, true);
-    await act(() => flush.mock.results.at(-1)?.value);
+    await act(() => flush.mock.results[0].value);
+    flush.mockRestore();
   }
 
   async function editWaitingClaim() {
