@@ -23,7 +23,13 @@ _MEBIBYTE = 1024 * 1024
 MAX_EXPANDED_BYTES = 200 * _MEBIBYTE
 # A workbook that a spreadsheet saves expands 5 to 25 times.
 MAX_EXPANSION_RATIO = 100
+MAX_SHARED_STRING_COUNT = 2_000_000
+# openpyxl streams rows and shared strings one by one, and keeps all other XML in memory.
+MAX_BUFFERED_TAG_COUNT = 300_000
 
+_PARSED_PART_PREFIXES = ("xl/worksheets/", "xl/sharedStrings", "xl/styles", "xl/workbook")
+_STREAMED_TAG = re.compile(rb"<(\w+:)?(row|si)\b")
+_SCAN_CHUNK_BYTES = 256 * 1024
 # "00000" shows the number 123 as 00123, and '"S"00000' shows it as S00123.
 _ZERO_PADDED_FORMAT = re.compile(r'(?P<prefix>(?:"[^"]*"|\\.)*)(?P<zeros>0+)')
 
@@ -59,13 +65,22 @@ def _check_expanded_size(content: bytes) -> None:
         if expanded_bytes > min(MAX_EXPANDED_BYTES, MAX_EXPANSION_RATIO * len(content)):
             raise ImportFileError("too_much_content")
         for entry in archive.infolist():
-            with archive.open(entry) as stream:
-                check_sheet_row_count(_count_row_elements(stream))
+            if entry.filename.startswith(_PARSED_PART_PREFIXES):
+                with archive.open(entry) as stream:
+                    _check_tag_counts(stream)
 
 
-def _count_row_elements(stream: IO[bytes]) -> int:
-    """Return a lower bound: a tag that spans two chunks is not counted."""
-    return sum(chunk.count(b"</row>") for chunk in iter(lambda: stream.read(_MEBIBYTE), b""))
+def _check_tag_counts(stream: IO[bytes]) -> None:
+    """Each count is a lower bound: a tag that spans two chunks is not counted."""
+    row_count = string_count = buffered_tag_count = 0
+    while chunk := stream.read(_SCAN_CHUNK_BYTES):
+        row_count += chunk.count(b"</row>")
+        string_count += chunk.count(b"</si>")
+        if not _STREAMED_TAG.search(chunk):
+            buffered_tag_count += chunk.count(b"<")
+        check_sheet_row_count(row_count)
+        if string_count > MAX_SHARED_STRING_COUNT or buffered_tag_count > MAX_BUFFERED_TAG_COUNT:
+            raise ImportFileError("too_much_content")
 
 
 def _read_rows(reader: ExcelReader, sheet_name: str) -> Iterator[list[str]]:
