@@ -24,7 +24,17 @@ from sqlmodel import SQLModel, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
-CONNECT_TIMEOUT_SECONDS = 5
+_DEFAULT_CONNECTION_OPTIONS = {
+    "connect_timeout": "5",
+    # Without it, psycopg returns the text of a SQL_ASCII database as bytes.
+    "client_encoding": "utf8",
+    # These close a connection within 30 s when its peer disappears, as in a failover. With the
+    # system's defaults, a statement on it blocks for between 15 minutes and 2 hours.
+    "keepalives_idle": "10",
+    "keepalives_interval": "10",
+    "keepalives_count": "2",
+    "tcp_user_timeout": "30000",
+}
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -47,9 +57,8 @@ def parse_database_url(database_url: str) -> URL:
         raise ValueError(message) from None
     if url.get_backend_name() not in ("postgres", "postgresql"):
         raise ValueError(message)
-    # Without `client_encoding`, psycopg returns the text of a SQL_ASCII database as bytes.
-    defaults = {"connect_timeout": str(CONNECT_TIMEOUT_SECONDS), "client_encoding": "utf8"}
-    return url.set(drivername="postgresql+psycopg", query={**defaults, **url.query})
+    options = {**_DEFAULT_CONNECTION_OPTIONS, **url.query}
+    return url.set(drivername="postgresql+psycopg", query=options)
 
 
 def create_pooled_engine(database_url: str, pool_size: int) -> AsyncEngine:

@@ -40,3 +40,10 @@ async def test_no_request_fails_after_dropped_connections(client, member, databa
     responses = await send_parallel_requests()
 
     assert {response.status_code for response in responses} == {200}
+
+
+def test_connection_limits_the_wait_for_an_unresponsive_peer(database_url):
+    with open_connection(database_url) as connection:
+        parameters = connection.connection.driver_connection.info.get_parameters()
+
+    assert (parameters["keepalives_idle"], parameters["tcp_user_timeout"]) == ("10", "30000")

@@ -14,8 +14,6 @@ from pulih.updates.hub import UpdateHub
 # user's roles or active flag change. The notifications migration creates them.
 ACCESS_CHANNEL = "access_changes"
 RECONNECT_DELAY_SECONDS = 1
-KEEPALIVE_INTERVAL_SECONDS = 10
-KEEPALIVE_PROBE_COUNT = 3
 
 logger = logging.getLogger(__name__)
 
@@ -32,14 +30,10 @@ async def run_listener(database_url: str, hub: UpdateHub) -> None:
 
 async def _receive_notifications(database_url: str, hub: UpdateHub) -> None:
     libpq_url = parse_database_url(database_url).set(drivername="postgresql")
-    # The connection only reads, so nothing but TCP keepalives detects a dead peer.
     connection = await psycopg.AsyncConnection.connect(
         libpq_url.render_as_string(hide_password=False),
         autocommit=True,
         application_name="pulih-listener",
-        keepalives_idle=KEEPALIVE_INTERVAL_SECONDS,
-        keepalives_interval=KEEPALIVE_INTERVAL_SECONDS,
-        keepalives_count=KEEPALIVE_PROBE_COUNT,
     )
     async with connection:
         await connection.execute(f"LISTEN {HINT_CHANNEL}; LISTEN {ACCESS_CHANNEL}")
