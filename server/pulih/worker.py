@@ -9,6 +9,7 @@ from functools import partial
 
 from anyio.from_thread import start_blocking_portal
 
+from pulih.admin.drafts import delete_expired_drafts
 from pulih.auth.account_mail import deliver_pending_mail
 from pulih.clock import Clock, SystemClock
 from pulih.command_support import prepare_service
@@ -68,6 +69,7 @@ def run_worker(
 
     async def delete_expired_data(session_factory: SessionFactory) -> None:
         async with session_factory.begin() as session:
+            await delete_expired_drafts(session, clock.get_current_time())
             await delete_expired_uploads(session, clock.get_current_time())
         await run_cleanup(session_factory, storage, clock.get_current_time())
 
