@@ -15,6 +15,7 @@ from celery import Celery
 logger = logging.getLogger(__name__)
 
 TRIGGER_EXPIRY_SECONDS = 60
+REDIS_TIMEOUT_SECONDS = 5.0
 
 
 class TaskName(StrEnum):
@@ -32,6 +33,7 @@ class CeleryTaskQueue:
 
     def __init__(self, broker_url: str) -> None:
         self._celery = Celery(broker=broker_url, set_as_current=False)
+        self._celery.conf.broker_transport_options = build_transport_options(broker_url)
         self._queue: SimpleQueue[TaskName] = SimpleQueue()
         self._queued_names: set[TaskName] = set()
         Thread(target=self._publish_triggers, name="task-publisher", daemon=True).start()
@@ -50,3 +52,11 @@ class CeleryTaskQueue:
                 self._celery.send_task(task_name.value, expires=TRIGGER_EXPIRY_SECONDS, retry=False)
             except Exception as error:  # Each broker transport raises its own exception types.
                 logger.warning("Cannot publish task=%s: %s", task_name, type(error).__name__)
+
+
+def build_transport_options(broker_url: str) -> dict[str, object]:
+    if not broker_url.startswith("redis"):
+        return {}
+    # Triggers need no redelivery. Emulating it writes to Redis while connecting, and Celery leaks
+    # the sockets whenever Redis refuses that write.
+    return {"ack_emulation": False, "socket_timeout": REDIS_TIMEOUT_SECONDS}

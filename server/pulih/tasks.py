@@ -1,6 +1,7 @@
 """Runs tasks on Celery triggers and on a schedule. `pulih.worker` defines what they do."""
 
 import logging
+import time
 from collections.abc import Callable, Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
@@ -8,10 +9,14 @@ from dataclasses import dataclass, replace
 from datetime import timedelta
 from threading import Event, Lock
 
-from celery import Celery
+from celery import Celery, bootsteps
+from celery.worker.consumer import Consumer
+
+from pulih.task_queue import build_transport_options
 
 # One thread for a task's current run, and one for the run that waits behind it.
 THREADS_PER_TASK = 2
+RECONNECT_DELAY_SECONDS = 10
 
 logger = logging.getLogger(__name__)
 
@@ -23,6 +28,15 @@ class PeriodicTask:
     name: str
     interval: timedelta
     function: Callable[[], object]
+
+
+class ReconnectDelayStep(bootsteps.StartStopStep):
+    """Celery waits between refused connections, but not between refused commands."""
+
+    def stop(self, parent: Consumer) -> None:
+        is_reconnecting = parent.blueprint.human_state() == "running"
+        if is_reconnecting:
+            time.sleep(RECONNECT_DELAY_SECONDS)
 
 
 def run_celery_worker(broker_url: str, tasks: Sequence[PeriodicTask]) -> None:
@@ -90,14 +104,18 @@ def coalesce_calls(function: Callable[[], object]) -> Callable[[], None]:
 def _create_celery_app(broker_url: str, tasks: Sequence[PeriodicTask]) -> Celery:
     celery = Celery("pulih", broker=broker_url)
     celery.conf.update(
+        # A full or read-only Redis refuses commands, which by default stops the worker.
+        broker_channel_error_retry=True,
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
+        broker_transport_options=build_transport_options(broker_url),
         task_ignore_result=True,
         worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
         worker_redirect_stdouts=False,
     )
+    celery.steps["consumer"].add(ReconnectDelayStep)
     for task in tasks:
         celery.task(name=task.name, shared=False)(task.function)
     return celery

@@ -1,3 +1,4 @@
+import socket
 from threading import Event
 
 from dev.broker import build_broker_url
@@ -11,6 +12,16 @@ async def test_unreachable_broker_is_logged_and_not_raised(caplog, closed_port):
     task_queue.trigger_task(TaskName.DELIVER_MAIL)
 
     assert await wait_until(lambda: "Cannot publish task=pulih.deliver_mail" in caplog.text)
+
+
+async def test_publishing_to_an_unresponsive_redis_times_out(caplog, monkeypatch):
+    monkeypatch.setattr("pulih.task_queue.REDIS_TIMEOUT_SECONDS", 0.01)
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        task_queue = CeleryTaskQueue(f"redis://127.0.0.1:{listener.getsockname()[1]}")
+
+        task_queue.trigger_task(TaskName.DELIVER_PUSHES)
+
+        assert await wait_until(lambda: "Cannot publish task=pulih.deliver_pushes" in caplog.text)
 
 
 async def test_triggers_are_merged_while_broker_blocks(monkeypatch):

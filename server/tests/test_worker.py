@@ -1,6 +1,7 @@
 """Runs `pulih worker` as a process, on the SQLAlchemy broker and the loopback push server."""
 
 import asyncio
+from contextlib import closing, suppress
 from datetime import UTC, datetime
 
 import pytest
@@ -39,6 +40,30 @@ def task_queue(command_environment, broker_url, monkeypatch):
 @pytest.fixture
 def unreachable_broker_url(closed_port):
     return f"redis://127.0.0.1:{closed_port}"
+
+
+@pytest.fixture
+def refused_commands():
+    return []
+
+
+@pytest.fixture
+async def read_only_broker_url(refused_commands):
+    """A Redis stand-in that completes the handshake and refuses every other command."""
+    replies = {b"HELLO": b"%1\r\n+proto\r\n:3", b"CLIENT": b"+OK", b"PING": b"+PONG"}
+
+    async def answer_commands(reader, writer):
+        with closing(writer), suppress(ConnectionError):
+            # A command is `*<argument count>`, then a length line and a value line per argument.
+            while header := await reader.readline():
+                lines = [await reader.readline() for _ in range(2 * int(header[1:]))]
+                command = lines[1].strip()
+                if command not in replies:
+                    refused_commands.append(command)
+                writer.write(replies.get(command, b"-READONLY replica") + b"\r\n")
+
+    async with await asyncio.start_server(answer_commands, "127.0.0.1", 0) as server:
+        yield f"redis://127.0.0.1:{server.sockets[0].getsockname()[1]}"
 
 
 @pytest.fixture
@@ -94,3 +119,18 @@ async def test_push_of_a_killed_worker_is_sent_by_the_next_one_even_without_a_br
         repeated_request = await push_server.wait_for_request()
 
     assert repeated_request.body == interrupted_request.body
+
+
+async def test_schedule_continues_after_the_broker_refuses_a_command(
+    client, member, run_worker, push_server, read_only_broker_url, refused_commands
+):
+    await register_push_token(client, member, "member")
+    await commit_transition(member)
+
+    async with run_worker(read_only_broker_url):
+        await push_server.wait_for_request()
+        await wait_until(lambda: refused_commands)
+        transition = await commit_transition(member)
+        request = await push_server.wait_for_request()
+
+    assert str(transition.claim_id) in request.body.decode()
