@@ -13,6 +13,7 @@ from openpyxl.reader.excel import ExcelReader
 from pulih.imports.errors import ImportFileError
 from pulih.imports.reading.date_cells import format_date_cell, mark_unconverted_date
 from pulih.imports.reading.merged_cells import fill_merged_cells, find_merged_ranges
+from pulih.imports.reading.number_formats import apply_number_format
 from pulih.imports.reading.sheets import (
     Sheet,
     check_sheet_row_count,
@@ -30,8 +31,6 @@ MAX_BUFFERED_TAG_COUNT = 300_000
 _PARSED_PART_PREFIXES = ("xl/worksheets/", "xl/sharedStrings", "xl/styles", "xl/workbook")
 _STREAMED_TAG = re.compile(rb"<(\w+:)?(row|si)\b")
 _SCAN_CHUNK_BYTES = 256 * 1024
-# "00000" shows the number 123 as 00123, and '"S"00000' shows it as S00123.
-_ZERO_PADDED_FORMAT = re.compile(r'(?P<prefix>(?:"[^"]*"|\\.)*)(?P<zeros>0+)')
 
 
 def read_xlsx_sheets(content: bytes) -> list[Sheet]:
@@ -106,6 +105,4 @@ def _format_cell(value: object, number_format: str) -> str:
         return str(value)
     # Excel shows 15 significant digits, which hides binary rounding as in 1500.1000000000001.
     number = f"{value:.15g}"
-    if number.isdigit() and (match := _ZERO_PADDED_FORMAT.fullmatch(number_format)):
-        return re.sub(r'["\\]', "", match["prefix"]) + number.zfill(len(match["zeros"]))
-    return number
+    return apply_number_format(number, number_format) if number.isdigit() else number

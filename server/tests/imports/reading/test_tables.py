@@ -60,14 +60,23 @@ def test_csv_variation_gives_the_same_cells(variation):
     ]
 
 
-@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
-def test_excel_encodings_are_decoded(encoding):
-    name = "Renée D\u2019Cruz"
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252", "mac_roman"])
+@pytest.mark.parametrize(
+    "name", ["Renée", "D\u2019CRUZ", "Nur \u2018Aisyah", "Ali\xa0Abu", "JOSÉ SIMÕES"]
+)
+def test_excel_encodings_are_decoded(encoding, name):
     text = f"member_no,name,email,staff_category\nS1,{name},renee@contoh.example,Sokongan\n"
 
     table = read_table(text.encode(encoding), STAFF_COLUMNS)
 
     assert table.rows[0].cells["name"] == name
+
+
+@pytest.mark.parametrize("encoding", ["mac_roman", "utf-8"])
+def test_file_with_mac_line_endings_is_decoded(encoding):
+    text = "member_no,name,email,staff_category\rS1,Zoë,zoe@contoh.example,Sokongan\r"
+
+    assert read_table(text.encode(encoding), STAFF_COLUMNS).rows[0].cells["name"] == "Zoë"
 
 
 def test_row_numbers_match_a_spreadsheet():

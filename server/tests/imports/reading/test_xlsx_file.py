@@ -48,7 +48,17 @@ def test_several_matching_sheets_are_refused_by_name():
 
 @pytest.mark.parametrize(
     ("number_format", "expected_member_no"),
-    [("General", "123"), ("00000", "00123"), ('"S"00000', "S00123")],
+    [
+        ("General", "123"),
+        ("00000", "00123"),
+        ('"S"00000', "S00123"),
+        ('"S"-0000', "S-0123"),
+        (r'"EMP"\-0000;@', "EMP-0123"),
+        ('"S"General', "S123"),
+        ("000-000", "000-123"),
+        ("00000_ ", "00123"),
+        ("#,##0.00", "123"),
+    ],
 )
 def test_numeric_staff_number_is_read_as_displayed(number_format, expected_member_no):
     workbook = build_workbook({"Data": [ROWS[0], [123, 2027, 1500]]})
