@@ -47,7 +47,9 @@ async def upload_document(
     """Attach a JPEG, PNG, WebP or PDF file. A repeat of `id` returns the stored document."""
     if stored_document := await service.check_upload(session, user, claim_id, document_id):
         return ClaimDocumentResponse.model_validate(stored_document)
-    # Processing can take seconds, so the connection returns to the pool first.
+    # Processing can take seconds, so the connection returns to the pool first. Closing alone would
+    # roll back, which discards the connection's prepared statements.
+    await session.commit()
     await session.close()
     upload = files.Upload(document_id, claim_id, kind, file.file)
     document = await files.store_upload(storage, upload, now)
