@@ -43,6 +43,8 @@ _SELECT_DUPLICATES = (
         ClaimFingerprint.claim_id == bindparam("claim_id"),
         _matching_fingerprint.claim_id != bindparam("claim_id"),
     )
+    # Two claims can share several fingerprints, which must count once toward the limit.
+    .distinct()
     .order_by(col(ClaimFingerprint.reason), col(Claim.reference_no))
     .limit(MAX_LISTED_DUPLICATES)
 )
@@ -63,7 +65,8 @@ def add_fingerprints(
     reason_by_digest = {
         bytes.fromhex(receipt.sha256): DuplicateReason.SAME_RECEIPT for receipt in receipts
     }
-    reason_by_digest[_hash_treatment(claim, patient)] = DuplicateReason.SAME_TREATMENT
+    for patient_key in _list_patient_keys(claim, patient):
+        reason_by_digest[_hash_treatment(claim, patient_key)] = DuplicateReason.SAME_TREATMENT
     session.add_all(
         ClaimFingerprint(claim_id=claim.id, digest=digest, reason=reason)
         for digest, reason in reason_by_digest.items()
@@ -93,10 +96,14 @@ async def list_possible_duplicates(
     return duplicates
 
 
-def _hash_treatment(claim: Claim, patient: Dependant | None) -> bytes:
+def _list_patient_keys(claim: Claim, patient: Dependant | None) -> list[str]:
+    if patient is None:
+        return [str(claim.member_id)]
     # A child registered under both parents has two ids, but one name and birth date.
-    patient_key = (
-        f"{normalize_name(patient.name)}|{patient.birth_date}" if patient else str(claim.member_id)
-    )
+    # A dependant whose name or birth date is corrected keeps the id.
+    return [f"{normalize_name(patient.name)}|{patient.birth_date}", str(patient.id)]
+
+
+def _hash_treatment(claim: Claim, patient_key: str) -> bytes:
     treatment_key = f"{patient_key}|{claim.treatment_date}|{claim.claimed_sen}"
     return hashlib.sha256(treatment_key.encode()).digest()

@@ -3,6 +3,8 @@ from datetime import date
 import pytest
 
 from pulih.claims.review.duplicates import normalize_name
+from pulih.limits import MAX_DOCUMENTS_PER_CLAIM
+from pulih.members.models import Dependant
 from tests.support.documents import build_receipt
 
 RECEIPT = build_receipt()
@@ -100,6 +102,32 @@ async def test_child_of_two_members_matches_by_name_and_birth_date(
         claim = await claims.create_claim(owner, "submitted", patient_id=child.id)
 
     assert await list_reasons(api, verifier, claim) == expected_reasons
+
+
+async def test_dependant_matches_after_a_name_correction(
+    api, claims, accounts, session, member, verifier
+):
+    child = await accounts.create_dependant(member, name="Adm bin Faiz")
+    await claims.create_claim(member, "approved", patient_id=child.id)
+    (await session.get_one(Dependant, child.id)).name = "Adam bin Faiz"
+    await session.commit()
+
+    claim = await claims.create_claim(member, "submitted", patient_id=child.id)
+
+    assert await list_reasons(api, verifier, claim) == ["same_treatment"]
+
+
+async def test_many_shared_receipts_hide_no_other_duplicate(api, claims, member, verifier):
+    receipts = [build_receipt() for _ in range(MAX_DOCUMENTS_PER_CLAIM)]
+    for _ in range(3):
+        claim = await claims.create_empty_draft(member)
+        for receipt in receipts:
+            await claims.attach_document(member, claim, receipt)
+        await claims.apply_action(member, claim, "submit")
+
+    reasons = await list_reasons(api, verifier, claim)
+
+    assert reasons == ["same_receipt", "same_receipt", "same_treatment", "same_treatment"]
 
 
 async def test_corrected_resubmission_clears_flag(api, claims, member, verifier):
