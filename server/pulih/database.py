@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from enum import StrEnum
 from uuid import UUID
 
+from pydantic import BaseModel
 from sqlalchemy import (
     ARRAY,
     URL,
@@ -19,7 +20,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.exc import ArgumentError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, class_mapper
 from sqlmodel import SQLModel, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
@@ -101,6 +102,13 @@ def create_enum_type(enum_class: type[StrEnum]) -> Enum:
 def create_enum_check(column_name: str, enum_class: type[StrEnum]) -> CheckConstraint:
     values = ", ".join(f"'{member.value}'" for member in enum_class)
     return CheckConstraint(f"{column_name} IN ({values})", name=column_name)
+
+
+def list_schema_columns(
+    table: type[SQLModel], schema: type[BaseModel]
+) -> list[ColumnElement[object]]:
+    """Return the columns of `table` that `schema` has. Rows load faster than model instances."""
+    return [column for column in class_mapper(table).columns if column.key in schema.model_fields]
 
 
 def match_any_id(column: Mapped[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:

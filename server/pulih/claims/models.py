@@ -27,7 +27,28 @@ class Claim(SQLModel, table=True):
         CheckConstraint(
             "(reference_no IS NULL) = (status = 'draft')", name="reference_matches_status"
         ),
-        Index("ix_claims_member_list", "member_id", "treatment_date", "created_at", "id"),
+        # A member's claims are scattered over the table, so this holds every column of the list.
+        Index(
+            "ix_claims_member_list",
+            "member_id",
+            "treatment_date",
+            "created_at",
+            "id",
+            postgresql_include=[
+                "reference_no",
+                "status",
+                "version",
+                "year",
+                "patient_id",
+                "provider_name",
+                "provider_address",
+                "category",
+                "claimed_sen",
+                "approved_sen",
+                "submitted_at",
+                "updated_at",
+            ],
+        ),
         # The trailing columns let the queue's filters and counts run on the index alone.
         Index(
             "ix_claims_review_queue",
@@ -128,9 +149,17 @@ class ClaimFingerprint(SQLModel, table=True):
 
 
 class ClaimPayment(SQLModel, table=True):
+    """`member_id` repeats the claim's, so that a member's payments are adjacent in an index."""
+
     __tablename__ = "claim_payments"
+    __table_args__ = (
+        Index(
+            "ix_claim_payments_member_list", "member_id", "claim_id", postgresql_include=["paid_on"]
+        ),
+    )
 
     claim_id: UUID = Field(foreign_key="claims.id", primary_key=True)
+    member_id: UUID
     paid_on: date
 
 

@@ -13,13 +13,27 @@ from pulih.members.models import Relation
 from pulih.pagination import PageResponse
 from pulih.schemas import AmountSen, ApiModel, NonNegativeInt32, Text
 
+# An entry of ix_claims_member_list holds the address, and PostgreSQL limits it to 2,704 bytes.
+# The app counts UTF-16 code units, each at most three bytes, so it cannot exceed this.
+MAX_PROVIDER_ADDRESS_BYTES = 3 * limits.MAX_PROVIDER_ADDRESS_LENGTH
+
+
+def _check_address_size(address: str) -> str:
+    byte_count = len(address.encode())
+    if byte_count > MAX_PROVIDER_ADDRESS_BYTES:
+        raise ValueError(f"byte_count={byte_count} exceeds {MAX_PROVIDER_ADDRESS_BYTES}")
+    return address
+
+
 _EmptyAsNone = AfterValidator(lambda text: text or None)
 
 TreatmentDate = Annotated[
     date, Field(ge=date(limits.MIN_YEAR, 1, 1), le=date(limits.MAX_YEAR, 12, 31))
 ]
 ProviderName = Annotated[Text, Field(min_length=1, max_length=limits.MAX_PROVIDER_NAME_LENGTH)]
-ProviderAddress = Annotated[Text, Field(max_length=limits.MAX_PROVIDER_ADDRESS_LENGTH)]
+ProviderAddress = Annotated[
+    Text, Field(max_length=limits.MAX_PROVIDER_ADDRESS_LENGTH), AfterValidator(_check_address_size)
+]
 Notes = Annotated[Text, Field(max_length=limits.MAX_NOTES_LENGTH)]
 Comment = Annotated[Text, Field(max_length=limits.MAX_COMMENT_LENGTH)]
 

@@ -56,8 +56,14 @@ async def mark_batch_paid(
     batch.status = BatchStatus.PAID
     batch.paid_on = payment.paid_on
     batch.payment_reference = payment.payment_reference
-    payments = select(PaymentItem.claim_id, literal(payment.paid_on)).where(is_in_batch)
-    await session.exec(insert(ClaimPayment).from_select(["claim_id", "paid_on"], payments))
+    payments = (
+        select(Claim.id, Claim.member_id, literal(payment.paid_on))
+        .join(PaymentItem)
+        .where(is_in_batch)
+    )
+    await session.exec(
+        insert(ClaimPayment).from_select(["claim_id", "member_id", "paid_on"], payments)
+    )
     await _notify_members(session, batch_id, now)
     action = AuditAction.PAYMENT_BATCH_PAID
     record_batch_change(session, batch, action, actor_user_id, now, **dict(payment))

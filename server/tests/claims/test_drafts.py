@@ -1,8 +1,10 @@
+from random import Random
 from uuid import uuid4
 
 import pytest
 
-from pulih.limits import MAX_AMOUNT_SEN, MAX_DRAFTS_PER_MEMBER
+from pulih.claims.schemas import MAX_PROVIDER_ADDRESS_BYTES
+from pulih.limits import MAX_AMOUNT_SEN, MAX_DRAFTS_PER_MEMBER, MAX_PROVIDER_NAME_LENGTH
 from tests.support.responses import get_error, list_invalid_fields
 
 
@@ -34,6 +36,7 @@ async def test_draft_skips_balance_and_date_rules(api, claims, member):
         ("providerName", "a\x00b"),
         pytest.param("providerName", "x" * 201, id="providerName-too-long"),
         pytest.param("providerAddress", "x" * 501, id="providerAddress-too-long"),
+        pytest.param("providerAddress", "\U00020000" * 376, id="providerAddress-too-many-bytes"),
         pytest.param("notes", "x" * 1001, id="notes-too-long"),
         ("category", "surgery"),
         ("treatmentDate", "9999-01-01"),
@@ -45,6 +48,19 @@ async def test_invalid_field_is_named(api, claims, member, field, value):
 
     assert get_error(response) == (422, "validation_failed")
     assert list_invalid_fields(response) == [field]
+
+
+async def test_largest_provider_fits_in_list_index(claims, accounts, member):
+    # Each character takes four bytes, and PostgreSQL cannot compress random ones.
+    text = "".join(map(chr, Random(0).sample(range(0x10000, 0x30000), 500)))
+    name, address = text[-MAX_PROVIDER_NAME_LENGTH:], text[: MAX_PROVIDER_ADDRESS_BYTES // 4]
+    patient = await accounts.create_dependant(member)
+
+    claim = await claims.create_claim(
+        member, "approved", patient_id=patient.id, provider_name=name, provider_address=address
+    )
+
+    assert (claim.provider_name, claim.provider_address) == (name, address)
 
 
 async def test_body_over_limit_is_refused(api, claims, member):

@@ -2,7 +2,9 @@ from datetime import date, timedelta
 
 import pytest
 
-from pulih.claims.models import ClaimPayment
+from pulih.claims.models import Claim, ClaimPayment
+from pulih.claims.schemas import ClaimSummaryResponse
+from pulih.database import list_schema_columns
 
 
 async def list_claims(client, account, **params):
@@ -63,13 +65,38 @@ async def test_list_and_detail_show_patient_name_and_payment_date(
 ):
     patient = await accounts.create_dependant(member, name="Adam bin Faiz")
     claim = await claims.create_claim(member, "approved", patient_id=patient.id)
-    session.add(ClaimPayment(claim_id=claim.id, paid_on=date(2026, 6, 25)))
+    session.add(
+        ClaimPayment(claim_id=claim.id, member_id=claim.member_id, paid_on=date(2026, 6, 25))
+    )
     await session.commit()
 
     [summary] = (await list_claims(client, member))["items"]
 
     assert (summary["patientName"], summary["paidOn"]) == ("Adam bin Faiz", "2026-06-25")
     assert (await api.get_detail(member, claim)).items() >= summary.items()
+
+
+def test_list_index_covers_every_summary_column():
+    [index] = [index for index in Claim.__table__.indexes if index.name == "ix_claims_member_list"]
+    indexed_names = {*index.columns.keys(), *index.dialect_kwargs["postgresql_include"]}
+
+    summary_columns = list_schema_columns(Claim, ClaimSummaryResponse)
+
+    assert {column.name for column in summary_columns} <= indexed_names
+
+
+async def test_detail_lists_each_event_and_current_document_once_in_order(
+    api, claims, member, returned_claim
+):
+    [removed_receipt] = (await api.get_detail(member, returned_claim))["documents"]
+    await api.delete_document(member, removed_receipt["id"])
+    support = await claims.attach_document(member, returned_claim, kind="support")
+    receipt = await claims.attach_document(member, returned_claim)
+
+    detail = await api.get_detail(member, returned_claim)
+
+    assert [event["toStatus"] for event in detail["events"]] == ["submitted", "returned"]
+    assert [item["id"] for item in detail["documents"]] == [str(receipt.id), str(support.id)]
 
 
 async def test_verifier_sees_notes(api, claims, member, verifier):

@@ -15,10 +15,13 @@ from pulih.claims.models import Claim, ClaimDocument, ClaimEvent
 from pulih.errors import DomainError, ErrorCode
 from pulih.limits import MAX_DOCUMENTS_PER_CLAIM
 
+IS_CURRENT_DOCUMENT = col(ClaimDocument.removed_at).is_(None)
+DOCUMENT_ORDER = (col(ClaimDocument.kind), col(ClaimDocument.uploaded_at), col(ClaimDocument.id))
+
 _SELECT_ALL_DOCUMENTS = select(ClaimDocument).where(ClaimDocument.claim_id == bindparam("claim_id"))
-_SELECT_CURRENT_DOCUMENTS = _SELECT_ALL_DOCUMENTS.where(
-    col(ClaimDocument.removed_at).is_(None)
-).order_by(col(ClaimDocument.kind), col(ClaimDocument.uploaded_at), col(ClaimDocument.id))
+_SELECT_CURRENT_DOCUMENTS = _SELECT_ALL_DOCUMENTS.where(IS_CURRENT_DOCUMENT).order_by(
+    *DOCUMENT_ORDER
+)
 _SELECT_CLAIM_WITH_DOCUMENTS = (
     select(Claim, ClaimDocument).outerjoin(ClaimDocument).where(Claim.id == bindparam("claim_id"))
 )
