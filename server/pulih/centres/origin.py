@@ -7,7 +7,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
-from pulih.centres.distance import build_distance_km
+from pulih.centres.distance import build_haversine
 from pulih.centres.models import TreatmentCentre
 from pulih.centres.search_terms import list_search_candidates
 
@@ -41,7 +41,7 @@ def _build_origin_statement() -> Select[float, float, str | None]:
         select(lat, lng, col(TreatmentCentre.state))
         .join(median, true())
         .where(is_match)
-        .order_by(build_distance_km(median.c.lat, median.c.lng), col(TreatmentCentre.id))
+        .order_by(build_haversine(median.c.lat, median.c.lng), col(TreatmentCentre.id))
         .limit(1)
     )
 

@@ -4,15 +4,15 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic import FiniteFloat
-from sqlalchemy import Double, Uuid, bindparam, func, or_, tuple_
-from sqlmodel import col, select
+from sqlalchemy import Double, Select, Uuid, and_, bindparam, func, or_, select, tuple_
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
-from pulih.centres.distance import build_distance_km, match_radius
+from pulih.centres import distance
 from pulih.centres.models import CentreType, TreatmentCentre
 from pulih.centres.origin import SearchOrigin
 from pulih.centres.schemas import CentrePageResponse, CentreResponse
+from pulih.database import list_schema_columns
 from pulih.pagination import Cursor, split_page
 
 DEFAULT_RADIUS_KM = 25
@@ -27,46 +27,52 @@ class CentreFilters:
 
 
 class _CentreCursor(Cursor):
-    distance_km: FiniteFloat
+    haversine: FiniteFloat
     id: UUID
 
 
-_FIRST_PAGE_CURSOR = _CentreCursor(distance_km=-1, id=UUID(int=0))
+_FIRST_PAGE_CURSOR = _CentreCursor(haversine=-1, id=UUID(int=0))
 
 
-def _build_page_statement() -> Select[TreatmentCentre, float, int]:
-    lat, lng, radius_km, after_distance_km = (
-        bindparam(name, type_=Double[float]())
-        for name in ("lat", "lng", "radius_km", "after_distance_km")
+def _build_page_statement() -> Select[*tuple[object, ...]]:
+    lat, lng = (bindparam(name, type_=Double[float]()) for name in ("lat", "lng"))
+    haversine = distance.build_haversine(lat, lng)
+    # The bounding box lets the position index serve the radius.
+    is_in_radius = and_(
+        col(TreatmentCentre.lat).between(bindparam("south"), bindparam("north")),
+        col(TreatmentCentre.lng).between(bindparam("west"), bindparam("east")),
+        haversine <= bindparam("max_haversine"),
     )
+    is_in_area = col(TreatmentCentre.search_terms).bool_op("&&")(bindparam("area_terms"))
     matches = (
         select(
             col(TreatmentCentre.id),
-            build_distance_km(lat, lng).label("distance_km"),
+            haversine.label("haversine"),
             func.count().over().label("total_count"),
         )
         .where(
-            or_(
-                match_radius(lat, lng, radius_km),
-                col(TreatmentCentre.search_terms).bool_op("&&")(bindparam("area_terms")),
-            ),
-            col(TreatmentCentre.type).in_(bindparam("centre_types")),
-            col(TreatmentCentre.is_panel).in_(bindparam("panel_flags")),
+            or_(is_in_radius, is_in_area),
+            # A filter that is null matches every centre.
+            (col(TreatmentCentre.type) == bindparam("centre_type")).is_not(False),
+            (col(TreatmentCentre.is_panel) == bindparam("is_panel")).is_not(False),
         )
         .subquery()
     )
-    after_key = tuple_(after_distance_km, bindparam("after_id", type_=Uuid))
+    after_key = tuple_(
+        bindparam("after_haversine", type_=Double), bindparam("after_id", type_=Uuid)
+    )
     page = (
-        select(matches.c.id, matches.c.distance_km, matches.c.total_count)
-        .where(tuple_(matches.c.distance_km, matches.c.id) > after_key)
-        .order_by(matches.c.distance_km, matches.c.id)
+        select(matches.c.id, matches.c.haversine, matches.c.total_count)
+        .where(tuple_(matches.c.haversine, matches.c.id) > after_key)
+        .order_by(matches.c.haversine, matches.c.id)
         .limit(bindparam("row_count"))
         .subquery()
     )
+    columns = list_schema_columns(TreatmentCentre, CentreResponse)
     return (
-        select(TreatmentCentre, page.c.distance_km, page.c.total_count)
+        select(*columns, page.c.haversine, page.c.total_count)
         .join(page, page.c.id == TreatmentCentre.id)
-        .order_by(page.c.distance_km, page.c.id)
+        .order_by(page.c.haversine, page.c.id)
     )
 
 
@@ -85,25 +91,27 @@ async def list_centres(
     params = {
         "lat": origin.lat,
         "lng": origin.lng,
+        **distance.build_bounding_box(origin.lat, origin.lng, filters.radius_km)._asdict(),
+        "max_haversine": distance.convert_km_to_haversine(filters.radius_km),
         "area_terms": origin.area_terms,
-        "radius_km": filters.radius_km,
-        "centre_types": list(CentreType) if filters.centre_type is None else [filters.centre_type],
-        "panel_flags": [True, False] if filters.is_panel is None else [filters.is_panel],
-        "after_distance_km": after.distance_km,
+        "centre_type": filters.centre_type,
+        "is_panel": filters.is_panel,
+        "after_haversine": after.haversine,
         "after_id": after.id,
         "row_count": limit + 1,
     }
-    rows = (await session.exec(_SELECT_PAGE, params=params)).all()
-    centres = [
-        CentreResponse(**centre.model_dump(), distance_km=distance_km)
-        for centre, distance_km, _ in rows
-    ]
-    items, next_cursor = split_page(
-        centres, limit, lambda centre: _CentreCursor(distance_km=centre.distance_km, id=centre.id)
+    connection = await session.connection()
+    result = await connection.execute(_SELECT_PAGE, params)
+    rows, next_cursor = split_page(
+        result.all(), limit, lambda row: _CentreCursor(haversine=row.haversine, id=row.id)
     )
+    centres = [
+        CentreResponse(**row._asdict(), distance_km=distance.convert_haversine_to_km(row.haversine))
+        for row in rows
+    ]
     return CentrePageResponse(
-        items=list(items),
+        items=centres,
         next_cursor=next_cursor,
-        total_count=next((total_count for _, _, total_count in rows), 0),
+        total_count=rows[0].total_count if rows else 0,
         origin_state=origin.state,
     )
