@@ -13,7 +13,7 @@ from dev.sample_centres import add_sample_centres
 from dev.sample_data.accounts import SampleAccount, create_account, impersonate_user
 from dev.sample_data.claims import ACTIONS_BY_STATUS, attach_document, build_bill
 from dev.sample_data.scenario import load_logins
-from dev.sample_documents.receipt_photo import draw_receipt_photo
+from dev.sample_documents.receipt_photo import draw_blank_photo, draw_receipt_photo
 from pulih.auth.authentication import AuthenticatedUser
 from pulih.auth.passwords import password_context
 from pulih.auth.sessions import REFRESH_TOKEN_LIFETIME, create_sign_in_session, issue_token_pair
@@ -51,7 +51,7 @@ class AccountFixtureResponse(ApiModel):
 
 
 class ClaimFixtureRequest(ApiModel):
-    """`comment` belongs to the last action."""
+    """`comment` belongs to the last action. `is_receipt_blank` skips drawing, the slowest step."""
 
     user_id: UUID
     status: ClaimStatus
@@ -63,6 +63,7 @@ class ClaimFixtureRequest(ApiModel):
     notes: str | None = None
     approved_sen: int | None = None
     comment: str | None = None
+    is_receipt_blank: bool = False
 
 
 @router.post("/accounts")
@@ -95,7 +96,8 @@ async def create_claim_fixture(
     draft_request = CreateClaimRequest(id=uuid4(), **fixture.model_dump())
     await create_draft(session, owner, draft_request, now)
     claim = await session.get_one(Claim, draft_request.id)
-    receipt = draw_receipt_photo(build_bill(claim, user.name))
+    bill = build_bill(claim, user.name)
+    receipt = draw_blank_photo() if fixture.is_receipt_blank else draw_receipt_photo(bill)
     await attach_document(session, storage, owner, claim.id, DocumentKind.RECEIPT, receipt, now)
     actions = ACTIONS_BY_STATUS[fixture.status]
     for action in actions:

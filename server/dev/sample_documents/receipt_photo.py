@@ -39,6 +39,12 @@ def draw_receipt_photo(bill: Bill) -> bytes:
     return output.getvalue()
 
 
+def draw_blank_photo() -> bytes:
+    output = BytesIO()
+    Image.new("RGB", (60, 80), "white").save(output, "JPEG")
+    return output.getvalue()
+
+
 def _list_lines(bill: Bill) -> list[tuple[str, TextStyle]]:
     total = format_amount(bill.total_sen)
     details = [
