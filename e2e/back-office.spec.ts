@@ -1,4 +1,4 @@
-import { signInToBackOffice } from './support/backOffice';
+import { signInToBackOffice, waitForListeners } from './support/backOffice';
 import { findAccessibilityViolations } from './support/findAccessibilityViolations';
 import { expect, test } from './support/test';
 
@@ -30,8 +30,10 @@ test('the set-up link of a new staff member is copied', async ({ context, page }
   await page.getByLabel('Staff category').fill('Academic');
   await page.getByRole('button', { name: 'Add staff member' }).click();
   await page.getByRole('button', { name: 'Create set-up link' }).click();
+  const copyButton = page.getByRole('button', { name: 'Copy link' });
+  await waitForListeners(copyButton);
 
-  await page.getByRole('button', { name: 'Copy link' }).click();
+  await copyButton.click();
 
   await expect(page.getByRole('button', { name: 'Link copied' })).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('/set-password');

@@ -1,7 +1,7 @@
 import { getMalaysiaDate, getYear } from '~/utils/dates';
 
 import { getVisibleText, signIn } from './support/app';
-import { signInToBackOffice, uploadCsv } from './support/backOffice';
+import { signInToBackOffice, uploadCsv, waitForListeners } from './support/backOffice';
 import { isolatedTest as test } from './support/isolatedTest';
 import { expect } from './support/test';
 
@@ -40,8 +40,10 @@ test('an imported and invited member sees the imported balance', async ({
 
   await test.step('invite', async () => {
     await page.getByRole('link', { name: 'Invite staff' }).click();
-    await page.getByRole('button', { name: 'Invite 1 person' }).click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Invite 1 person' }).click();
+    const inviteButton = page.getByRole('button', { name: 'Invite 1 person' });
+    await waitForListeners(inviteButton);
+    await inviteButton.click();
+    await page.getByRole('dialog').locator(inviteButton).click();
     await expect.poll(() => isolatedServer.output, { timeout: 60_000 }).toMatch(INVITATION_PATTERN);
   });
 

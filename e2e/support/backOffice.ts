@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 /** Locates the fields by id, so that it works in either language. */
 export async function signInToBackOffice(page: Page, account: { email: string; password: string }) {
@@ -7,6 +7,12 @@ export async function signInToBackOffice(page: Page, account: { email: string; p
   await page.locator('#password').fill(account.password);
   await page.locator('#password').press('Enter');
   await page.waitForURL('/admin');
+}
+
+/** A control appears before its page's scripts run, and ignores any action until they have. */
+export async function waitForListeners(control: Locator) {
+  await control.waitFor({ state: 'attached' });
+  await control.page().waitForLoadState();
 }
 
 export async function clickAndWaitForLoad(page: Page, selector: string) {
@@ -20,7 +26,9 @@ export async function submitForm(page: Page, valuesById: Record<string, string> 
 
 /** Uploads `lines` as a CSV file on the open Import page, in either language. */
 export async function uploadCsv(page: Page, fileName: string, lines: string[]) {
-  await page.locator('input[type="file"]').setInputFiles({
+  const fileInput = page.locator('input[type="file"]');
+  await waitForListeners(fileInput);
+  await fileInput.setInputFiles({
     name: fileName,
     mimeType: 'text/csv',
     buffer: Buffer.from(lines.join('\r\n')),
