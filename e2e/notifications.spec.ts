@@ -9,9 +9,9 @@ test('check 5: the verifier’s step appears in the member’s open timeline', a
   const verifier = await api.createAccount({ roles: ['verifier'] });
   const { id, version } = await api.createClaim(member, { providerName: 'Klinik Ria' });
   const page = await openApp();
-  const socketReady = page
-    .waitForEvent('websocket')
-    .then((socket) => socket.waitForEvent('framereceived'));
+  const socketReady = new Promise((resolve) =>
+    page.on('websocket', (socket) => socket.on('framereceived', resolve)),
+  );
   await signIn(page, member);
   await socketReady;
   await getVisibleText(page, 'Klinik Ria').click();

@@ -44,7 +44,7 @@ test('an imported and invited member sees the imported balance', async ({
     await waitForListeners(inviteButton);
     await inviteButton.click();
     await page.getByRole('dialog').locator(inviteButton).click();
-    await expect.poll(() => isolatedServer.output, { timeout: 60_000 }).toMatch(INVITATION_PATTERN);
+    await expect.poll(() => isolatedServer.output).toMatch(INVITATION_PATTERN);
   });
 
   const phone = await openApp();

@@ -2,7 +2,7 @@ import type { ChildProcess } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { type AddressInfo, createServer } from 'node:net';
+import { type AddressInfo, connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -11,10 +11,15 @@ import { expect } from '@playwright/test';
 import { PREVIEW_DIRECTORY } from './exportPreview';
 import { spawnPython, stopProcess, waitForSuccess } from '../../dev/scripts/toolchain';
 
-async function findFreePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
+/**
+ * Closing one connection leaves the port in TIME_WAIT, so no other socket is assigned it while the
+ * server starts. uvicorn can still bind it, because it sets SO_REUSEADDR.
+ */
+async function reservePort() {
+  const listener = createServer((socket) => socket.end()).listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;
+  await once(connect(port, '127.0.0.1').resume(), 'close');
   await once(listener.close(), 'close');
   return port;
 }
@@ -37,7 +42,7 @@ export class TestServer {
   ) {}
 
   static async start({ isSeeded = false } = {}) {
-    const port = await findFreePort();
+    const port = await reservePort();
     const url = `http://127.0.0.1:${port}`;
     const server = new TestServer(url, {
       DATABASE_URL: createScratchDatabaseUrl(),
