@@ -1,6 +1,8 @@
+import os
+from pathlib import Path
 from typing import Self
 
-from pydantic import FilePath, HttpUrl, model_validator
+from pydantic import HttpUrl, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -9,14 +11,21 @@ class PushSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    apns_key_file: FilePath | None = None
+    apns_key_file: Path | None = None
     apns_key_id: str = ""
     apns_team_id: str = ""
     apns_topic: str = ""
     apns_url: HttpUrl = HttpUrl("https://api.push.apple.com")
 
-    fcm_service_account_file: FilePath | None = None
+    fcm_service_account_file: Path | None = None
     fcm_url: HttpUrl = HttpUrl("https://fcm.googleapis.com")
+
+    @field_validator("apns_key_file", "fcm_service_account_file")
+    @classmethod
+    def validate_credential_file(cls, path: Path | None) -> Path | None:
+        if path is not None and not (os.access(path, os.R_OK) and path.is_file()):
+            raise ValueError("must be a file that this user can read")
+        return path
 
     @model_validator(mode="after")
     def validate_apns_settings(self) -> Self:

@@ -51,6 +51,16 @@ def test_partial_mail_settings_are_refused(monkeypatch, name, missing_name):
         load_settings()
 
 
+@pytest.mark.parametrize("name", ["APNS_KEY_FILE", "FCM_SERVICE_ACCOUNT_FILE"])
+def test_unreadable_credential_file_is_refused(monkeypatch, name):
+    monkeypatch.setenv(name, __file__)
+    # File modes do not restrict root, which CI can run as.
+    monkeypatch.setattr("os.access", lambda path, mode: False)
+
+    with pytest.raises(ConfigurationError, match=f"{name}: must be a file that this user can read"):
+        load_settings()
+
+
 def test_public_url_has_no_trailing_slash(monkeypatch):
     monkeypatch.setenv("PUBLIC_URL", "https://claims.example.org/")
 
