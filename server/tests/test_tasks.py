@@ -3,7 +3,10 @@ from datetime import timedelta
 from threading import Event
 from unittest.mock import Mock
 
-from pulih.tasks import PeriodicTask, coalesce_calls, run_schedule
+import pytest
+from celery.bootsteps import Blueprint
+
+from pulih.tasks import PeriodicTask, ReconnectDelayStep, coalesce_calls, run_schedule
 from tests.support.polling import wait_until
 
 TIMEOUT_SECONDS = 30
@@ -34,3 +37,18 @@ async def test_schedule_repeats_a_task_after_it_fails():
 
     with run_schedule([PeriodicTask("task", timedelta(milliseconds=1), function)]):
         assert await wait_until(lambda: function.call_count > 1)
+
+
+@pytest.mark.parametrize(("method_name", "expected_delay_count"), [("restart", 1), ("stop", 0)])
+def test_consumer_is_delayed_only_before_reconnecting(
+    monkeypatch, method_name, expected_delay_count
+):
+    time = Mock()
+    monkeypatch.setattr("pulih.tasks.time", time)
+    consumer = Mock(blueprint=Blueprint())
+    consumer.steps = [ReconnectDelayStep(consumer)]
+    consumer.blueprint.start(consumer)
+
+    getattr(consumer.blueprint, method_name)(consumer)
+
+    assert time.sleep.call_count == expected_delay_count
