@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+
 import englishPrompts from '~/i18n/native/en.json';
 import malayPrompts from '~/i18n/native/ms.json';
 
@@ -55,6 +57,21 @@ test('release bundles for two servers share no cache', () => {
   const secondConfig = loadReleaseMetroConfig('https://second.example');
 
   expect(secondConfig.cacheVersion).not.toBe(firstConfig.cacheVersion);
+});
+
+test('the iOS build links the backup exclusion', () => {
+  const command = [
+    require.resolve('expo/bin/autolinking'),
+    'resolve',
+    '--platform=apple',
+    '--json',
+  ];
+
+  const { modules } = JSON.parse(execFileSync(process.execPath, command, { encoding: 'utf8' }));
+
+  expect(modules).toContainEqual(
+    expect.objectContaining({ appDelegateSubscribers: ['BackupExclusionSubscriber'] }),
+  );
 });
 
 test('the English prompts match the plugin options', () => {
