@@ -18,6 +18,8 @@ _BLANK_SPELLINGS = frozenset({"", "-", "--", "\u2013", "\u2014", "n/a", "nil", "
 _SPREADSHEET_ERROR = re.compile(r"#(N/A|NAME\?|[A-Z0/]+!|##+)")
 # Exports write ="00123" so that Excel keeps the leading zeros.
 _TEXT_FORMULA = re.compile(r'="([^"]*)"')
+# The quotation marks, dashes, spaces and accents of a Mac Roman file, as Windows-1252 shows them.
+_MAC_ROMAN_TEXT = re.compile(r"Õ(?!E)|Ô[A-Z][a-z]|Ð[ \d]|[a-z][ÊŽ]|[ƒŸ]")
 
 
 @dataclass(frozen=True, slots=True)
@@ -59,6 +61,8 @@ def _parse_cell(cell: str, column: Column) -> object:
         return column.blank_value
     if _SPREADSHEET_ERROR.fullmatch(text):
         raise FieldError("imports.problems.spreadsheet_error")
+    if not text.isascii() and _MAC_ROMAN_TEXT.search(text):
+        raise FieldError("imports.problems.mac_roman_text")
     if text in EXAMPLE_KEYS:
         raise FieldError("imports.problems.example_row")
     return column.parse_cell(text)

@@ -2,7 +2,6 @@
 
 import csv
 import io
-import re
 from collections.abc import Callable, Iterator
 from itertools import islice
 from typing import TextIO
@@ -18,25 +17,14 @@ from pulih.imports.reading.sheets import (
     enumerate_rows,
 )
 
-# Mac Roman characters, in positions where their Windows-1252 reading is implausible.
-_MAC_ROMAN_CHARACTER = re.compile(
-    rb"""
-    \xd5(?!E)           # apostrophe
-    | \xd4[A-Z][a-z]    # opening quotation mark
-    | \xd0[ \d]         # en dash
-    | \xca(?<=[a-z].)   # no-break space
-    | \x8e(?<=[a-z].)   # e with an acute accent
-    | \x83              # E with an acute accent
-    """,
-    re.VERBOSE,
-)
+_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 _DELIMITERS = ",;\t|"
 _MAX_HEADING_LINE_LENGTH = 20_000
 
 
 def read_csv_sheet(content: bytes, count_headings: Callable[[list[str]], int]) -> Sheet:
     """Split `content` on the delimiter for which `count_headings` finds the most headings."""
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=_list_encodings(content)).best()
+    decoded = charset_normalizer.from_bytes(content, cp_isolation=_ENCODINGS).best()
     if decoded is None:
         raise ImportFileError("unknown_format")
     # StringIO would take four bytes for each character.
@@ -52,13 +40,6 @@ def read_csv_sheet(content: bytes, count_headings: Callable[[list[str]], int]) -
     _check_column_count(stream, delimiter)
     check_sheet_row_count(sum(1 for _ in enumerate_rows(_read_rows(stream, delimiter))))
     return Sheet(name=None, rows=enumerate_rows(_read_rows(stream, delimiter)))
-
-
-def _list_encodings(content: bytes) -> list[str]:
-    """A few accented letters are too few for the decoder to tell two 8-bit encodings apart."""
-    has_mac_line_endings = content.count(b"\r") > 2 * content.count(b"\n")
-    is_from_mac = has_mac_line_endings or _MAC_ROMAN_CHARACTER.search(content)
-    return ["utf_8", "utf_16", "mac_roman" if is_from_mac else "cp1252"]
 
 
 def _check_column_count(stream: TextIO, delimiter: str) -> None:
