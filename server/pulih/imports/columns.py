@@ -27,6 +27,7 @@ class Column:
     # What a blank cell means in an optional column.
     blank_value: object = None
     is_date: bool = False
+    is_amount: bool = False
 
 
 MEMBER_NO_COLUMN = Column(

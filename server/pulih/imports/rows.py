@@ -31,8 +31,8 @@ class ParsedRow:
 
 def parse_row(row: TableRow, columns: Sequence[Column]) -> tuple[ParsedRow, list[RowError]]:
     """Return the row's valid values and an error for each invalid cell."""
-    if row.has_excess_cells:
-        return ParsedRow(row, {}), [RowError(None, FieldError("imports.problems.excess_cells"))]
+    if row.has_split_value:
+        return ParsedRow(row, {}), [RowError(None, FieldError("imports.problems.split_value"))]
     values: RowValues = {}
     errors: list[RowError] = []
     for column in columns:

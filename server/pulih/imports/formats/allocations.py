@@ -28,5 +28,6 @@ ALLOCATION_COLUMNS = (
             myr, ringgit, malaysia, in, dalam, per, year, annum, tahun, setahun, medical, perubatan
         """,
         is_required=True,
+        is_amount=True,
     ),
 )

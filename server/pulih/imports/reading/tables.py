@@ -1,5 +1,6 @@
 """Finds the table in a file: its sheet, its heading row and the cells of the known columns."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import zip_longest
@@ -17,6 +18,9 @@ MAX_IMPORT_MEGABYTES = MAX_IMPORT_BYTES // (1024 * 1024)
 
 # Every kind of file has at least this many required columns.
 _MIN_HEADING_COUNT = 3
+# At most two digits, because the cells 500 and 120.00 are plausible as two amounts.
+_THOUSANDS = re.compile(r"\D*[1-9]\d?")
+_DIGIT_GROUP = re.compile(r"\d{3}(\.\d+)?\s*")
 _ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of both .xls files and password-protected .xlsx files.
 _COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
@@ -27,8 +31,8 @@ class TableRow:
     number: int
     # Text by column name, for the columns that the file has.
     cells: dict[str, str]
-    # A CSV row is longer than the heading row, so an unquoted delimiter may have shifted its cells.
-    has_excess_cells: bool
+    # An unquoted delimiter seems to have split one value of a CSV row into two cells.
+    has_split_value: bool
 
 
 @dataclass(frozen=True)
@@ -68,7 +72,10 @@ def read_table(content: bytes, columns: Sequence[Column]) -> Table:
             )
         indexes[column_name] = index
 
-    rows, ignored_row_numbers = _read_data_rows(heading_row, indexes, matcher)
+    amount_indexes = [
+        indexes[column.name] for column in columns if column.is_amount and column.name in indexes
+    ]
+    rows, ignored_row_numbers = _read_data_rows(heading_row, indexes, amount_indexes, matcher)
     return Table(
         sheet_name=heading_row.sheet.name,
         heading_row_number=heading_row.number,
@@ -128,7 +135,10 @@ def _count_missing_columns(heading_row: _HeadingRow) -> int:
 
 
 def _read_data_rows(
-    heading_row: _HeadingRow, indexes: dict[str, int], matcher: HeadingMatcher
+    heading_row: _HeadingRow,
+    indexes: dict[str, int],
+    amount_indexes: list[int],
+    matcher: HeadingMatcher,
 ) -> tuple[list[TableRow], list[int]]:
     """Return the rows that have data in the known columns, and the numbers of the others."""
     is_csv = heading_row.sheet.name is None
@@ -149,14 +159,22 @@ def _read_data_rows(
             _check_sub_headings(heading_row.cells, cells, list(indexes.values()))
         if len(rows) == MAX_IMPORT_ROW_COUNT:
             raise ImportFileError("too_many_rows", maximum=MAX_IMPORT_ROW_COUNT)
-        has_excess_cells = (
-            is_csv and len(cells) > heading_count and any(map(str.strip, cells[used_cell_count:]))
-        )
+        is_too_long = len(cells) > heading_count and any(map(str.strip, cells[used_cell_count:]))
+        has_split_value = is_csv and (is_too_long or _has_split_amount(cells, amount_indexes))
         cells_by_column = {column_name: cells[index] for column_name, index in indexes.items()}
-        rows.append(TableRow(row_number, cells_by_column, has_excess_cells))
+        rows.append(TableRow(row_number, cells_by_column, has_split_value))
     if not rows:
         raise ImportFileError("no_rows", row_number=heading_row.number)
     return rows, ignored_row_numbers
+
+
+def _has_split_amount(cells: list[str], amount_indexes: list[int]) -> bool:
+    """An unquoted RM1,500.00 adds no excess cell to a row that omits its last, empty one."""
+    return any(
+        _THOUSANDS.fullmatch(cells[index]) and _DIGIT_GROUP.fullmatch(cells[index + 1])
+        for index in amount_indexes
+        if index + 1 < len(cells)
+    )
 
 
 def _check_repeated_headings(

@@ -94,7 +94,7 @@ async def test_absent_row_leaves_its_staff_member_active(create_ali, import_line
         ("s1,Siti,siti@contoh.example,A,", [("member_no", "repeated_member_no")]),
         ("S2,Siti,ALI@contoh.example,A,", [("email", "repeated_email")]),
         ("S2,#REF!,siti@contoh.example,A,", [("name", "spreadsheet_error")]),
-        ("S2,Siti,Dr,siti@contoh.example,A,member", [("", "excess_cells")]),
+        ("S2,Siti,Dr,siti@contoh.example,A,member", [("", "split_value")]),
         ("S2,,siti@contoh.example,A,penyelia", [("name", "required"), ("roles", "invalid_role")]),
     ],
 )

@@ -55,7 +55,7 @@ REFUSED_FILES = {
 def test_csv_variation_gives_the_same_cells(variation):
     table = read_table(CSV_VARIATIONS[variation].encode(), ALLOCATION_COLUMNS)
 
-    assert [(row.cells, row.has_excess_cells) for row in table.rows] == [
+    assert [(row.cells, row.has_split_value) for row in table.rows] == [
         ({"member_no": "00123", "year": "2027", "limit_rm": "1500"}, False)
     ]
 
@@ -142,12 +142,27 @@ def test_specific_heading_has_priority_over_a_generic_one():
 
 
 @pytest.mark.parametrize(
-    "lines", [(HEADINGS, "S1,2027,RM 1,500.00"), (f"{HEADINGS},Note", "S1,2027,RM 1,500.00,")]
+    "lines",
+    [
+        (HEADINGS, "S1,2027,RM 1,500.00"),
+        (f"{HEADINGS},Note", "S1,2027,RM 1,500.00,"),
+        (f"{HEADINGS},Note", "S1,2027,RM 1,500.00"),
+        (f"{HEADINGS},Note", "S1,2027,12,000"),
+    ],
 )
 def test_unquoted_delimiter_marks_the_row(lines):
     table = read_table(build_csv(*lines), ALLOCATION_COLUMNS)
 
-    assert table.rows[0].has_excess_cells
+    assert table.rows[0].has_split_value
+
+
+@pytest.mark.parametrize(
+    "line", ["S1,2027,500,120.00", "S1,2027,0,120.00", "S1,2027,50,12.00", 'S1,2027,"1,500.00"']
+)
+def test_complete_amount_does_not_mark_the_row(line):
+    table = read_table(build_csv(f"{HEADINGS},Spent", line), ALLOCATION_COLUMNS)
+
+    assert not table.rows[0].has_split_value
 
 
 @pytest.mark.parametrize("expected_code", REFUSED_FILES)
