@@ -17,7 +17,6 @@ import { Skeleton } from '~/components/Skeleton';
 import { SkeletonGroup } from '~/components/SkeletonGroup';
 import { StatusChip } from '~/components/StatusChip';
 import { useReviewClaim } from '~/hooks/review/useReviewClaim';
-import { useIsShortWindow } from '~/hooks/useIsShortWindow';
 import type { RootStackScreenProps } from '~/navigation/types';
 import type { Claim } from '~/store/api';
 import { radii } from '~/theme';
@@ -35,7 +34,6 @@ export function ReviewDetailScreen({
 }: RootStackScreenProps<'ReviewDetail'>): ReactNode {
   const { t } = useTranslation();
   const resource = useReviewClaim(route.params.claimId);
-  const isShortWindow = useIsShortWindow();
 
   /** A claim opened from another review, or from a push over a form, returns to that work. */
   function returnToQueue(): void {
@@ -49,19 +47,15 @@ export function ReviewDetailScreen({
 
   function renderClaim(claim: Claim): ReactNode {
     const documents = toViewableDocuments(claim.documents, { isCacheable: false });
-    const duplicateNotices = (
-      <DuplicateNotices
-        duplicates={claim.possibleDuplicates}
-        onOpenClaim={(claimId) => navigation.push('ReviewDetail', { claimId })}
-      />
-    );
     return (
       <>
         {/* Verify takes one tap, so a duplicate must show without scrolling. */}
-        {isShortWindow && duplicateNotices}
+        <DuplicateNotices
+          duplicates={claim.possibleDuplicates}
+          onOpenClaim={(claimId) => navigation.push('ReviewDetail', { claimId })}
+        />
         <DocumentPreview documents={documents} />
         <ReviewSummary claim={claim} />
-        {!isShortWindow && duplicateNotices}
         {claim.resubmission && <ResubmissionCard resubmission={claim.resubmission} />}
         {documents.length > 1 && <DocumentGallery documents={documents} />}
         <ClaimTimeline
