@@ -19,9 +19,10 @@ import { Text } from './Text';
 export interface BottomSheetPanelProps {
   isOpen: boolean;
   title: string;
-  subtitle?: string;
   /** Called for the close button, the backdrop, a downward drag and Android's back button. */
   onClose: () => void;
+  /** Stays above the keyboard while `children` scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -32,8 +33,8 @@ const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 export function BottomSheetPanel({
   isOpen,
   title,
-  subtitle,
   onClose,
+  footer,
   children,
 }: BottomSheetPanelProps): ReactNode {
   const { t } = useTranslation();
@@ -60,18 +61,11 @@ export function BottomSheetPanel({
         <View collapsable={false}>
           <View style={styles.handle} />
           <View style={styles.header}>
-            <View style={styles.titles}>
-              <FontScaleLimit>
-                <Text variant="heading" role="heading">
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text variant="small" color="textSecondary">
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </FontScaleLimit>
-            </View>
+            <FontScaleLimit>
+              <Text variant="heading" role="heading" style={styles.title}>
+                {title}
+              </Text>
+            </FontScaleLimit>
             <IconButton
               icon="close"
               color="textMuted"
@@ -81,7 +75,7 @@ export function BottomSheetPanel({
           </View>
         </View>
       </GestureDetector>
-      <BottomSheetBody>{children}</BottomSheetBody>
+      <BottomSheetBody footer={footer}>{children}</BottomSheetBody>
     </Animated.View>
   );
 }
@@ -107,5 +101,5 @@ const styles = StyleSheet.create({
     paddingLeft: SHEET_GUTTER,
     paddingRight: spacing.sm,
   },
-  titles: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -7,6 +7,7 @@ import { BottomSheet } from '~/components/BottomSheet';
 import { Button } from '~/components/Button';
 import { AmountField } from '~/components/form/AmountField';
 import { TextField } from '~/components/form/TextField';
+import { Text } from '~/components/Text';
 import { formatAmount, formatAmountInput } from '~/utils/amount';
 import { getShortName } from '~/utils/names';
 
@@ -41,11 +42,27 @@ export function ApproveSheet({
     <BottomSheet
       {...sheetProps}
       title={t('review.approve.title')}
-      subtitle={t('review.approve.subtitle', {
-        name: getShortName(claim.member?.name ?? ''),
-        amount: formatAmount(claim.claimedSen),
-      })}
+      footer={
+        <>
+          <DecisionError message={errorMessage} />
+          <Button
+            label={
+              approvedSen
+                ? t('review.approve.confirm', { amount: formatAmount(approvedSen) })
+                : t('review.approve.title')
+            }
+            isLoading={isSending}
+            onPress={handleSubmit((approval) => onConfirm({ action: 'approve', ...approval }))}
+          />
+        </>
+      }
     >
+      <Text variant="small" color="textSecondary">
+        {t('review.approve.subtitle', {
+          name: getShortName(claim.member?.name ?? ''),
+          amount: formatAmount(claim.claimedSen),
+        })}
+      </Text>
       <AmountField
         control={control}
         name="amount"
@@ -59,16 +76,6 @@ export function ApproveSheet({
         label={t('review.approve.comment')}
         maxLength={MAX_COMMENT_LENGTH}
         multiline
-      />
-      <DecisionError message={errorMessage} />
-      <Button
-        label={
-          approvedSen
-            ? t('review.approve.confirm', { amount: formatAmount(approvedSen) })
-            : t('review.approve.title')
-        }
-        isLoading={isSending}
-        onPress={handleSubmit((approval) => onConfirm({ action: 'approve', ...approval }))}
       />
     </BottomSheet>
   );

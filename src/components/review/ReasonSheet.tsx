@@ -8,6 +8,7 @@ import { BottomSheet } from '~/components/BottomSheet';
 import { Button } from '~/components/Button';
 import { TextField } from '~/components/form/TextField';
 import { Pill } from '~/components/Pill';
+import { Text } from '~/components/Text';
 import { spacing } from '~/theme';
 import { getShortName } from '~/utils/names';
 
@@ -55,8 +56,21 @@ export function ReasonSheet({
     <BottomSheet
       {...sheetProps}
       title={t(`review.${action}.title`)}
-      subtitle={t(`review.${action}.subtitle`, { name })}
+      footer={
+        <>
+          <DecisionError message={errorMessage} />
+          <Button
+            label={t(`review.${action}.confirm`)}
+            variant={action === 'reject' ? 'danger' : 'primary'}
+            isLoading={isSending}
+            onPress={handleSubmit((reason) => onConfirm({ action, ...reason }))}
+          />
+        </>
+      }
     >
+      <Text variant="small" color="textSecondary">
+        {t(`review.${action}.subtitle`, { name })}
+      </Text>
       <View role="group" aria-label={t('review.commonReasons')} style={styles.reasons}>
         {COMMON_REASONS[action].map((reason) => {
           const sentence = t(`review.reasons.${reason}.comment`, { lng: memberLocale });
@@ -84,13 +98,6 @@ export function ReasonSheet({
         }
         maxLength={MAX_COMMENT_LENGTH}
         multiline
-      />
-      <DecisionError message={errorMessage} />
-      <Button
-        label={t(`review.${action}.confirm`)}
-        variant={action === 'reject' ? 'danger' : 'primary'}
-        isLoading={isSending}
-        onPress={handleSubmit((reason) => onConfirm({ action, ...reason }))}
       />
     </BottomSheet>
   );

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '~/components/ActionBar';
 import { Button } from '~/components/Button';
@@ -47,6 +47,8 @@ export function ReviewActions({ claim, onConflict, onDecided }: ReviewActionsPro
   }, [canLeave]);
 
   async function confirmDecision(decision: ReviewDecision): Promise<void> {
+    // A small screen has no room for both the keyboard and an error notice.
+    Keyboard.dismiss();
     if (await sendDecision(decision)) closeSheet();
   }
 
@@ -93,7 +95,6 @@ export function ReviewActions({ claim, onConflict, onDecided }: ReviewActionsPro
             isLoading={status !== 'idle' && action === selectedAction}
             isDisabled={status !== 'idle' && action !== selectedAction}
             onPress={() => startAction(action)}
-            style={variant === 'primary' && styles.mainButton}
           />
         ))}
       </ActionBar>
@@ -106,5 +107,4 @@ export function ReviewActions({ claim, onConflict, onDecided }: ReviewActionsPro
 
 const styles = StyleSheet.create({
   notice: { width: '100%' },
-  mainButton: { flexGrow: 4 },
 });

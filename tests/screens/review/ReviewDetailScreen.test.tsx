@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
+import { ScrollView } from 'react-native';
 
 import { buildClaimDocument, buildErrorResponse, mockApi } from '../../support/cannedApi';
 import { pressControl } from '../../support/controls';
@@ -177,6 +178,31 @@ test('only a duplicate that the reviewer may read is a link', async () => {
 
   expect(screen.getByText('Same receipt file as another claim')).toBeOnTheScreen();
   expect(screen.getByLabelText(/Possible duplicate/)).toHaveTextContent(/MC-2027-000131/);
+});
+
+test('a duplicate is shown above the details, whose length varies', async () => {
+  await openReviewDetail({
+    possibleDuplicates: [{ reason: 'same_receipt', claimId: null, referenceNo: null }],
+  });
+
+  const [firstText] = screen.getAllByText(/Possible duplicate|Klinik Seri Mawar/);
+
+  expect(firstText).toHaveTextContent('Possible duplicate');
+});
+
+test.each([
+  ['Approve', 'Approve RM150.00'],
+  ['Return', 'Return claim'],
+])('the %s sheet keeps its button outside the scrolling content', async (action, buttonLabel) => {
+  await openReviewDetail(VERIFIED_CLAIM);
+
+  await pressControl(action);
+
+  const button = await screen.findByRole('button', { name: buttonLabel });
+  const scrollingButtons = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .flatMap((scrollView) => within(scrollView).queryAllByRole('button'));
+  expect(scrollingButtons.includes(button)).toBe(false);
 });
 
 test('a resubmitted claim shows the return comment and each change', async () => {
