@@ -72,7 +72,7 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         variantStyles[variant],
-        isInButtonRow && styles.inButtonRow,
+        isInButtonRow && [styles.inButtonRow, variant === 'primary' && styles.mainInButtonRow],
         isDisabled && disabledStyle,
         pressed && pressedStyle,
         style,
@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: sizes.touchTarget },
   inButtonRow: { flexGrow: 1, paddingHorizontal: spacing.md },
+  mainInButtonRow: { flexGrow: 3 },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
