@@ -14,16 +14,18 @@ export const centres = {
   directions: 'Directions',
   directionsToCentre: 'Directions to {{name}}',
   directionsFailed: 'No maps app could be opened.',
-  nearbySummary_one: '{{count}} centre within 25 km, in a straight line',
-  nearbySummary_other: '{{count}} centres within 25 km, in a straight line',
-  searchSummary_one: '{{count}} centre near {{origin}}, in a straight line',
-  searchSummary_other: '{{count}} centres near {{origin}}, in a straight line',
+  nearbySummary_one: '{{count}} centre within 25 km, by straight-line distance',
+  nearbySummary_other: '{{count}} centres within 25 km, by straight-line distance',
+  searchSummary_one:
+    '{{count}} centre near {{origin}}. Distances are from there, in a straight line.',
+  searchSummary_other:
+    '{{count}} centres near {{origin}}. Distances are from there, in a straight line.',
   errorTitle: 'We couldn’t load the centres',
   offlineMessage: 'Finding centres needs an internet connection.',
   empty: {
     nearbyTitle: 'No centres within 25 km',
     searchTitle: 'No centres found for “{{query}}”',
-    message: 'Search for another town or postcode.',
+    message: 'Search by town or postcode to look somewhere else.',
     filteredMessage: 'Your filters may be hiding some.',
     clearFilters: 'Clear filters',
   },

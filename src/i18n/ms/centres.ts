@@ -18,14 +18,16 @@ export const centres: typeof en = {
   directionsFailed: 'Tiada aplikasi peta yang dapat dibuka.',
   nearbySummary_one: '{{count}} pusat rawatan dalam 25 km, mengikut jarak lurus',
   nearbySummary_other: '{{count}} pusat rawatan dalam 25 km, mengikut jarak lurus',
-  searchSummary_one: '{{count}} pusat rawatan berhampiran {{origin}}, mengikut jarak lurus',
-  searchSummary_other: '{{count}} pusat rawatan berhampiran {{origin}}, mengikut jarak lurus',
+  searchSummary_one:
+    '{{count}} pusat rawatan berhampiran {{origin}}. Jarak lurus diukur dari sana.',
+  searchSummary_other:
+    '{{count}} pusat rawatan berhampiran {{origin}}. Jarak lurus diukur dari sana.',
   errorTitle: 'Pusat rawatan tidak dapat dimuatkan',
   offlineMessage: 'Carian pusat rawatan memerlukan sambungan internet.',
   empty: {
     nearbyTitle: 'Tiada pusat rawatan dalam lingkungan 25 km',
     searchTitle: 'Tiada pusat rawatan ditemui untuk “{{query}}”',
-    message: 'Cari bandar atau poskod lain.',
+    message: 'Cari di tempat lain mengikut bandar atau poskod.',
     filteredMessage: 'Penapis anda mungkin menyembunyikan sebahagiannya.',
     clearFilters: 'Kosongkan penapis',
   },
