@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +17,8 @@ interface PagedListProps<Item> extends FallbackOptions {
   renderItem: ListRenderItem<Item>;
   keyExtractor: (item: Item) => string;
   emptyState: ReactNode;
+  /** Identifies the search and filters. The list starts from the top when it changes. */
+  queryKey?: string;
   header?: ReactNode;
   itemGap?: number;
 }
@@ -25,6 +28,7 @@ export function PagedList<Item>({
   renderItem,
   keyExtractor,
   emptyState,
+  queryKey,
   header,
   itemGap = spacing.md,
   ...fallbackOptions
@@ -33,9 +37,16 @@ export function PagedList<Item>({
   const { bottom } = useSafeAreaInsets();
   const { data, error, hasNextPage, isLoadingNextPage, loadNextPage } = resource;
   const hasHeader = Boolean(header) || isShowingStaleData(resource);
+  const listRef = useRef<FlatList<Item>>(null);
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [queryKey]);
 
   return (
     <FlatList
+      ref={listRef}
       data={data}
       keyExtractor={keyExtractor}
       renderItem={(info) => <View style={{ paddingBottom: itemGap }}>{renderItem(info)}</View>}

@@ -1,4 +1,7 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import type { PropsWithChildren } from 'react';
 
 import { PagedList } from '~/components/PagedList';
 import { Text } from '~/components/Text';
@@ -6,6 +9,17 @@ import type { PagedResource } from '~/hooks/resource';
 import '~/i18n';
 
 const error = { code: 'server_error', status: 500 } as const;
+const Tab = createBottomTabNavigator();
+
+function TabScreen({ children }: PropsWithChildren) {
+  return (
+    <NavigationContainer>
+      <Tab.Navigator tabBar={() => null} screenOptions={{ headerShown: false }}>
+        <Tab.Screen name="List">{() => children}</Tab.Screen>
+      </Tab.Navigator>
+    </NavigationContainer>
+  );
+}
 
 function renderList(overrides: Partial<PagedResource<string>>) {
   const resource = {
@@ -29,6 +43,7 @@ function renderList(overrides: Partial<PagedResource<string>>) {
       errorTitle="Load failed"
       emptyState={<Text>No rows</Text>}
     />,
+    { wrapper: TabScreen },
   );
   return resource;
 }

@@ -48,6 +48,7 @@ export function CentreList({ origin, filters, onClearFilters }: CentreListProps)
 
   return (
     <PagedList
+      queryKey={JSON.stringify([origin, filters])}
       resource={centres}
       keyExtractor={(centre) => centre.id}
       renderItem={({ item }) => <CentreCard centre={item} />}

@@ -27,6 +27,7 @@ export function YearFilter({ year, onChange }: YearFilterProps): ReactNode {
       <Pill
         label={String(year ?? t('claims.list.year'))}
         accessibilityLabel={t('claims.list.yearFilterWithValue', { year: formatYear(year) })}
+        isSelected={year !== undefined}
         hasMenu
         onPress={() => setIsOpen(true)}
       />

@@ -78,6 +78,7 @@ export function ClaimListScreen({ navigation, route }: TabScreenProps<'ClaimList
         </View>
       </ScreenHeader>
       <PagedList
+        queryKey={JSON.stringify({ status, year })}
         resource={{ ...claims, data: claims.data && rows }}
         errorTitle={t('claims.list.errorTitle')}
         header={header}

@@ -72,8 +72,7 @@ export function ReviewQueueScreen(): ReactNode {
         </View>
       </FontScaleLimit>
       <PagedList
-        // Another step or filter starts from the top; a refetch keeps the scroll position.
-        key={JSON.stringify(query)}
+        queryKey={JSON.stringify(query)}
         resource={{ ...queue, refresh: refreshQueue }}
         errorTitle={t('review.errorTitle')}
         offlineMessage={t('review.offlineMessage')}

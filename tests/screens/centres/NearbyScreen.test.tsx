@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { buildCentre, buildPage, mockApi } from '../../support/cannedApi';
 import { pressControl } from '../../support/controls';
@@ -45,7 +46,7 @@ describe('location', () => {
 
     await pressControl('Allow location');
 
-    await screen.findByText('1 centre within 25 km, in a straight line');
+    await screen.findByText('1 centre within 25 km, by straight-line distance');
     expect(requests[0].query).toMatchObject({ lat: '3.158', lng: '101.712', radius: '25' });
   });
 
@@ -138,6 +139,29 @@ describe('search', () => {
     await pressControl('Allow location');
 
     expect(await screen.findByText('We couldn’t load the centres')).toBeOnTheScreen();
+  });
+});
+
+describe('the list scrolls to its top', () => {
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
+
+  beforeEach(async () => {
+    mockCentres();
+    await openNearby();
+    await screen.findByText('Poliklinik Aman');
+    scrollTo.mockClear();
+  });
+
+  test('when a filter changes', async () => {
+    await pressControl('Dental');
+
+    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false }));
+  });
+
+  test('when its tab is pressed again', async () => {
+    await pressControl('Nearby');
+
+    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: true }));
   });
 });
 
