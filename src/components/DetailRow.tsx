@@ -6,8 +6,11 @@ import { spacing } from '~/theme';
 
 import { Text } from './Text';
 
+/** A longer value is a paragraph, which is hard to read in a right-aligned column. */
+const MAX_SIDE_BY_SIDE_LENGTH = 60;
+
 export function DetailRow({ label, value }: { label: string; value: string }): ReactNode {
-  const isSideBySide = !useHasLargeText();
+  const isSideBySide = !useHasLargeText() && value.length <= MAX_SIDE_BY_SIDE_LENGTH;
   return (
     <View style={isSideBySide && styles.row} accessible>
       <Text variant="small" color="textMuted" style={isSideBySide && styles.label}>

@@ -1,18 +1,15 @@
-import { type ReactNode, useContext } from 'react';
+import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { type ColorName, colors, type TextVariant, typography } from '~/theme';
 
-import { MaxFontScaleContext } from './FontScaleLimit';
+import { useMaxFontScale } from './FontScaleLimit';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentred?: boolean;
 }
-
-// Text that is already large scales less, so that an amount still fits on one line.
-const MAX_VARIANT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.15, title: 1.5 };
 
 export function Text({
   variant = 'body',
@@ -21,10 +18,10 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactNode {
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const maxFontScale = useMaxFontScale(variant);
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_VARIANT_SCALES[variant] ?? maxFontScale)}
+      maxFontSizeMultiplier={maxFontScale}
       style={[typography[variant], { color: colors[color] }, isCentred && styles.centred, style]}
       {...textProps}
     />

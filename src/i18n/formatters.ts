@@ -20,6 +20,8 @@ const MEGABYTE = 1024 * KILOBYTE;
 export interface Formatters {
   /** `5 Jan 2027` */
   formatDate: (date: string) => string;
+  /** `5 Jan` */
+  formatDayAndMonth: (date: string) => string;
   /** `5 Jan`, with the year unless it is the current one. */
   formatShortDate: (date: string) => string;
   /** `January`, with the year unless it is the current one. */
@@ -112,6 +114,7 @@ export function createFormatters(t: TFunction): Formatters {
 
   return {
     formatDate,
+    formatDayAndMonth,
     formatShortDate,
     formatMonth,
     formatTime,

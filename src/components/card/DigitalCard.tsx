@@ -36,28 +36,28 @@ export function DigitalCard({ profile }: { profile: Profile }): ReactNode {
           message={t('card.expiredMessage', { year: cardValidYear })}
         />
       )}
-      <View style={styles.card}>
-        {/* Larger text would push the QR code off the screen. */}
-        <FontScaleLimit>
+      {/* Larger text would push the QR and verification codes off the screen. */}
+      <FontScaleLimit>
+        <View style={styles.card}>
           <CardIdentity profile={profile} isExpired={isExpired} />
-        </FontScaleLimit>
-        <View accessible role="img" aria-label={t('card.qrCode')} style={styles.quietZone}>
-          <QRCode
-            value={cardUrl}
-            size={qrCodeSize}
-            color={colors.text}
-            backgroundColor={colors.surface}
-          />
+          <View accessible role="img" aria-label={t('card.qrCode')} style={styles.quietZone}>
+            <QRCode
+              value={cardUrl}
+              size={qrCodeSize}
+              color={colors.text}
+              backgroundColor={colors.surface}
+            />
+          </View>
+          <View accessible style={styles.verification}>
+            <Text variant="caption" color="textMuted" isCentred>
+              {t('card.verificationCode')}
+            </Text>
+            <Text variant="heading" isCentred style={styles.code}>
+              {formatVerificationCode(cardVerificationCode)}
+            </Text>
+          </View>
         </View>
-        <View accessible style={styles.verification}>
-          <Text variant="caption" color="textMuted" isCentred>
-            {t('card.verificationCode')}
-          </Text>
-          <Text variant="heading" isCentred style={styles.code}>
-            {formatVerificationCode(cardVerificationCode)}
-          </Text>
-        </View>
-      </View>
+      </FontScaleLimit>
     </>
   );
 }

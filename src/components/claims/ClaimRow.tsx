@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { CategoryIcon } from '~/components/CategoryIcon';
 import { Text } from '~/components/Text';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 import { useIsNarrowWindow } from '~/hooks/useIsNarrowWindow';
 import { useFormatters } from '~/i18n/useFormatters';
 import { pressedStyle, spacing } from '~/theme';
@@ -14,18 +15,25 @@ import { getShortName } from '~/utils/names';
 
 import { ClaimStatusChip } from './ClaimStatusChip';
 
+interface ClaimRowProps extends ClaimOverview {
+  /** Omits the year from the date, because a heading above the row shows it. */
+  isUnderMonthHeading?: boolean;
+}
+
 /** Every autosave rebuilds all overviews, so their fields are the props that `memo` compares. */
-export const ClaimRow = memo(function ClaimRow(claim: ClaimOverview) {
+export const ClaimRow = memo(function ClaimRow({ isUnderMonthHeading, ...claim }: ClaimRowProps) {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormatters();
+  const { formatDayAndMonth, formatShortDate } = useFormatters();
   const navigation = useNavigation();
   const isNarrowWindow = useIsNarrowWindow();
+  const leadingTextStyle = [styles.leadingText, useHasLargeText() && styles.fullWidth];
 
   const title = claim.providerName.trim() || t('claims.untitled');
   const amountSen = claim.approvedSen ?? claim.claimedSen;
   const amount = amountSen === null ? '' : formatAmount(amountSen);
   const status = claim.isRefused ? t('claims.notSent') : t(`common.status.${claim.status}`);
-  const date = claim.treatmentDate && formatShortDate(claim.treatmentDate);
+  const formatDate = isUnderMonthHeading ? formatDayAndMonth : formatShortDate;
+  const date = claim.treatmentDate && formatDate(claim.treatmentDate);
   const patient = claim.patientId
     ? getShortName(claim.patientName ?? '')
     : t('common.relation.self');
@@ -40,13 +48,13 @@ export const ClaimRow = memo(function ClaimRow(claim: ClaimOverview) {
       {!isNarrowWindow && <CategoryIcon category={claim.category} />}
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.leadingText}>
+          <Text variant="bodyStrong" numberOfLines={2} style={leadingTextStyle}>
             {title}
           </Text>
           <Text variant="bodyBold">{amount}</Text>
         </View>
         <View style={[styles.line, styles.centredLine]}>
-          <Text variant="small" color="textMuted" numberOfLines={1} style={styles.leadingText}>
+          <Text variant="small" color="textMuted" numberOfLines={2} style={leadingTextStyle}>
             {[date, patient].filter(Boolean).join(' · ')}
           </Text>
           <ClaimStatusChip claim={claim} />
@@ -63,4 +71,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
   centredLine: { alignItems: 'center' },
   leadingText: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -26,7 +26,7 @@ export function GroupedClaimRow({
         </SectionLabel>
       )}
       <ListCardItem isFirst={isFirstInGroup} isLast={isLastInGroup}>
-        <ClaimRow {...claim} />
+        <ClaimRow {...claim} isUnderMonthHeading={group !== DEVICE_GROUP} />
       </ListCardItem>
     </View>
   );

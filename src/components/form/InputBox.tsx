@@ -1,7 +1,7 @@
-import { type ReactNode, type Ref, useContext, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { MaxFontScaleContext } from '~/components/FontScaleLimit';
+import { useMaxFontScale } from '~/components/FontScaleLimit';
 import { colors, spacing, type TextVariant, typography } from '~/theme';
 
 import { fieldStyles } from './fieldStyles';
@@ -25,7 +25,7 @@ export function InputBox({
   style,
   ...inputProps
 }: InputBoxProps): ReactNode {
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const maxFontScale = useMaxFontScale(variant);
   const [isFocused, setIsFocused] = useState(false);
   // iOS misaligns the text of a single-line input that has a `lineHeight`.
   const { lineHeight, ...fontStyle } = typography[variant];

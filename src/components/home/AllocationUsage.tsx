@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '~/components/Text';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 import { useIsNarrowWindow } from '~/hooks/useIsNarrowWindow';
 import type { Allocation } from '~/store/api';
 import { colors, createCircleStyle, radii, spacing } from '~/theme';
@@ -14,6 +15,7 @@ const BAR_HEIGHT = 8;
 export function AllocationUsage({ allocation }: { allocation: Allocation }): ReactNode {
   const { t } = useTranslation();
   const isNarrowWindow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
   const { spentSen, pendingSen, limitSen } = allocation;
   const segments = [
     { label: t('home.allocation.spent'), amountSen: spentSen, color: colors.onBrand },
@@ -46,7 +48,7 @@ export function AllocationUsage({ allocation }: { allocation: Allocation }): Rea
             accessible
             role="group"
             aria-label={`${label} ${formatAmount(amountSen)}`}
-            style={isNarrowWindow && styles.legendRow}
+            style={isNarrowWindow && !hasLargeText && styles.legendRow}
           >
             <View style={styles.legendLabel}>
               <View style={createCircleStyle(BAR_HEIGHT, color)} />

@@ -8,6 +8,7 @@ import { Card } from '~/components/Card';
 import { Chip } from '~/components/Chip';
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 import { useIsNarrowWindow } from '~/hooks/useIsNarrowWindow';
 import { useFormatters } from '~/i18n/useFormatters';
 import type { ReviewQueueItem } from '~/store/api';
@@ -22,6 +23,7 @@ export const ReviewQueueRow = memo(function ReviewQueueRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrowWindow = useIsNarrowWindow();
+  const leadingTextStyle = [styles.leadingText, useHasLargeText() && styles.fullWidth];
   const { formatElapsedTime, formatShortDate } = useFormatters();
   const { isPossibleDuplicate, isResubmitted, reviewRestriction } = claim;
 
@@ -33,13 +35,13 @@ export const ReviewQueueRow = memo(function ReviewQueueRow({
       {!isNarrowWindow && <Avatar name={claim.memberName} size={44} />}
       <View style={styles.content}>
         <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.leadingText}>
+          <Text variant="bodyStrong" numberOfLines={2} style={leadingTextStyle}>
             {claim.memberName}
           </Text>
           <Text variant="bodyBold">{formatAmount(claim.claimedSen)}</Text>
         </View>
         <View style={styles.line}>
-          <Text variant="small" color="textMuted" style={styles.leadingText}>
+          <Text variant="small" color="textMuted" style={leadingTextStyle}>
             {`${t(`common.category.${claim.category}`)} · ${formatShortDate(claim.treatmentDate)}`}
           </Text>
           <View style={styles.waitingTime}>
@@ -74,6 +76,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.sm },
   leadingText: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  fullWidth: { flexBasis: '100%' },
   waitingTime: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   flags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });
