@@ -90,7 +90,7 @@ export const review = {
     fullAmount: 'The full amount claimed',
     lowerAmount: '{{difference}} less than claimed',
     invalidAmount: 'Enter an amount such as 150.00.',
-    comment: 'Tell the member why (optional)',
+    comment: 'Comment for the member (optional)',
     confirm: 'Approve {{amount}}',
   },
   commonReasons: 'Common reasons',

@@ -43,7 +43,7 @@ export const claimForm: typeof en = {
     count: '{{documentCount}} daripada {{maxDocumentCount}}',
     add: 'Tambah',
     addFirst: 'Tambah resit anda',
-    addFirstHint: 'Ambil gambar, pilih foto atau lampirkan PDF',
+    addFirstHint: 'Ambil atau pilih gambar, atau lampirkan PDF',
     preparing: 'Menyediakan fail',
     pickerFailed: 'Fail itu tidak dapat dibuka. Cuba lagi atau pilih fail lain.',
     sheetTitle: 'Tambah dokumen',

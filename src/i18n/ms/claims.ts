@@ -102,7 +102,7 @@ export const claims: typeof en = {
       approval: { title: 'Kelulusan', description: 'Anda dimaklumkan pada setiap langkah' },
       payment: {
         title: 'Pembayaran',
-        description: 'Dibayar dalam kelompok bayaran seterusnya',
+        description: 'Tuntutan yang diluluskan akan dibayar dalam kelompok seterusnya',
       },
     },
   },

@@ -10,7 +10,7 @@ export const errors: typeof en = {
   unreadable_image: 'Gambar itu tidak dapat dibaca. Ambil semula atau pilih gambar lain.',
   missing_file: 'Ada fail yang tiada lagi dalam telefon ini. Lampirkan semula.',
   unreadable_draft:
-    'Sebahagian draf ini tidak dapat dibaca. Failnya masih ada; sila semak butirannya.',
+    'Sebahagian daripada draf ini tidak dapat dibaca. Failnya masih ada; sila semak butirannya.',
   draft_locked: 'Tuntutan ini sedang dihantar dan belum boleh diubah.',
   already_submitted: 'Tuntutan ini telah dihantar tanpa suntingan ini.',
   invalid_credentials: 'E-mel, nombor staf atau kata laluan tidak betul.',

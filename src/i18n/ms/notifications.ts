@@ -9,7 +9,7 @@ export const notifications: typeof en = {
   earlier: 'Sebelum ini',
   errorTitle: 'Pemberitahuan anda tidak dapat dimuatkan',
   emptyTitle: 'Belum ada pemberitahuan',
-  emptyMessage: 'Kami akan memaklumkan anda di sini setiap kali status tuntutan anda berubah.',
+  emptyMessage: 'Anda akan dimaklumkan di sini setiap kali status tuntutan anda berubah.',
   channelName: 'Kemas kini tuntutan',
   pushPrompt: {
     title: 'Ikuti perkembangan tuntutan anda',

@@ -92,7 +92,7 @@ export const review: typeof en = {
     fullAmount: 'Jumlah penuh tuntutan',
     lowerAmount: '{{difference}} kurang daripada jumlah tuntutan',
     invalidAmount: 'Masukkan jumlah seperti 150.00.',
-    comment: 'Beritahu ahli sebabnya (pilihan)',
+    comment: 'Ulasan untuk ahli (pilihan)',
     confirm: 'Luluskan {{amount}}',
   },
   commonReasons: 'Sebab lazim',

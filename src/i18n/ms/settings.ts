@@ -51,7 +51,7 @@ export const settings: typeof en = {
       administrators: {
         title: 'Sumber manusia dan kewangan',
         description:
-          'Mereka melihat no. rujukan, jumlah dan status tuntutan, tetapi bukan pesakit, penyedia rawatan, kategori, catatan atau dokumen.',
+          'Mereka melihat no. rujukan, jumlah dan status tuntutan, tetapi bukan pesakit, pusat rawatan, kategori, catatan atau dokumen.',
       },
       clinics: {
         title: 'Sesiapa yang mengimbas kad anda',
