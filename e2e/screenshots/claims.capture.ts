@@ -1,7 +1,7 @@
 import { getMalaysiaDate } from '~/utils/dates';
 
 import testLogins from '../../dev/accounts.json';
-import { getVisibleText, openTab, pressButton, signIn } from '../support/app';
+import { getVisibleText, openTab, pressButton, restartApp, signIn } from '../support/app';
 import { definePhoneScenario } from '../support/screenshots';
 import { suspendRequests } from '../support/suspendRequests';
 import { expect } from '../support/test';
@@ -16,6 +16,7 @@ const DETAIL_STATUSES = [
   'rejected',
   'cancelled',
 ] as const;
+const ALLOCATIONS_URL = /\/allocations(\?|$)/;
 const MEMBER_DATA_URL = /\/(allocations|claims)(\?|$)/;
 
 definePhoneScenario('home, claim list and details', async ({ t, openApp, captureScreen }) => {
@@ -92,7 +93,8 @@ definePhoneScenario(
     await captureScreen(page, 'claims-empty');
 
     const providerName = 'Pusat Perubatan Pakar Wanita dan Kanak-Kanak Bandar Baru Bangi Sdn Bhd';
-    await api.createClaim(member, { providerName, claimedSen: 123_456_789 });
+    const notes = 'Demam tinggi sejak tiga hari lalu. Semua klinik panel tutup kerana cuti umum.';
+    await api.createClaim(member, { providerName, notes, claimedSen: 123_456_789 });
     await page.getByRole('radio', { name: t('common.status.submitted') }).click();
     await captureScreen(page, 'claims-long-text');
     const abortDetailRequests = await suspendRequests(page, '**/claims/*');
@@ -107,3 +109,23 @@ definePhoneScenario(
     await captureScreen(page, 'claim-detail-cancel-sheet');
   },
 );
+
+definePhoneScenario('balance states', async ({ api, locale, t, openApp, captureScreen }) => {
+  const member = await api.createAccount({ locale });
+  const comment = 'Vitamin C (RM20.00) tidak ditanggung.';
+  await api.createClaim(member, { status: 'approved', approvedSen: 13_000, comment });
+  const page = await openApp();
+  await page.route(ALLOCATIONS_URL, (route) => route.fulfill({ json: [] }));
+  await signIn(page, member);
+  await getVisibleText(page, t('errors.no_allocation')).waitFor();
+  await captureScreen(page, 'home-no-allocation');
+
+  await pressButton(page, /^Klinik/);
+  await getVisibleText(page, comment).waitFor();
+  await captureScreen(page, 'claim-detail-partly-approved');
+
+  await page.route(ALLOCATIONS_URL, (route) => route.fulfill({ status: 500 }));
+  await restartApp(page);
+  await getVisibleText(page, t('common.refreshFailed')).waitFor();
+  await captureScreen(page, 'home-refresh-failed');
+});
