@@ -33,6 +33,7 @@ export function TextField<Values extends FieldValues, Output>({
       <InputBox
         ref={inputRef}
         aria-label={label}
+        accessibilityHint={fieldState.error?.message ?? hint}
         value={field.value}
         isInvalid={fieldState.invalid}
         onChangeText={field.onChange}

@@ -205,6 +205,15 @@ test.each([
   expect(scrollingButtons.includes(button)).toBe(false);
 });
 
+test('a screen reader gets a field’s error with its input', async () => {
+  await openReviewDetail();
+  await pressControl('Reject');
+
+  pressSheetButton('Reject claim');
+
+  expect(await screen.findByHintText('Tell the member why.')).toHaveAccessibleName('Reason');
+});
+
 test('a resubmitted claim shows the return comment and each change', async () => {
   await openReviewDetail({
     resubmission: {
