@@ -37,6 +37,8 @@ export const ClaimRow = memo(function ClaimRow({ isUnderMonthHeading, ...claim }
   const patient = claim.patientId
     ? getShortName(claim.patientName ?? '')
     : t('common.relation.self');
+  // No-break spaces make the line wrap before the patient's name, not inside it.
+  const subtitle = [date, patient.replaceAll(' ', '\u00a0')].filter(Boolean).join(' · ');
 
   return (
     <Pressable
@@ -55,7 +57,7 @@ export const ClaimRow = memo(function ClaimRow({ isUnderMonthHeading, ...claim }
         </View>
         <View style={[styles.line, styles.centredLine]}>
           <Text variant="small" color="textMuted" numberOfLines={2} style={leadingTextStyle}>
-            {[date, patient].filter(Boolean).join(' · ')}
+            {subtitle}
           </Text>
           <ClaimStatusChip claim={claim} />
         </View>
