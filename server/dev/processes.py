@@ -7,13 +7,15 @@ from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from pathlib import Path
 
+# After `poetry -C server install`, the script's own interpreter line can be a relative path.
+PULIH_COMMAND = (sys.executable, str(Path(sys.executable).with_name("pulih")))
+
 
 @asynccontextmanager
 async def run_pulih_process(*arguments: str, environment: Mapping[str, str]) -> AsyncIterator[None]:
     """Start the command, and end it with SIGKILL when the block exits."""
-    executable_path = Path(sys.executable).with_name("pulih")
     process = await asyncio.create_subprocess_exec(
-        executable_path, *arguments, env={**os.environ, **environment}
+        *PULIH_COMMAND, *arguments, env={**os.environ, **environment}
     )
     try:
         yield
